@@ -1,0 +1,14 @@
+"""Fills an empty database with a community dated relative to today."""
+
+from sqlalchemy import select
+
+from cornerflag.models.user import User
+from cornerflag.runtime import Runtime
+from dev.seed.community import seed_community
+
+
+async def seed_empty_database(runtime: Runtime) -> None:
+    async with runtime.database.begin() as tx:
+        if await tx.session.scalar(select(User.id).limit(1)):
+            return
+        await seed_community(tx, runtime)

@@ -1,0 +1,92 @@
+"""Decides what a viewer may see of a player."""
+
+from enum import IntEnum
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, CompoundSelect, case, exists, or_, select, union_all
+from sqlalchemy.orm import aliased
+
+from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP, select_team_ids
+from cornerflag.core.database import Transaction
+from cornerflag.core.errors import NotFoundError
+from cornerflag.models.appearance import Appearance
+from cornerflag.models.friendship import Block, Friendship, FriendshipStatus
+from cornerflag.models.team import Membership
+from cornerflag.models.user import User, Visibility
+
+ViewerAppearance = aliased(Appearance)
+PlayerAppearance = aliased(Appearance)
+
+
+class PlayerAccess(IntEnum):
+    NONE = 0
+    # Name, photo and position: a PlayerSummary.
+    BASIC = 1
+    # The whole profile, which never includes email, birth year or coordinates.
+    FULL = 2
+
+
+def select_friend_ids(user_id: UUID) -> CompoundSelect[UUID]:
+    is_accepted = Friendship.status == FriendshipStatus.ACCEPTED
+    return union_all(
+        select(Friendship.user_b_id).where(Friendship.user_a_id == user_id, is_accepted).correlate(None),
+        select(Friendship.user_a_id).where(Friendship.user_b_id == user_id, is_accepted).correlate(None),
+    )
+
+
+def select_blocked_ids(user_id: UUID) -> CompoundSelect[UUID]:
+    """Select the users whom user_id has blocked, and those who have blocked user_id."""
+    return union_all(
+        select(Block.blocked_id).where(Block.blocker_id == user_id).correlate(None),
+        select(Block.blocker_id).where(Block.blocked_id == user_id).correlate(None),
+    )
+
+
+def build_player_access(viewer_id: UUID) -> ColumnElement[int]:
+    """Return a SQL expression for the viewer's PlayerAccess to each `User` row of a query."""
+    teammate_ids = (
+        select(Membership.user_id)
+        .where(Membership.team_id.in_(select_team_ids(viewer_id)), IS_ACTIVE_MEMBERSHIP)
+        .correlate(None)
+    )
+    has_shared_fixture = exists().where(
+        PlayerAppearance.user_id == User.id,
+        ViewerAppearance.user_id == viewer_id,
+        ViewerAppearance.fixture_id == PlayerAppearance.fixture_id,
+        ~ViewerAppearance.is_removed,
+        ~PlayerAppearance.is_removed,
+    )
+    return case(
+        (or_(User.deleted_at.is_not(None), User.suspended_at.is_not(None)), PlayerAccess.NONE.value),
+        (or_(User.visibility == Visibility.PUBLIC, User.id == viewer_id), PlayerAccess.FULL.value),
+        (User.id.in_(select_friend_ids(viewer_id)), PlayerAccess.FULL.value),
+        (or_(User.id.in_(teammate_ids), has_shared_fixture), PlayerAccess.BASIC.value),
+        else_=PlayerAccess.NONE.value,
+    )
+
+
+async def get_visible_player(tx: Transaction, *, viewer_id: UUID, player_id: UUID) -> tuple[User, PlayerAccess]:
+    """Return the player and the viewer's access. Raises NotFoundError if that access is NONE."""
+    result = await tx.session.execute(select(User, build_player_access(viewer_id)).where(User.id == player_id))
+    row = result.one_or_none()
+    if row is None or row[1] == PlayerAccess.NONE:
+        raise NotFoundError(f"player {player_id} does not exist")
+    return row[0], PlayerAccess(row[1])
+
+
+async def get_contactable_user(tx: Transaction, *, sender_id: UUID, user_id: UUID) -> User:
+    """Return a user to whom sender_id may send an invite, a request or a role, whatever their visibility.
+
+    Raises NotFoundError if the user is deleted or suspended, or if either has blocked the other.
+    """
+    user = await tx.session.scalar(
+        select(User).where(
+            User.id == user_id,
+            User.deleted_at.is_(None),
+            User.suspended_at.is_(None),
+            User.id.not_in(select_blocked_ids(sender_id)),
+        )
+    )
+    if user is None:
+        raise NotFoundError(f"player {user_id} does not exist")
+    return user

@@ -1,0 +1,57 @@
+"""Assembles the ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+import socketio
+from fastapi import FastAPI
+
+from cornerflag import health
+from cornerflag.core.database import Database
+from cornerflag.core.error_handlers import ErrorResponse, register_error_handlers
+from cornerflag.core.logging import RequestContextMiddleware
+from cornerflag.core.settings import Settings
+from cornerflag.gateways import Gateways
+from cornerflag.photos.service import MAX_UPLOAD_BYTES
+from cornerflag.routers import API_ROUTERS, PAGE_ROUTERS, SOCKET_HANDLER_REGISTRATIONS
+from cornerflag.runtime import Runtime
+from cornerflag.scheduler import create_scheduler
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    scheduler = create_scheduler(runtime)
+    scheduler.start()
+    yield
+    scheduler.shutdown()
+    await runtime.database.engine.dispose()
+
+
+def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    app = FastAPI(
+        title="Cornerflag",
+        version=version("cornerflag"),
+        lifespan=lifespan,
+        docs_url=None,
+        redoc_url=None,
+        max_body_size=MAX_UPLOAD_BYTES + 1024 * 1024,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+    )
+    runtime = Runtime(settings, gateways, Database(settings, gateways.clock, gateways.socket_server))
+    app.state.runtime = runtime
+    app.add_middleware(RequestContextMiddleware, clock=gateways.clock)
+    register_error_handlers(app)
+
+    app.include_router(health.router)
+    for router in API_ROUTERS:
+        app.include_router(router, prefix="/v1")
+    for router in PAGE_ROUTERS:
+        app.include_router(router, include_in_schema=False)
+
+    for register_socket_handlers in SOCKET_HANDLER_REGISTRATIONS:
+        register_socket_handlers(runtime)
+    app.mount("/socket.io", socketio.ASGIApp(gateways.socket_server))
+    return app

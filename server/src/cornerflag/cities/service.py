@@ -1,0 +1,40 @@
+"""City lookup and search."""
+
+from sqlalchemy import case, func, select
+
+from cornerflag.core.database import Transaction
+from cornerflag.core.errors import InvalidInputError
+from cornerflag.models.city import City, CityName
+
+EXACT_MATCH_WEIGHT = 30
+
+
+async def get_city(tx: Transaction, *, city_id: int) -> City:
+    """Raises InvalidInputError for the `cityId` field if the city does not exist."""
+    city = await tx.session.get(City, city_id)
+    if city is None:
+        raise InvalidInputError("cityId", f"city {city_id} does not exist")
+    return city
+
+
+async def search_cities(tx: Transaction, *, query: str, limit: int) -> list[City]:
+    """Match a normalised query against every spelling. Text after a comma prefers that country."""
+    name, _, country = (part.strip() for part in query.partition(","))
+    if not name:
+        return []
+    score = func.max(CityName.search_weight * case((CityName.search_name == name, EXACT_MATCH_WEIGHT), else_=1))
+    # A range, unlike LIKE, uses the index in a prepared statement. Search names are ASCII.
+    matches = (
+        select(CityName.city_id, score.label("score"))
+        .where(CityName.search_name.between(name, f"{name}\x7f"))
+        .group_by(CityName.city_id)
+        .subquery()
+    )
+    is_in_country = City.region_name.icontains(country, autoescape=True) | (City.country_code == country.upper())
+    cities = await tx.session.scalars(
+        select(City)
+        .join(matches, matches.c.city_id == City.id)
+        .order_by(is_in_country.desc(), matches.c.score.desc(), City.id)
+        .limit(limit)
+    )
+    return list(cities)

@@ -1,0 +1,66 @@
+"""The `cornerflag` command."""
+
+import asyncio
+import json
+import secrets
+from pathlib import Path
+from typing import TypeVar
+
+import click
+import uvicorn
+from pydantic import ValidationError
+
+from cornerflag.app import create_app
+from cornerflag.core.settings import DatabaseSettings, Settings
+from cornerflag.main import create_production_gateways
+from cornerflag.migration import migrate_database
+from cornerflag.openapi import build_openapi_document
+
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = "; ".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        raise click.ClickException(f"invalid environment variables: {problems}") from None
+
+
+@click.group()
+def cli() -> None:
+    """Run and administer the Cornerflag server. Settings come from environment variables."""
+
+
+@cli.command("migrate")
+def run_migrations() -> None:
+    """Upgrade the database at DATABASE_URL and load its reference data."""
+    asyncio.run(migrate_database(load_settings(DatabaseSettings).database_url))
+
+
+@cli.command("serve")
+@click.option("--host", default="127.0.0.1", envvar="HOST", show_default=True)
+@click.option("--port", default=8000, envvar="PORT", show_default=True)
+@click.option("--workers", "worker_count", default=1, type=click.IntRange(min=1), show_default=True)
+def run_server(host: str, port: int, worker_count: int) -> None:
+    """Serve the API and Socket.IO, and run the scheduled jobs."""
+    settings = load_settings(Settings)
+    if worker_count > 1 and not settings.redis_url:
+        raise click.ClickException(f"REDIS_URL is required when --workers is above 1, got {worker_count}")
+    uvicorn.run(
+        "cornerflag.main:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        log_level="warning",
+    )
+
+
+@cli.command("export-openapi")
+@click.argument("output_path", type=click.Path(dir_okay=False, path_type=Path))
+def export_openapi(output_path: Path) -> None:
+    """Write the OpenAPI document to OUTPUT_PATH. Opens no connection."""
+    settings = Settings(database_url="postgresql://", secret_key=secrets.token_hex(32), redis_url=None)
+    app = create_app(settings, create_production_gateways(settings))
+    output_path.write_text(json.dumps(build_openapi_document(app), indent=2) + "\n")

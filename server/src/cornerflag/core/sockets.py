@@ -1,0 +1,58 @@
+"""The Socket.IO server, its room names and the resources that change events name."""
+
+from typing import Literal, TypeAlias
+from uuid import UUID
+
+import socketio
+
+SocketServer: TypeAlias = socketio.AsyncServer
+
+# The app refetches the open queries of each resource named in a `change` event.
+Resource = Literal[
+    "activities",
+    "bookings",
+    "cities",
+    "conversations",
+    "dreamTeams",
+    "events",
+    "fixtures",
+    "friends",
+    "home",
+    "leagues",
+    "me",
+    "messages",
+    "notifications",
+    "players",
+    "proPlayers",
+    "rankings",
+    "ratings",
+    "reminders",
+    "search",
+    "slots",
+    "stats",
+    "teams",
+    "venues",
+]
+
+# Pages that any signed-in user may open, and so may subscribe to.
+TopicKind = Literal["league", "venue"]
+
+
+def create_socket_server(redis_url: str | None) -> SocketServer:
+    return socketio.AsyncServer(
+        async_mode="asgi",
+        client_manager=socketio.AsyncRedisManager(redis_url) if redis_url else None,
+        # HTTP polling needs sticky sessions when several workers share a port.
+        transports=["websocket"],
+        # Connections authenticate with a bearer token, not a cookie, so the origin grants nothing.
+        cors_allowed_origins="*",
+        max_http_buffer_size=64 * 1024,
+    )
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def get_topic_room(kind: TopicKind, topic_id: UUID) -> str:
+    return f"{kind}:{topic_id}"

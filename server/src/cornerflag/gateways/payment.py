@@ -1,0 +1,6 @@
+"""The card processor's interface."""
+
+from typing import Protocol
+
+
+class PaymentGateway(Protocol): ...

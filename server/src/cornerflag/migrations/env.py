@@ -1,0 +1,27 @@
+"""Alembic's entry point. The address comes from migrate_database, or else from DATABASE_URL."""
+
+import asyncio
+
+from alembic import context
+from sqlalchemy import Connection, NullPool
+from sqlalchemy.ext.asyncio import create_async_engine
+
+from cornerflag.core.database import build_asyncpg_url
+from cornerflag.core.settings import DatabaseSettings
+from cornerflag.models.base import Base
+
+
+def run_migrations(connection: Connection) -> None:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
+
+
+async def connect_and_migrate() -> None:
+    database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+    engine = create_async_engine(build_asyncpg_url(database_url), poolclass=NullPool)
+    async with engine.connect() as connection:
+        await connection.run_sync(run_migrations)
+
+
+asyncio.run(connect_and_migrate())

@@ -1,0 +1,441 @@
+"""Create schema."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_table(
+        "cities",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("region_name", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cities")),
+    )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "city_names",
+        sa.Column("search_name", sa.Text(collation="C"), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column("search_weight", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_city_names_city_id")),
+        sa.PrimaryKeyConstraint("search_name", "city_id", name=op.f("pk_city_names")),
+    )
+    op.create_table(
+        "leagues",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("season", sa.Text(), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column("points_win", sa.Integer(), nullable=False),
+        sa.Column("points_draw", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_leagues_city_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leagues")),
+    )
+    op.create_index(op.f("ix_leagues_city_id"), "leagues", ["city_id"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("auth_subject", sa.Text(), server_default=sa.text("(gen_random_uuid())::text"), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("email_confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(collation="C"), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("birth_year", sa.Integer(), nullable=True),
+        sa.Column(
+            "position",
+            sa.Enum("GK", "DEF", "MID", "FWD", name="position", native_enum=False, create_constraint=True, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "foot",
+            sa.Enum("L", "R", "B", name="foot", native_enum=False, create_constraint=True, length=32),
+            nullable=True,
+        ),
+        sa.Column("city_id", sa.Integer(), nullable=True),
+        sa.Column(
+            "visibility",
+            sa.Enum("public", "friends", name="visibility", native_enum=False, create_constraint=True, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("(email IS NULL) = (deleted_at IS NOT NULL)", name=op.f("ck_users_email_until_deleted")),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_users_city_id")),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_users_photo_id"), ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_city_id"), "users", ["city_id"], unique=False)
+    op.create_index(op.f("ix_users_photo_id"), "users", ["photo_id"], unique=False)
+    op.create_table(
+        "venues",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_venues_city_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_venues")),
+    )
+    op.create_index(op.f("ix_venues_city_id"), "venues", ["city_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "friendships",
+        sa.Column("user_a_id", sa.Uuid(), nullable=False),
+        sa.Column("user_b_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "accepted", name="friendshipstatus", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("user_a_id < user_b_id", name=op.f("ck_friendships_ordered_pair")),
+        sa.ForeignKeyConstraint(["requester_id"], ["users.id"], name=op.f("fk_friendships_requester_id")),
+        sa.ForeignKeyConstraint(["user_a_id"], ["users.id"], name=op.f("fk_friendships_user_a_id")),
+        sa.ForeignKeyConstraint(["user_b_id"], ["users.id"], name=op.f("fk_friendships_user_b_id")),
+        sa.PrimaryKeyConstraint("user_a_id", "user_b_id", name=op.f("pk_friendships")),
+    )
+    op.create_index(op.f("ix_friendships_user_b_id"), "friendships", ["user_b_id"], unique=False)
+    op.create_table(
+        "league_admins",
+        sa.Column("league_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["league_id"], ["leagues.id"], name=op.f("fk_league_admins_league_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_league_admins_user_id")),
+        sa.PrimaryKeyConstraint("league_id", "user_id", name=op.f("pk_league_admins")),
+    )
+    op.create_index(op.f("ix_league_admins_user_id"), "league_admins", ["user_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "reminder",
+                "schedule",
+                "availabilityRequest",
+                "team",
+                "league",
+                "rating",
+                "booking",
+                "friend",
+                "chat",
+                name="notificationkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        "ix_notifications_undelivered",
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("delivered_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at"), "notifications", ["user_id", "created_at"], unique=False
+    )
+    op.create_table(
+        "outbound_mails",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_outbound_mails_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbound_mails")),
+    )
+    op.create_index(op.f("ix_outbound_mails_next_attempt_at"), "outbound_mails", ["next_attempt_at"], unique=False)
+    op.create_table(
+        "pitches",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_pitches_venue_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pitches")),
+    )
+    op.create_index(op.f("ix_pitches_venue_id"), "pitches", ["venue_id"], unique=False)
+    op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(collation="C"), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column("crest_photo_id", sa.Uuid(), nullable=True),
+        sa.Column("invite_code", sa.Text(), nullable=False),
+        sa.Column("invite_code_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_recruiting", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_teams_city_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_teams_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["crest_photo_id"], ["photos.id"], name=op.f("fk_teams_crest_photo_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_teams_invite_code")),
+    )
+    op.create_index(op.f("ix_teams_city_id"), "teams", ["city_id"], unique=False)
+    op.create_index(op.f("ix_teams_crest_photo_id"), "teams", ["crest_photo_id"], unique=False)
+    op.create_table(
+        "venue_operators",
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_venue_operators_user_id")),
+        sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_venue_operators_venue_id")),
+        sa.PrimaryKeyConstraint("venue_id", "user_id", name=op.f("pk_venue_operators")),
+    )
+    op.create_index(op.f("ix_venue_operators_user_id"), "venue_operators", ["user_id"], unique=False)
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("pitch_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "held",
+                "paid",
+                "cancelled",
+                "refunded",
+                "expired",
+                name="bookingstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["pitch_id"], ["pitches.id"], name=op.f("fk_bookings_pitch_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_bookings_team_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bookings_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_table(
+        "fixtures",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("league_id", sa.Uuid(), nullable=False),
+        sa.Column("round", sa.Integer(), nullable=False),
+        sa.Column("home_team_id", sa.Uuid(), nullable=False),
+        sa.Column("away_team_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "played",
+                "postponed",
+                "cancelled",
+                name="fixturestatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("home_goals", sa.Integer(), nullable=True),
+        sa.Column("away_goals", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(["away_team_id"], ["teams.id"], name=op.f("fk_fixtures_away_team_id")),
+        sa.ForeignKeyConstraint(["home_team_id"], ["teams.id"], name=op.f("fk_fixtures_home_team_id")),
+        sa.ForeignKeyConstraint(["league_id"], ["leagues.id"], name=op.f("fk_fixtures_league_id")),
+        sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_fixtures_venue_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fixtures")),
+    )
+    op.create_index(op.f("ix_fixtures_away_team_id"), "fixtures", ["away_team_id"], unique=False)
+    op.create_index(op.f("ix_fixtures_home_team_id"), "fixtures", ["home_team_id"], unique=False)
+    op.create_index(op.f("ix_fixtures_league_id"), "fixtures", ["league_id"], unique=False)
+    op.create_table(
+        "league_teams",
+        sa.Column("league_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "accepted", name="leagueteamstatus", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["league_id"], ["leagues.id"], name=op.f("fk_league_teams_league_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_league_teams_team_id")),
+        sa.PrimaryKeyConstraint("league_id", "team_id", name=op.f("pk_league_teams")),
+    )
+    op.create_index(op.f("ix_league_teams_team_id"), "league_teams", ["team_id"], unique=False)
+    op.create_table(
+        "memberships",
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("manager", "player", name="teamrole", native_enum=False, create_constraint=True, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "invited",
+                "requested",
+                "active",
+                "left",
+                "removed",
+                name="membershipstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("invited_by_id", sa.Uuid(), nullable=True),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["invited_by_id"], ["users.id"], name=op.f("fk_memberships_invited_by_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_memberships_team_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("team_id", "user_id", name=op.f("pk_memberships")),
+    )
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_socket_connections_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_socket_connections_user_id")),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_auth_session_id"), "socket_connections", ["auth_session_id"], unique=False
+    )
+    op.create_index(op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False)
+    op.create_table(
+        "appearances",
+        sa.Column("fixture_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["fixture_id"], ["fixtures.id"], name=op.f("fk_appearances_fixture_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_appearances_team_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_appearances_user_id")),
+        sa.PrimaryKeyConstraint("fixture_id", "user_id", name=op.f("pk_appearances")),
+    )
+    op.create_index(op.f("ix_appearances_user_id"), "appearances", ["user_id"], unique=False)
+    op.create_table(
+        "team_events",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "game", "training", "other", name="eventtype", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=True),
+        sa.Column("fixture_id", sa.Uuid(), nullable=True),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_team_events_positive_duration")),
+        sa.ForeignKeyConstraint(["booking_id"], ["bookings.id"], name=op.f("fk_team_events_booking_id")),
+        sa.ForeignKeyConstraint(
+            ["fixture_id"], ["fixtures.id"], name=op.f("fk_team_events_fixture_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_team_events_team_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_team_events_venue_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_team_events")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_team_events_booking_id")),
+        sa.UniqueConstraint("fixture_id", "team_id", name=op.f("uq_team_events_fixture_id_team_id")),
+    )
+    op.create_index(op.f("ix_team_events_team_id_starts_at"), "team_events", ["team_id", "starts_at"], unique=False)
+    op.create_table(
+        "availabilities",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "answer",
+            sa.Enum(
+                "yes", "no", "maybe", name="availabilityanswer", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["team_events.id"], name=op.f("fk_availabilities_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_availabilities_user_id")),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_availabilities")),
+    )
+    op.create_index(op.f("ix_availabilities_user_id"), "availabilities", ["user_id"], unique=False)

@@ -1,0 +1,5 @@
+from cornerflag.summaries import PlayerSummary
+
+
+class PlayerSearchResult(PlayerSummary):
+    city_name: str | None

@@ -1,0 +1,23 @@
+"""Runs every feature's periodic jobs."""
+
+from datetime import UTC, datetime
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from cornerflag.runtime import Job, Runtime
+
+# Notification delivery is last, so that run_all_jobs also delivers what the other jobs create.
+JOBS: list[Job] = []
+
+
+def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None, "coalesce": True})
+    for job in JOBS:
+        # APScheduler reads the system clock. Without next_run_time, the first run is one interval after start.
+        scheduler.add_job(job.run, "interval", [runtime], seconds=job.interval_seconds, next_run_time=datetime.now(UTC))
+    return scheduler
+
+
+async def run_all_jobs(runtime: Runtime) -> None:
+    for job in JOBS:
+        await job.run(runtime)

@@ -1,0 +1,98 @@
+"""Joining, leaving and roles."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from cornerflag.access.team_roles import select_manager_ids, select_member_ids
+from cornerflag.core.database import Transaction
+from cornerflag.core.errors import NotFoundError
+from cornerflag.core.sockets import Resource
+from cornerflag.models.team import Membership, MembershipStatus, Team, TeamRole
+from cornerflag.teams.errors import (
+    DuplicateMembershipError,
+    InviteExpiredError,
+    InviteNotFoundError,
+    InviteRequiredError,
+    LastManagerError,
+)
+
+TEAM_RESOURCES: tuple[Resource, ...] = ("teams", "events", "home", "leagues", "conversations")
+
+
+async def publish_team_change(tx: Transaction, *, team_id: UUID) -> None:
+    tx.publish_user_change(await tx.session.scalars(select_member_ids(team_id)), *TEAM_RESOURCES)
+
+
+async def propagate_membership_change(tx: Transaction, *, team_id: UUID, user_id: UUID) -> None:
+    """Update everything that is derived from a team's active members."""
+    await publish_team_change(tx, team_id=team_id)
+    tx.publish_user_change([user_id], *TEAM_RESOURCES)
+
+
+async def lock_membership(tx: Transaction, *, team_id: UUID, user_id: UUID) -> Membership | None:
+    """Lock the team's row, which serialises its membership changes, and return the current membership."""
+    await tx.session.execute(select(Team.id).where(Team.id == team_id).with_for_update(key_share=True))
+    return await tx.session.get(Membership, (team_id, user_id), populate_existing=True)
+
+
+async def lock_active_membership(tx: Transaction, *, team_id: UUID, user_id: UUID) -> Membership:
+    membership = await lock_membership(tx, team_id=team_id, user_id=user_id)
+    if membership is None or membership.status != MembershipStatus.ACTIVE:
+        raise NotFoundError(f"user {user_id} is not an active member of team {team_id}")
+    return membership
+
+
+async def activate_membership(
+    tx: Transaction, *, team_id: UUID, user_id: UUID, role: TeamRole = TeamRole.PLAYER
+) -> None:
+    """Make user_id an active member. Raises DuplicateMembershipError."""
+    membership = await lock_membership(tx, team_id=team_id, user_id=user_id)
+    if membership is None:
+        membership = Membership(team_id=team_id, user_id=user_id)
+        tx.session.add(membership)
+    elif membership.status == MembershipStatus.ACTIVE:
+        raise DuplicateMembershipError(f"user {user_id} is already a member of team {team_id}")
+    membership.role = role
+    membership.status = MembershipStatus.ACTIVE
+    membership.status_changed_at = tx.now
+    await propagate_membership_change(tx, team_id=team_id, user_id=user_id)
+
+
+async def join_team_by_code(tx: Transaction, *, user_id: UUID, invite_code: str) -> Team:
+    """Raises InviteNotFoundError, InviteExpiredError, InviteRequiredError or DuplicateMembershipError."""
+    team = await tx.session.scalar(select(Team).where(Team.invite_code == invite_code, Team.closed_at.is_(None)))
+    if team is None:
+        raise InviteNotFoundError("inviteCode does not match a team")
+    membership = await lock_membership(tx, team_id=team.id, user_id=user_id)
+    status = membership.status if membership else None
+    if status != MembershipStatus.ACTIVE and team.invite_code_expires_at <= tx.now:
+        raise InviteExpiredError(f"inviteCode expired at {team.invite_code_expires_at.isoformat()}")
+    if status == MembershipStatus.REMOVED:
+        raise InviteRequiredError(f"user {user_id} was removed from team {team.id} and needs a new invite")
+    await activate_membership(tx, team_id=team.id, user_id=user_id)
+    return team
+
+
+async def require_other_manager(tx: Transaction, *, membership: Membership) -> None:
+    manager_ids = set(await tx.session.scalars(select_manager_ids(membership.team_id)))
+    if manager_ids == {membership.user_id}:
+        raise LastManagerError(f"team {membership.team_id} must keep at least one manager")
+
+
+async def set_member_role(tx: Transaction, *, team_id: UUID, user_id: UUID, role: TeamRole) -> None:
+    """Raises NotFoundError or LastManagerError."""
+    membership = await lock_active_membership(tx, team_id=team_id, user_id=user_id)
+    if role != TeamRole.MANAGER:
+        await require_other_manager(tx, membership=membership)
+    membership.role = role
+    await publish_team_change(tx, team_id=team_id)
+
+
+async def end_membership(tx: Transaction, *, team_id: UUID, user_id: UUID, actor_id: UUID) -> None:
+    """Leave the team, or remove another member. Raises NotFoundError or LastManagerError."""
+    membership = await lock_active_membership(tx, team_id=team_id, user_id=user_id)
+    await require_other_manager(tx, membership=membership)
+    membership.status = MembershipStatus.LEFT if actor_id == user_id else MembershipStatus.REMOVED
+    membership.status_changed_at = tx.now
+    await propagate_membership_change(tx, team_id=team_id, user_id=user_id)
