@@ -1,0 +1,6 @@
+import type { CrashReporter } from '@platform/services/crashReporter';
+
+export const browserCrashReporter: CrashReporter = {
+  startReporting: () => {},
+  reportError: error => console.error(error),
+};

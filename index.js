@@ -1,0 +1,4 @@
+import { nativeServices } from './src/platform/native';
+import { registerApp } from './src/ui/app/registerApp';
+
+registerApp(nativeServices);

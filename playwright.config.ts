@@ -1,0 +1,44 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+import { API_PORT, API_URL, METRO_PORT, PREVIEW_URL } from './e2e/support/addresses';
+
+const ports = { PORT: String(API_PORT), RCT_METRO_PORT: String(METRO_PORT) };
+
+export default defineConfig({
+  // All tests share one server, and some of them move its clock.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  projects: [
+    { name: 'e2e', testDir: 'e2e/tests' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 400_000 },
+  ],
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'America/Montevideo',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  webServer: [
+    {
+      command: 'npm run dev:server -- --throwaway',
+      url: `${API_URL}/health`,
+      env: ports,
+      timeout: 240_000,
+      reuseExistingServer: !process.env.CI,
+    },
+    {
+      command: 'npm run dev:metro',
+      // Waiting for the bundle keeps its first build out of the first test's timeout.
+      url: `${PREVIEW_URL}/dev/preview.bundle?platform=web`,
+      env: ports,
+      timeout: 600_000,
+      reuseExistingServer: !process.env.CI,
+    },
+  ],
+});

@@ -1,0 +1,23 @@
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api, unwrapResponse } from '../api/client';
+import type { Schemas } from '../api/types';
+import { useCurrentUserId } from '../auth/session';
+import type { Mutation } from './mutation';
+
+export type Me = Schemas['MeResponse'];
+
+export function useMe(): UseQueryResult<Me> {
+  const userId = useCurrentUserId();
+  return useQuery({
+    queryKey: ['me', userId],
+    queryFn: () => unwrapResponse(api.GET('/v1/me')),
+    enabled: userId !== undefined,
+  });
+}
+
+export function useUpdateProfile(): Mutation<Schemas['ProfileRequest'], Me> {
+  return useMutation({
+    mutationFn: body => unwrapResponse(api.PUT('/v1/me/profile', { body })),
+    meta: { invalidates: ['me', 'players', 'teams'], hasInlineError: true },
+  });
+}

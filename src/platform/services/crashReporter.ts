@@ -1,0 +1,4 @@
+export type CrashReporter = {
+  startReporting(): void;
+  reportError(error: unknown): void;
+};

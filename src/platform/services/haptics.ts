@@ -1,0 +1,4 @@
+export type Haptics = {
+  playSelection(): void;
+  playSuccess(): void;
+};

@@ -1,0 +1,29 @@
+import { focusManager } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useSessionStore } from '@data/auth/session';
+import { startConnectivityMonitor } from '@data/offline/connectivity';
+import { connectSocket } from '@data/realtime/socket';
+
+function useIsForeground(): boolean {
+  const [appState, setAppState] = useState(AppState.currentState);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', setAppState);
+    return () => subscription.remove();
+  }, []);
+  return appState !== 'background';
+}
+
+/** Runs the work that belongs to no screen. */
+export function AppEffects(): ReactNode {
+  const isForeground = useIsForeground();
+  const token = useSessionStore(state => state.credentials?.token);
+
+  useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
+  useEffect(() => (isForeground ? startConnectivityMonitor() : undefined), [isForeground]);
+  useEffect(
+    () => (isForeground && token ? connectSocket(token) : undefined),
+    [isForeground, token],
+  );
+  return null;
+}

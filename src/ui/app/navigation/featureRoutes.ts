@@ -1,0 +1,25 @@
+import { authRoutes } from '@ui/features/auth';
+import { chatRoutes } from '@ui/features/chat';
+import { eventsRoutes } from '@ui/features/events';
+import { fieldsRoutes } from '@ui/features/fields';
+import { leaguesRoutes } from '@ui/features/leagues';
+import { notificationsRoutes } from '@ui/features/notifications';
+import { playersRoutes } from '@ui/features/players';
+import { scoutingRoutes } from '@ui/features/scouting';
+import { statsRoutes } from '@ui/features/stats';
+import { teamsRoutes } from '@ui/features/teams';
+import type { FeatureRouteParams } from '@ui/shared/navigation/params';
+import type { RouteTable } from '@ui/shared/navigation/types';
+
+export const featureRoutes: RouteTable<FeatureRouteParams> = {
+  ...authRoutes,
+  ...chatRoutes,
+  ...eventsRoutes,
+  ...fieldsRoutes,
+  ...leaguesRoutes,
+  ...notificationsRoutes,
+  ...playersRoutes,
+  ...scoutingRoutes,
+  ...statsRoutes,
+  ...teamsRoutes,
+};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function TeamSchedule(_props: { teamId: string; isManager: boolean }): ReactNode {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { eventsRoutes } from './routes';
+export { TeamSchedule } from './components/TeamSchedule';

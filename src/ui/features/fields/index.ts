@@ -1,0 +1,2 @@
+export { fieldsRoutes } from './routes';
+export { PendingScreen as FieldsScreen } from '@ui/shared/navigation/PendingScreen';

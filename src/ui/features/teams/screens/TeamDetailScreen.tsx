@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTeam } from '@data/queries/teams';
+import { TeamSchedule } from '@ui/features/events';
+import { Crest, Header, IconButton, Screen, TopTabs } from '@ui/shared/components';
+import { t } from '@ui/shared/i18n';
+import type { TeamTab } from '@ui/shared/navigation/params/teams';
+import type { ScreenProps } from '@ui/shared/navigation/types';
+import { TeamMembers } from '../components/TeamMembers';
+import { formatTeamDetails } from '../formatTeamDetails';
+
+const TABS: TeamTab[] = ['schedule', 'members'];
+const TAB_OPTIONS = TABS.map(value => ({ value, label: t(`teams.tabs.${value}`) }));
+
+export function TeamDetailScreen({ navigation, route }: ScreenProps<'TeamDetail'>): ReactNode {
+  const { teamId, tab = 'schedule' } = route.params;
+  const team = useTeam(teamId).data;
+  const isManager = team?.myRole === 'manager';
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={team?.name}
+          subtitle={team && formatTeamDetails(team)}
+          leading={team && <Crest team={team} />}
+          actions={
+            isManager &&
+            tab === 'schedule' && (
+              <IconButton
+                icon="plus"
+                label={t('teams.newEvent')}
+                onPress={() => navigation.navigate('CreateEvent', { teamId })}
+              />
+            )
+          }
+        />
+      }
+    >
+      <TopTabs
+        options={TAB_OPTIONS}
+        value={tab}
+        onChange={selectedTab => navigation.setParams({ tab: selectedTab })}
+      />
+      {tab === 'schedule' && <TeamSchedule teamId={teamId} isManager={isManager} />}
+      {tab === 'members' && <TeamMembers teamId={teamId} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useMyTeams } from '@data/queries/teams';
+import {
+  type Action,
+  ActionSheet,
+  Badge,
+  Chip,
+  Crest,
+  EmptyState,
+  IconButton,
+  ListRow,
+  PagedList,
+  Screen,
+  TabHeader,
+} from '@ui/shared/components';
+import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
+import { t } from '@ui/shared/i18n';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { formatTeamDetails } from '../formatTeamDetails';
+
+export function TeamsScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const teamsQuery = useMyTeams();
+  const addSheet = useDisclosure();
+  const joinAction: Action = {
+    label: t('teams.join'),
+    icon: 'ticket-confirmation-outline',
+    onPress: () => navigation.navigate('JoinTeam'),
+  };
+  const createAction: Action = {
+    label: t('teams.create'),
+    icon: 'shield-plus-outline',
+    onPress: () => navigation.navigate('CreateTeam'),
+  };
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t('teams.title')}
+          actions={
+            <>
+              <Chip
+                label={t('teams.scout')}
+                icon="binoculars"
+                onPress={() => navigation.navigate('Scout')}
+              />
+              <IconButton icon="plus" label={t('teams.addTeam')} onPress={addSheet.open} />
+            </>
+          }
+        />
+      }
+    >
+      <PagedList
+        query={teamsQuery}
+        getKey={team => team.id}
+        renderItem={team => (
+          <ListRow
+            title={team.name}
+            subtitle={formatTeamDetails(team)}
+            leading={<Crest team={team} />}
+            trailing={team.myRole === 'manager' ? <Badge label={t('teams.manager')} /> : undefined}
+            onPress={() => navigation.navigate('TeamDetail', { teamId: team.id })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="shield-account"
+            title={t('teams.emptyTitle')}
+            message={t('teams.emptyMessage')}
+            action={joinAction}
+            secondaryAction={createAction}
+          />
+        }
+      />
+      <ActionSheet
+        title={t('teams.addTeam')}
+        isOpen={addSheet.isOpen}
+        onClose={addSheet.close}
+        actions={[joinAction, createAction]}
+      />
+    </Screen>
+  );
+}

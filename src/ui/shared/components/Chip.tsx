@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { createThemedStyles, gutter, radius, sizes, spacing } from '../theme';
+import type { Action } from './Button';
+import { Icon } from './Icon';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+type ChipProps = Action & {
+  accessibilityLabel?: string;
+  isSelected?: boolean;
+  /** Shows a chevron, for a chip that opens a sheet. */
+  hasMenu?: boolean;
+};
+
+export function Chip({
+  label,
+  accessibilityLabel = label,
+  onPress,
+  icon,
+  isSelected,
+  hasMenu,
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'text';
+  const isChoice = isSelected !== undefined && !hasMenu;
+  return (
+    <Pressable
+      role={isChoice ? 'radio' : 'button'}
+      label={accessibilityLabel}
+      aria-checked={isChoice ? isSelected : undefined}
+      onPress={() => onPress()}
+      hitSlop={spacing.xs}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size="sm" color={color} />}
+      <Text variant="captionStrong" color={color} isCompact>
+        {label}
+      </Text>
+      {hasMenu && <Icon name="chevron-down" size="xs" color={color} />}
+    </Pressable>
+  );
+}
+
+/** A line of chips that scrolls sideways, out to the screen's edges. */
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  chip: {
+    minHeight: sizes.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.accentTint },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter, marginVertical: -spacing.xs },
+  // The vertical padding keeps each chip's hit slop inside the scroll view.
+  rowContent: { gap: spacing.sm, paddingHorizontal: gutter, paddingVertical: spacing.xs },
+}));

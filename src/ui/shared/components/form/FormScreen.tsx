@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { t } from '../../i18n';
+import { ErrorBanner } from '../Banner';
+import { Button } from '../Button';
+import { Header } from '../Header';
+import { QueryView, type QueryState } from '../QueryView';
+import { Screen, ScrollContent } from '../Screen';
+import { DiscardChangesGuard } from './DiscardChangesGuard';
+
+type FormScreenProps<Values extends FieldValues, Output> = {
+  title: string;
+  subtitle?: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** The handler from useFormSubmit. */
+  onSubmit(): void;
+  submitLabel?: string;
+  children: ReactNode;
+};
+
+/** A modal form: its fields, its error, a busy submit button, and a question before discarding input. */
+export function FormScreen<Values extends FieldValues, Output>({
+  title,
+  subtitle,
+  form,
+  onSubmit,
+  submitLabel = t('common.save'),
+  children,
+}: FormScreenProps<Values, Output>): ReactNode {
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  return (
+    <Screen
+      header={<Header title={title} subtitle={subtitle} isModal />}
+      footer={
+        <>
+          <ErrorBanner message={errors.root?.message} />
+          <Button label={submitLabel} isBusy={isSubmitting} onPress={onSubmit} />
+        </>
+      }
+    >
+      <ScrollContent gap="lg">{children}</ScrollContent>
+      <DiscardChangesGuard hasUnsavedChanges={isDirty && !isSubmitting} />
+    </Screen>
+  );
+}
+
+type FormLoaderProps<Data> = {
+  title: string;
+  query: QueryState<Data>;
+  children(data: Data): ReactNode;
+};
+
+/** Shows a query's states until its data is there to give a form its initial values. */
+export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactNode {
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  return (
+    <Screen header={<Header title={title} isModal />}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { useMemo, useState } from 'react';
+
+export type Disclosure = { isOpen: boolean; open(): void; close(): void };
+
+/** The open state of a sheet. */
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false);
+  return useMemo(
+    () => ({ isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) }),
+    [isOpen],
+  );
+}

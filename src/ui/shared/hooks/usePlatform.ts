@@ -1,0 +1,12 @@
+import { createContext, use } from 'react';
+import type { PlatformServices } from '@platform/services';
+
+export const PlatformContext = createContext<PlatformServices | null>(null);
+
+export function usePlatform(): PlatformServices {
+  const services = use(PlatformContext);
+  if (!services) {
+    throw new Error('usePlatform requires a PlatformContext provider');
+  }
+  return services;
+}

@@ -1,0 +1,52 @@
+export const teams = {
+  title: 'Teams',
+  scout: 'Scout',
+  addTeam: 'Add a team',
+  emptyTitle: 'No teams yet',
+  emptyMessage: 'Join with a code from your manager, or start a team of your own.',
+  join: 'Join a team',
+  create: 'Create a team',
+  manager: 'Manager',
+  newEvent: 'New event',
+  notMember: 'Only members can open a team’s schedule and chat.',
+  tabs: { schedule: 'Schedule', members: 'Members', chat: 'Chat', settings: 'Settings' },
+  form: {
+    headline: 'Start your squad',
+    message: "You'll be its manager, with a code to invite everyone else.",
+    name: 'Team name',
+    nameRule: 'Use 2 to 50 characters.',
+    cityRequired: 'Choose the city where the team plays.',
+    isRecruiting: 'Looking for players',
+    isRecruitingHint: 'Players in your city can find the team and ask to join.',
+    create: 'Create team',
+  },
+  joinForm: {
+    headline: 'Got an invite?',
+    message: 'Enter the code that your manager shared, or paste their link.',
+    code: 'Invite code',
+    codeRequired: 'Enter the 8-character code.',
+    submit: 'Join team',
+    success: "You've joined {{team}}",
+  },
+  members: {
+    emptyTitle: 'No players yet',
+    emptyMessage: 'Everyone who joins the team will be listed here.',
+  },
+  inviteCode: {
+    title: 'Invite code',
+    validUntil: 'Works until {{date}}',
+    expired: 'This code has expired. Make a new one to invite players.',
+    copy: 'Copy code',
+    copied: 'Code copied',
+    share: 'Share link',
+    shareMessage: 'Join {{team}} on Cornerflag with the code {{code}}: {{url}}',
+  },
+} as const;
+
+export const teamsErrors = {
+  duplicate_membership: "You're already a member of this team.",
+  invite_expired: 'Invite expired. Ask the manager for a new code.',
+  invite_not_found: "We can't find that invite. Check it with your manager.",
+  invite_required: 'You need a new invite from a manager to rejoin this team.',
+  last_manager: 'A team needs a manager. Make someone else a manager first.',
+} as const;

@@ -1,0 +1,4 @@
+export type AuthRouteParams = {
+  SignIn: { registeredEmail?: string } | undefined;
+  SignUp: undefined;
+};

@@ -1,0 +1,4 @@
+export type EventsRouteParams = {
+  EventDetail: { eventId: string };
+  CreateEvent: { teamId: string };
+};

@@ -1,0 +1,4 @@
+export type PlayersRouteParams = {
+  PlayerProfile: { playerId: string };
+  Rankings: undefined;
+};

@@ -1,0 +1,4 @@
+export type ScoutingRouteParams = {
+  Scout: undefined;
+  DreamTeams: undefined;
+};

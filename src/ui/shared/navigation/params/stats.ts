@@ -1,0 +1,4 @@
+export type StatsRouteParams = {
+  Stats: undefined;
+  LogActivity: undefined;
+};

@@ -1,0 +1,8 @@
+import type { PlayerSearchResult } from '@data/queries/playerSearch';
+import { buildPlayerSummary } from './users';
+
+export function buildPlayerSearchResult(
+  overrides: Partial<PlayerSearchResult> = {},
+): PlayerSearchResult {
+  return { ...buildPlayerSummary(), cityName: 'London', ...overrides };
+}

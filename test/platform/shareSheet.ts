@@ -1,0 +1,8 @@
+import type { ShareSheet } from '@platform/services/shareSheet';
+
+export function createFakeShareSheet(): jest.Mocked<ShareSheet> {
+  return {
+    shareText: jest.fn().mockResolvedValue(undefined),
+    shareImage: jest.fn().mockResolvedValue(undefined),
+  };
+}
