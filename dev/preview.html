@@ -65,6 +65,8 @@
       const fontLoads = [...document.fonts].map(font => font.load());
       [globalThis.CanvasKit] = await Promise.all([CanvasKitInit(), ...fontLoads]);
       const script = document.createElement('script');
+      // zustand's browser build uses import.meta, which only a module may.
+      script.type = 'module';
       script.src = '/dev/preview.bundle?platform=web';
       document.body.append(script);
     </script>

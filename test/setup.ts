@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -17,14 +16,16 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 15_000 });
 
-declare global {
-  var IS_REACT_ACT_ENVIRONMENT: boolean | undefined;
-}
+// Responses arrive outside act(), as on a phone, and tests wait for them with findBy queries.
+const ACT_WARNING_PATTERN = /not wrapped in act|not configured to support act/;
+const consoleErrors: unknown[][] = [];
 
-// Responses arrive outside act(), as on a phone. Tests wait for their effect with findBy queries.
-notifyManager.setNotifyFunction(notifyObserver => {
-  const isActEnvironment = globalThis.IS_REACT_ACT_ENVIRONMENT;
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  notifyObserver();
-  globalThis.IS_REACT_ACT_ENVIRONMENT = isActEnvironment;
+console.error = (...values) => {
+  if (!ACT_WARNING_PATTERN.test(String(values[0]))) {
+    consoleErrors.push(values);
+  }
+};
+
+afterEach(() => {
+  expect(consoleErrors.splice(0)).toEqual([]);
 });

@@ -27,6 +27,11 @@ function buildStorageState(user: TestUser | null): BrowserContextOptions['storag
   };
 }
 
+async function loadApp(page: Page, path: string): Promise<void> {
+  await page.goto(`/${path}`);
+  await page.getByRole('button').first().waitFor({ timeout: 45_000 });
+}
+
 export const test = baseTest.extend<{ openApp: OpenApp }>({
   async openApp({ browser }, provideFixture) {
     const contexts: BrowserContext[] = [];
@@ -38,15 +43,15 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
         ...options,
       });
       contexts.push(context);
-      context.on('weberror', webError => errors.push(String(webError.error().stack)));
+      context.on('weberror', webError => errors.push(webError.error().message));
       context.on('console', message => {
         if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {
           errors.push(message.text());
         }
       });
       const page = await context.newPage();
-      await page.goto(`/${path}`);
-      await page.getByRole('button').first().waitFor({ timeout: 90_000 });
+      const pageError = new Promise((_resolve, reject) => page.once('pageerror', reject));
+      await Promise.race([loadApp(page, path), pageError]);
       return page;
     });
 
