@@ -7,3 +7,4 @@ export type City = Schemas['CitySummary'];
 export type PlayerSummary = Schemas['PlayerSummary'];
 export type TeamSummary = Schemas['TeamSummary'];
 export type Position = Schemas['Position'];
+export type VenueSummary = Schemas['VenueSummary'];

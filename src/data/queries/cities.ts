@@ -1,6 +1,12 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { api, unwrapResponse } from '../api/client';
-import type { City } from '../api/types';
+import type { City, VenueSummary } from '../api/types';
+import { cursorPaging, flattenPages, type PagedQuery } from './paging';
 
 export function useCitySearch(query: string): UseQueryResult<City[]> {
   return useQuery({
@@ -9,5 +15,18 @@ export function useCitySearch(query: string): UseQueryResult<City[]> {
     select: page => page.items,
     enabled: query !== '',
     placeholderData: keepPreviousData,
+  });
+}
+
+export function useCityVenues(cityId: number): PagedQuery<VenueSummary> {
+  const path = { city_id: cityId };
+  return useInfiniteQuery({
+    queryKey: ['venues', 'cityOptions', cityId],
+    queryFn: ({ pageParam: cursor }) =>
+      unwrapResponse(
+        api.GET('/v1/cities/{city_id}/venues', { params: { path, query: { cursor } } }),
+      ),
+    ...cursorPaging,
+    select: flattenPages,
   });
 }

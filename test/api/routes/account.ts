@@ -9,6 +9,9 @@ export function registerAccountRoutes(router: FakeRouter) {
   router.setHandler('post', '/v1/auth/sign-up', () => session);
   router.setHandler('post', '/v1/auth/sign-out', () => {});
   router.setHandler('get', '/v1/cities', () => buildPage([LONDON]));
+  router.setHandler('get', '/v1/cities/{city_id}/venues', () =>
+    buildPage([{ id: 'venue-1', name: 'Canalside Arena', timezone: LONDON.timezone }]),
+  );
   router.setHandler('get', '/v1/me', () => me);
   router.setHandler('put', '/v1/me/profile', ({ body }) =>
     Object.assign(me, body, { isProfileComplete: true }),

@@ -4,7 +4,10 @@ from sqlalchemy import case, func, select
 
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError
+from cornerflag.core.pagination import Page, PageRequest, fetch_page
 from cornerflag.models.city import City, CityName
+from cornerflag.models.venue import Venue
+from cornerflag.summaries import VenueSummary
 
 EXACT_MATCH_WEIGHT = 30
 
@@ -26,7 +29,7 @@ async def search_cities(tx: Transaction, *, query: str, limit: int) -> list[City
     # A range, unlike LIKE, uses the index in a prepared statement. Search names are ASCII.
     matches = (
         select(CityName.city_id, score.label("score"))
-        .where(CityName.search_name.between(name, f"{name}\x7f"))
+        .where(CityName.search_name >= name, CityName.search_name < f"{name}\x7f")
         .group_by(CityName.city_id)
         .subquery()
     )
@@ -38,3 +41,9 @@ async def search_cities(tx: Transaction, *, query: str, limit: int) -> list[City
         .limit(limit)
     )
     return list(cities)
+
+
+async def list_city_venues(tx: Transaction, *, city_id: int, page: PageRequest) -> Page[VenueSummary]:
+    statement = select(Venue).where(Venue.city_id == city_id, Venue.closed_at.is_(None))
+    rows, next_cursor = await fetch_page(tx.session, statement, order_by=[Venue.name, Venue.id], page=page)
+    return Page(items=[VenueSummary.model_validate(venue) for (venue,) in rows], next_cursor=next_cursor)

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -15,6 +16,7 @@ class Venue(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     timezone: Mapped[str]
+    closed_at: Mapped[datetime | None]
 
 
 class VenueOperator(Base):

@@ -18,6 +18,7 @@ export * from './form/SelectField';
 export * from './form/Stepper';
 export * from './form/TextField';
 export * from './form/TimeField';
+export * from './form/VenueField';
 export * from './form/WheelPicker';
 export * from './Header';
 export * from './HeroCard';

@@ -57,6 +57,11 @@ export const common = {
   citySearchHint: 'Type the name of your town or city.',
   noCities: 'No city by that name. Try the nearest larger town.',
 
+  venuePicker: {
+    none: 'No listed venue',
+    emptyTitle: 'No venues here yet',
+    emptyMessage: 'No venue in this city is listed on Cornerflag so far.',
+  },
   playerSearch: {
     label: 'Search by name or email',
     promptTitle: 'Find a player',
