@@ -36,9 +36,20 @@ class Notification(Base):
     body: Mapped[str]
     # The deep-link path that the notification opens, such as "teams/<id>".
     link: Mapped[str]
+    # The event that the notification's Yes and No actions answer. The notification can outlive it.
+    answer_event_id: Mapped[UUID | None]
     created_at: Mapped[datetime]
     delivered_at: Mapped[datetime | None]
     read_at: Mapped[datetime | None]
+
+
+class DisabledNotificationKind(Base):
+    """A kind that the user has switched off. Its notifications are listed but not pushed."""
+
+    __tablename__ = "disabled_notification_kinds"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    kind: Mapped[NotificationKind] = mapped_column(primary_key=True)
 
 
 class OutboundMail(Base):

@@ -10,13 +10,18 @@ from cornerflag.models.notification import Notification, NotificationKind, Outbo
 
 
 async def create_notifications(
-    tx: Transaction, *, user_ids: Iterable[UUID], kind: NotificationKind, title: str, body: str, link: str
+    tx: Transaction,
+    *,
+    user_ids: Iterable[UUID],
+    kind: NotificationKind,
+    title: str,
+    body: str,
+    link: str,
+    answer_event_id: UUID | None = None,
 ) -> None:
     """Create one notification per user. link is the deep-link path to open, such as "teams/<id>"."""
-    rows = [
-        {"user_id": user_id, "kind": kind, "title": title, "body": body, "link": link, "created_at": tx.now}
-        for user_id in set(user_ids)
-    ]
+    content = {"kind": kind, "title": title, "body": body, "link": link, "answer_event_id": answer_event_id}
+    rows = [{"user_id": user_id, "created_at": tx.now, **content} for user_id in set(user_ids)]
     if rows:
         await tx.session.execute(insert(Notification), rows)
 

@@ -127,6 +127,39 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "calendar_subscriptions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_calendar_subscriptions_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_calendar_subscriptions")),
+        sa.UniqueConstraint("token", name=op.f("uq_calendar_subscriptions_token")),
+    )
+    op.create_table(
+        "disabled_notification_kinds",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "reminder",
+                "schedule",
+                "availabilityRequest",
+                "team",
+                "league",
+                "rating",
+                "booking",
+                "friend",
+                "chat",
+                name="notificationkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_disabled_notification_kinds_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "kind", name=op.f("pk_disabled_notification_kinds")),
+    )
+    op.create_table(
         "friendships",
         sa.Column("user_a_id", sa.Uuid(), nullable=False),
         sa.Column("user_b_id", sa.Uuid(), nullable=False),
@@ -181,6 +214,7 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("link", sa.Text(), nullable=False),
+        sa.Column("answer_event_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
@@ -218,6 +252,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pitches")),
     )
     op.create_index(op.f("ix_pitches_venue_id"), "pitches", ["venue_id"], unique=False)
+    op.create_table(
+        "reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "event",
+                "fixture",
+                "booking",
+                name="remindertargettype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("send_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reminders_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
+    )
+    op.create_index("ix_reminders_sent", "reminders", ["starts_at"], unique=False, postgresql_where=sa.text("sent"))
+    op.create_index(op.f("ix_reminders_target_id_user_id"), "reminders", ["target_id", "user_id"], unique=False)
+    op.create_index("ix_reminders_unsent", "reminders", ["send_at"], unique=False, postgresql_where=sa.text("NOT sent"))
+    op.create_index(op.f("ix_reminders_user_id_send_at"), "reminders", ["user_id", "send_at"], unique=False)
     op.create_table(
         "teams",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -396,7 +459,7 @@ def upgrade() -> None:
         "team_events",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
         sa.Column(
             "type",
             sa.Enum(
@@ -404,12 +467,37 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "played",
+                "postponed",
+                "cancelled",
+                name="eventstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            server_default="scheduled",
+            nullable=False,
+        ),
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=True),
         sa.Column("fixture_id", sa.Uuid(), nullable=True),
         sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("location", sa.Text(), nullable=True),
+        sa.Column("meet_minutes_before", sa.Integer(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column("manual_request_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("automatic_request_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_team_events_positive_duration")),
+        sa.CheckConstraint(
+            "title IS NOT NULL OR fixture_id IS NOT NULL", name=op.f("ck_team_events_title_unless_fixture")
+        ),
         sa.ForeignKeyConstraint(["booking_id"], ["bookings.id"], name=op.f("fk_team_events_booking_id")),
         sa.ForeignKeyConstraint(
             ["fixture_id"], ["fixtures.id"], name=op.f("fk_team_events_fixture_id"), ondelete="CASCADE"
@@ -419,6 +507,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_team_events")),
         sa.UniqueConstraint("booking_id", name=op.f("uq_team_events_booking_id")),
         sa.UniqueConstraint("fixture_id", "team_id", name=op.f("uq_team_events_fixture_id_team_id")),
+    )
+    op.create_index(
+        op.f("ix_team_events_automatic_request_at"),
+        "team_events",
+        ["automatic_request_at"],
+        unique=False,
+        postgresql_where=sa.text("automatic_request_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_team_events_series_id"),
+        "team_events",
+        ["series_id"],
+        unique=False,
+        postgresql_where=sa.text("series_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_team_events_team_id_starts_at"), "team_events", ["team_id", "starts_at"], unique=False)
     op.create_table(

@@ -1,0 +1,57 @@
+"""An event's state at one moment. Comparing two snapshots decides what members are told."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from cornerflag.core.database import Transaction
+from cornerflag.models.event import EventStatus, TeamEvent
+from cornerflag.schedule.columns import (
+    EVENT_LOCATION_NAME,
+    EVENT_TARGET_ID,
+    EVENT_TIMEZONE,
+    EVENT_TITLE_WITH_TEAM,
+    join_event_details,
+)
+from cornerflag.schedule.text import format_time_and_location
+
+
+@dataclass(frozen=True)
+class EventSnapshot:
+    id: UUID
+    team_id: UUID
+    target_id: UUID
+    title: str
+    status: EventStatus
+    starts_at: datetime
+    timezone: str
+    location_name: str | None
+    revision: int
+
+    def is_upcoming(self, now: datetime) -> bool:
+        return self.status == EventStatus.SCHEDULED and self.starts_at > now
+
+    def format_time_and_location(self) -> str:
+        return format_time_and_location(self.starts_at, self.timezone, self.location_name)
+
+
+SNAPSHOT_QUERY = join_event_details(
+    select(
+        TeamEvent.id,
+        TeamEvent.team_id,
+        EVENT_TARGET_ID,
+        EVENT_TITLE_WITH_TEAM,
+        TeamEvent.status,
+        TeamEvent.starts_at,
+        EVENT_TIMEZONE,
+        EVENT_LOCATION_NAME,
+        TeamEvent.revision,
+    )
+).order_by(TeamEvent.starts_at, TeamEvent.id)
+
+
+async def list_event_snapshots(tx: Transaction, condition: ColumnElement[bool]) -> list[EventSnapshot]:
+    """Return the events that match condition, earliest first."""
+    return [EventSnapshot(*row) for row in await tx.session.execute(SNAPSHOT_QUERY.where(condition))]
