@@ -16,7 +16,7 @@ export function buildMe(overrides: Partial<Me> = {}): Me {
     id: 'user-1',
     email: 'sam@example.com',
     isEmailConfirmed: true,
-    hasPassword: true,
+    hasPassword: true, needsNewPassword: false,
     isProfileComplete: true,
     displayName: 'Sam Okafor',
     photoUrl: null,

@@ -19,7 +19,7 @@ class UserClient(httpx.AsyncClient):
         super().__init__(
             transport=httpx.ASGITransport(app),
             base_url="https://cornerflag.example/v1",
-            headers={"Authorization": f"Bearer {token}"},
+            headers=build_auth_headers(token),
         )
         self.id = user_id
         self.email = email
@@ -42,3 +42,19 @@ async def insert_signed_in_user(app, display_name, **profile):
     user_client = UserClient(app, user_id=str(user.id), email=email, token=session.token)
     get_json(await user_client.put("/me/profile", json=build_profile(displayName=display_name, **profile)))
     return user_client
+
+
+def build_auth_headers(token):
+    return {"Authorization": f"Bearer {token}"}
+
+
+async def sign_up(client, email, password=PASSWORD):
+    return await client.post("/auth/sign-up", json={"email": email, "password": password})
+
+
+async def sign_in(client, email, password=PASSWORD):
+    return await client.post("/auth/sign-in", json={"email": email, "password": password})
+
+
+async def get_me_status(client, token):
+    return (await client.get("/me", headers=build_auth_headers(token))).status_code

@@ -5,7 +5,7 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case
+from sqlalchemy import case, delete
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.core.database import Transaction
@@ -51,3 +51,7 @@ async def enforce_rate_limit(tx: Transaction, limit: RateLimit, *, subject: obje
             f"{limit.name} allows {limit.max_attempts} attempts in {limit.window}",
             retry_after_seconds=math.ceil((expires_at - tx.now).total_seconds()),
         )
+
+
+async def reset_rate_limit(tx: Transaction, limit: RateLimit, *, subject: object) -> None:
+    await tx.session.execute(delete(RateLimitCounter).where(RateLimitCounter.key == build_counter_key(limit, subject)))

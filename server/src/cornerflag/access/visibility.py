@@ -3,15 +3,15 @@
 from enum import IntEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, case, exists, or_, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, Select, case, exists, or_, select, union_all
 from sqlalchemy.orm import aliased
 
-from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP, select_team_ids
+from cornerflag.access.team_roles import select_team_ids
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.models.appearance import Appearance
 from cornerflag.models.friendship import Block, Friendship, FriendshipStatus
-from cornerflag.models.team import Membership
+from cornerflag.models.team import Membership, MembershipStatus
 from cornerflag.models.user import User, Visibility
 
 ViewerAppearance = aliased(Appearance)
@@ -44,9 +44,16 @@ def select_blocked_ids(user_id: UUID) -> CompoundSelect[UUID]:
 
 def build_player_access(viewer_id: UUID) -> ColumnElement[int]:
     """Return a SQL expression for the viewer's PlayerAccess to each `User` row of a query."""
+    # A player who asks to join a team, or to be a friend, shows their name to those who decide.
+    is_member_or_applicant = Membership.status.in_([MembershipStatus.ACTIVE, MembershipStatus.REQUESTED])
+    requester_ids = (
+        select(Friendship.requester_id)
+        .where(or_(Friendship.user_a_id == viewer_id, Friendship.user_b_id == viewer_id))
+        .correlate(None)
+    )
     teammate_ids = (
         select(Membership.user_id)
-        .where(Membership.team_id.in_(select_team_ids(viewer_id)), IS_ACTIVE_MEMBERSHIP)
+        .where(Membership.team_id.in_(select_team_ids(viewer_id)), is_member_or_applicant)
         .correlate(None)
     )
     has_shared_fixture = exists().where(
@@ -60,7 +67,7 @@ def build_player_access(viewer_id: UUID) -> ColumnElement[int]:
         (or_(User.deleted_at.is_not(None), User.suspended_at.is_not(None)), PlayerAccess.NONE.value),
         (or_(User.visibility == Visibility.PUBLIC, User.id == viewer_id), PlayerAccess.FULL.value),
         (User.id.in_(select_friend_ids(viewer_id)), PlayerAccess.FULL.value),
-        (or_(User.id.in_(teammate_ids), has_shared_fixture), PlayerAccess.BASIC.value),
+        (or_(User.id.in_(teammate_ids), User.id.in_(requester_ids), has_shared_fixture), PlayerAccess.BASIC.value),
         else_=PlayerAccess.NONE.value,
     )
 
@@ -74,19 +81,18 @@ async def get_visible_player(tx: Transaction, *, viewer_id: UUID, player_id: UUI
     return row[0], PlayerAccess(row[1])
 
 
+def select_contactable_users(sender_id: UUID) -> Select[User]:
+    return select(User).where(
+        User.deleted_at.is_(None), User.suspended_at.is_(None), User.id.not_in(select_blocked_ids(sender_id))
+    )
+
+
 async def get_contactable_user(tx: Transaction, *, sender_id: UUID, user_id: UUID) -> User:
     """Return a user to whom sender_id may send an invite, a request or a role, whatever their visibility.
 
     Raises NotFoundError if the user is deleted or suspended, or if either has blocked the other.
     """
-    user = await tx.session.scalar(
-        select(User).where(
-            User.id == user_id,
-            User.deleted_at.is_(None),
-            User.suspended_at.is_(None),
-            User.id.not_in(select_blocked_ids(sender_id)),
-        )
-    )
+    user = await tx.session.scalar(select_contactable_users(sender_id).where(User.id == user_id))
     if user is None:
         raise NotFoundError(f"player {user_id} does not exist")
     return user

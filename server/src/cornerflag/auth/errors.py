@@ -1,4 +1,4 @@
-from cornerflag.core.errors import ConflictError, ForbiddenError, UnauthorizedError
+from cornerflag.core.errors import ConflictError, ForbiddenError, InvalidInputError, UnauthorizedError
 
 
 class EmailAlreadyRegisteredError(ConflictError):
@@ -11,3 +11,15 @@ class InvalidCredentialsError(UnauthorizedError):
 
 class AccountSuspendedError(ForbiddenError):
     code = "account_suspended"
+
+
+class IncorrectCodeError(InvalidInputError):
+    code = "incorrect_code"
+
+
+class CodeExpiredError(InvalidInputError):
+    code = "code_expired"
+
+
+class IncorrectPasswordError(InvalidInputError):
+    code = "incorrect_password"

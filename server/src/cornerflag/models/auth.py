@@ -36,3 +36,22 @@ class RateLimitCounter(Base):
     key: Mapped[str] = mapped_column(primary_key=True)
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]
+
+
+class EmailCode(Base):
+    """Keyed by email, because a code can also create the account."""
+
+    __tablename__ = "email_codes"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class PasswordReset(Base):
+    __tablename__ = "password_resets"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]

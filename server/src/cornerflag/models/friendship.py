@@ -31,3 +31,5 @@ class Block(Base):
 
     blocker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     blocked_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+    # The name as the blocker saw it. A block can end their access to the profile.
+    blocked_name: Mapped[str]

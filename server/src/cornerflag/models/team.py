@@ -61,5 +61,7 @@ class Membership(Base):
     status: Mapped[MembershipStatus]
     invited_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     status_changed_at: Mapped[datetime]
+    # Set by a removal. Unlike the status, it outlives an invite that is later withdrawn.
+    requires_invite: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     team: Mapped[Team] = relationship(lazy="raise")

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from cornerflag.core.text import normalize_search_text
@@ -31,7 +31,10 @@ class Visibility(StrEnum):
 
 class User(Base):
     __tablename__ = "users"
-    __table_args__ = (CheckConstraint("(email IS NULL) = (deleted_at IS NOT NULL)", name="email_until_deleted"),)
+    __table_args__ = (
+        CheckConstraint("(email IS NULL) = (deleted_at IS NOT NULL)", name="email_until_deleted"),
+        Index(None, "search_name", postgresql_using="gin", postgresql_ops={"search_name": "gin_trgm_ops"}),
+    )
 
     id: Mapped[UuidPrimaryKey]
     auth_subject: Mapped[str] = mapped_column(unique=True, server_default=text("(gen_random_uuid())::text"))
@@ -39,6 +42,8 @@ class User(Base):
     email: Mapped[str | None] = mapped_column(unique=True)
     email_confirmed_at: Mapped[datetime | None]
     password_hash: Mapped[str | None]
+    # True from the revocation of an unconfirmed account's password until a new one is set.
+    needs_new_password: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     display_name: Mapped[str]
     search_name: Mapped[SearchName]

@@ -22,6 +22,7 @@ class MeResponse(ResponseModel):
     email: str
     is_email_confirmed: bool
     has_password: bool
+    needs_new_password: bool
     is_profile_complete: bool
     display_name: str
     photo_url: str | None

@@ -18,6 +18,7 @@ async def get_own_profile(tx: Transaction, *, user: User) -> MeResponse:
         email=user.email,
         is_email_confirmed=user.email_confirmed_at is not None,
         has_password=user.password_hash is not None,
+        needs_new_password=user.needs_new_password,
         is_profile_complete=city is not None,
         display_name=user.display_name,
         photo_url=user.photo_url,
