@@ -5,10 +5,14 @@ from sqlalchemy import select
 from cornerflag.models.user import User
 from cornerflag.runtime import Runtime
 from dev.seed.community import seed_community
+from dev.seed.friends import seed_friends
+from dev.seed.invites import seed_invites
 
 
 async def seed_empty_database(runtime: Runtime) -> None:
     async with runtime.database.begin() as tx:
         if await tx.session.scalar(select(User.id).limit(1)):
             return
-        await seed_community(tx, runtime)
+        community = await seed_community(tx, runtime)
+        await seed_friends(tx, community)
+        await seed_invites(tx, community)

@@ -2,8 +2,13 @@
 
 from fastapi import APIRouter
 
+from cornerflag.auth.pages import router as auth_page_router
 from cornerflag.auth.router import router as auth_router
+from cornerflag.blocks.router import router as blocks_router
 from cornerflag.cities.router import router as cities_router
+from cornerflag.friends.router import router as friends_router
+from cornerflag.invites.pages import router as invites_page_router
+from cornerflag.invites.router import router as invites_router
 from cornerflag.photos.router import router as photos_router
 from cornerflag.player_search.router import router as player_search_router
 from cornerflag.profiles.router import router as profiles_router
@@ -12,11 +17,14 @@ from cornerflag.teams.router import router as teams_router
 
 API_ROUTERS: list[APIRouter] = [
     auth_router,
+    blocks_router,
     cities_router,
+    friends_router,
+    invites_router,
     photos_router,
     player_search_router,
     profiles_router,
     teams_router,
 ]
-PAGE_ROUTERS: list[APIRouter] = []
+PAGE_ROUTERS: list[APIRouter] = [auth_page_router, invites_page_router]
 SOCKET_HANDLER_REGISTRATIONS = [register_realtime_handlers]

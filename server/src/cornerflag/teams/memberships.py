@@ -1,9 +1,11 @@
 """Joining, leaving and roles."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 
+from cornerflag.access.rate_limits import RateLimit, enforce_rate_limit
 from cornerflag.access.team_roles import select_manager_ids, select_member_ids
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
@@ -17,7 +19,8 @@ from cornerflag.teams.errors import (
     LastManagerError,
 )
 
-TEAM_RESOURCES: tuple[Resource, ...] = ("teams", "events", "home", "leagues", "conversations")
+TEAM_RESOURCES: tuple[Resource, ...] = ("teams", "events", "home", "leagues", "conversations", "dreamTeams")
+JOIN_ATTEMPTS_PER_USER = RateLimit("join_attempts_per_user", 60, timedelta(minutes=15))
 
 
 async def publish_team_change(tx: Transaction, *, team_id: UUID) -> None:
@@ -55,20 +58,26 @@ async def activate_membership(
         raise DuplicateMembershipError(f"user {user_id} is already a member of team {team_id}")
     membership.role = role
     membership.status = MembershipStatus.ACTIVE
+    membership.requires_invite = False
     membership.status_changed_at = tx.now
     await propagate_membership_change(tx, team_id=team_id, user_id=user_id)
 
 
+async def find_team_by_invite_code(tx: Transaction, *, invite_code: str) -> Team | None:
+    return await tx.session.scalar(select(Team).where(Team.invite_code == invite_code, Team.closed_at.is_(None)))
+
+
 async def join_team_by_code(tx: Transaction, *, user_id: UUID, invite_code: str) -> Team:
     """Raises InviteNotFoundError, InviteExpiredError, InviteRequiredError or DuplicateMembershipError."""
-    team = await tx.session.scalar(select(Team).where(Team.invite_code == invite_code, Team.closed_at.is_(None)))
+    await enforce_rate_limit(tx, JOIN_ATTEMPTS_PER_USER, subject=user_id)
+    team = await find_team_by_invite_code(tx, invite_code=invite_code)
     if team is None:
         raise InviteNotFoundError("inviteCode does not match a team")
     membership = await lock_membership(tx, team_id=team.id, user_id=user_id)
     status = membership.status if membership else None
     if status != MembershipStatus.ACTIVE and team.invite_code_expires_at <= tx.now:
         raise InviteExpiredError(f"inviteCode expired at {team.invite_code_expires_at.isoformat()}")
-    if status == MembershipStatus.REMOVED:
+    if membership and membership.requires_invite and status != MembershipStatus.INVITED:
         raise InviteRequiredError(f"user {user_id} was removed from team {team.id} and needs a new invite")
     await activate_membership(tx, team_id=team.id, user_id=user_id)
     return team
@@ -94,5 +103,6 @@ async def end_membership(tx: Transaction, *, team_id: UUID, user_id: UUID, actor
     membership = await lock_active_membership(tx, team_id=team_id, user_id=user_id)
     await require_other_manager(tx, membership=membership)
     membership.status = MembershipStatus.LEFT if actor_id == user_id else MembershipStatus.REMOVED
+    membership.requires_invite = membership.status == MembershipStatus.REMOVED
     membership.status_changed_at = tx.now
     await propagate_membership_change(tx, team_id=team_id, user_id=user_id)

@@ -1,11 +1,12 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, UploadFile
 
 from cornerflag.access.current_user import CurrentUser
 from cornerflag.access.team_roles import TeamManager, TeamMember, require_team_manager
 from cornerflag.core.database import RequestTransaction
 from cornerflag.core.pagination import Page, PageQuery
+from cornerflag.photos.service import delete_photo, replace_photo
 from cornerflag.teams import memberships, queries, service
 from cornerflag.teams.schemas import JoinTeamRequest, MemberResponse, MemberRoleRequest, TeamRequest, TeamResponse
 
@@ -38,6 +39,18 @@ async def get_team(tx: RequestTransaction, member: TeamMember) -> TeamResponse:
 async def update_team(tx: RequestTransaction, manager: TeamManager, body: TeamRequest) -> TeamResponse:
     await service.update_team(tx, team=manager.team, request=body)
     return await queries.get_own_team(tx, team_id=manager.team_id, user_id=manager.user_id)
+
+
+@router.put("/teams/{team_id}/crest", status_code=204)
+async def upload_team_crest(tx: RequestTransaction, manager: TeamManager, file: UploadFile) -> None:
+    manager.team.crest_photo_id = await replace_photo(tx, previous_id=manager.team.crest_photo_id, upload=file)
+    await memberships.publish_team_change(tx, team_id=manager.team_id)
+
+
+@router.delete("/teams/{team_id}/crest", status_code=204)
+async def delete_team_crest(tx: RequestTransaction, manager: TeamManager) -> None:
+    await delete_photo(tx, photo_id=manager.team.crest_photo_id)
+    await memberships.publish_team_change(tx, team_id=manager.team_id)
 
 
 @router.post("/teams/{team_id}/invite-code")

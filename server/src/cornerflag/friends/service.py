@@ -1,0 +1,105 @@
+"""Friend requests and friendships."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, case, delete, or_, select
+from sqlalchemy.dialects.postgresql import insert
+
+from cornerflag.access.rate_limits import RateLimit, enforce_rate_limit
+from cornerflag.access.visibility import build_player_access, get_contactable_user
+from cornerflag.core.database import Transaction
+from cornerflag.core.errors import InvalidInputError
+from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.friends.schemas import FriendResponse, RelationshipStatus
+from cornerflag.models.friendship import Block, Friendship, FriendshipStatus
+from cornerflag.models.notification import NotificationKind
+from cornerflag.models.user import User
+from cornerflag.notifications.service import create_notifications
+from cornerflag.summaries import build_player_summary
+
+FRIEND_REQUESTS_PER_USER = RateLimit("friend_requests_per_user", 120, timedelta(hours=1))
+
+
+def match_pair(*user_ids: UUID) -> ColumnElement[bool]:
+    return and_(Friendship.user_a_id == min(user_ids), Friendship.user_b_id == max(user_ids))
+
+
+def match_user(user_id: UUID) -> ColumnElement[bool]:
+    return or_(Friendship.user_a_id == user_id, Friendship.user_b_id == user_id)
+
+
+def get_friendship_status(friendship: Friendship | None, viewer_id: UUID) -> RelationshipStatus:
+    if friendship is None:
+        return RelationshipStatus.NONE
+    if friendship.status == FriendshipStatus.ACCEPTED:
+        return RelationshipStatus.FRIENDS
+    if friendship.requester_id == viewer_id:
+        return RelationshipStatus.REQUEST_SENT
+    return RelationshipStatus.REQUEST_RECEIVED
+
+
+async def get_relationship_status(tx: Transaction, *, viewer_id: UUID, player_id: UUID) -> RelationshipStatus:
+    if await tx.session.get(Block, (viewer_id, player_id)):
+        return RelationshipStatus.BLOCKED
+    friendship = await tx.session.scalar(select(Friendship).where(match_pair(viewer_id, player_id)))
+    return get_friendship_status(friendship, viewer_id)
+
+
+async def add_friend(tx: Transaction, *, user: User, player_id: UUID) -> None:
+    """Send a request, or accept the player's. Raises InvalidInputError, NotFoundError or RateLimitError."""
+    if player_id == user.id:
+        raise InvalidInputError("player_id", "player_id must not be the caller's own id")
+    await enforce_rate_limit(tx, FRIEND_REQUESTS_PER_USER, subject=user.id)
+    await get_contactable_user(tx, sender_id=user.id, user_id=player_id)
+    user_a_id, user_b_id = sorted([user.id, player_id])
+    new_status = await tx.session.scalar(
+        insert(Friendship)
+        .values(
+            user_a_id=user_a_id,
+            user_b_id=user_b_id,
+            requester_id=user.id,
+            status=FriendshipStatus.PENDING,
+            created_at=tx.now,
+        )
+        .on_conflict_do_update(
+            index_elements=[Friendship.user_a_id, Friendship.user_b_id],
+            set_={"status": FriendshipStatus.ACCEPTED},
+            where=and_(Friendship.requester_id == player_id, Friendship.status == FriendshipStatus.PENDING),
+        )
+        .returning(Friendship.status)
+    )
+    if new_status is None:
+        return
+    body = "Accepted your friend request." if new_status == FriendshipStatus.ACCEPTED else "Sent you a friend request."
+    await create_notifications(
+        tx, user_ids=[player_id], kind=NotificationKind.FRIEND, title=user.display_name, body=body, link="friends"
+    )
+    tx.publish_user_change([user.id, player_id], "friends", "players", "home")
+
+
+async def delete_friendships(tx: Transaction, condition: ColumnElement[bool]) -> None:
+    """Delete the friendships and requests that match condition, from match_pair or match_user."""
+    pairs = await tx.session.execute(
+        delete(Friendship).where(condition).returning(Friendship.user_a_id, Friendship.user_b_id)
+    )
+    tx.publish_user_change([user_id for pair in pairs for user_id in pair], "friends", "players", "home")
+
+
+async def list_friends(
+    tx: Transaction, *, user_id: UUID, status: FriendshipStatus, page: PageRequest
+) -> Page[FriendResponse]:
+    friend_id = case((Friendship.user_a_id == user_id, Friendship.user_b_id), else_=Friendship.user_a_id)
+    statement = (
+        select(Friendship, User, build_player_access(user_id))
+        .join(User, User.id == friend_id)
+        .where(match_user(user_id), Friendship.status == status, User.suspended_at.is_(None))
+    )
+    # Requests are not ordered by name, because the cursor would then reveal a private player's name.
+    sort_column = User.search_name if status == FriendshipStatus.ACCEPTED else Friendship.created_at
+    rows, next_cursor = await fetch_page(tx.session, statement, order_by=[sort_column, User.id], page=page)
+    friends = [
+        FriendResponse(player=build_player_summary(user, access), status=get_friendship_status(friendship, user_id))
+        for friendship, user, access in rows
+    ]
+    return Page(items=friends, next_cursor=next_cursor)

@@ -1,0 +1,93 @@
+"""Reads invites, join requests and the teams that are looking for players."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, and_, exists, select
+from sqlalchemy.orm import aliased
+
+from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
+from cornerflag.access.visibility import build_player_access, select_blocked_ids
+from cornerflag.core.database import Transaction
+from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.invites.schemas import InviteResponse, PendingMemberResponse, RecruitingTeamResponse
+from cornerflag.models.team import Membership, MembershipStatus, Team, TeamRole
+from cornerflag.models.user import User
+from cornerflag.summaries import TeamSummary, build_player_summary
+from cornerflag.teams.queries import MEMBER_COUNT
+
+IS_PENDING_MEMBERSHIP = Membership.status.in_([MembershipStatus.INVITED, MembershipStatus.REQUESTED])
+
+OwnMembership = aliased(Membership)
+
+
+def select_recruiting_teams(user_id: UUID) -> Select[Team]:
+    """Select the teams to which user_id may send a join request."""
+    has_blocked_manager = exists().where(
+        Membership.team_id == Team.id,
+        Membership.role == TeamRole.MANAGER,
+        IS_ACTIVE_MEMBERSHIP,
+        Membership.user_id.in_(select_blocked_ids(user_id)),
+    )
+    return select(Team).where(Team.is_recruiting, Team.closed_at.is_(None), ~has_blocked_manager)
+
+
+async def list_recruiting_teams(tx: Transaction, *, user: User, page: PageRequest) -> Page[RecruitingTeamResponse]:
+    """List the recruiting teams in the user's city, without those that they are in or are invited to."""
+    can_request = and_(
+        OwnMembership.status.in_([MembershipStatus.LEFT, MembershipStatus.REQUESTED]), ~OwnMembership.requires_invite
+    )
+    statement = (
+        select_recruiting_teams(user.id)
+        .with_only_columns(Team, MEMBER_COUNT, OwnMembership.status)
+        .outerjoin(OwnMembership, and_(OwnMembership.team_id == Team.id, OwnMembership.user_id == user.id))
+        .where(Team.city_id == user.city_id, OwnMembership.status.is_(None) | can_request)
+    )
+    rows, next_cursor = await fetch_page(tx.session, statement, order_by=[Team.search_name, Team.id], page=page)
+    teams = [
+        RecruitingTeamResponse(
+            team=TeamSummary.model_validate(team),
+            member_count=member_count,
+            has_requested=status == MembershipStatus.REQUESTED,
+        )
+        for team, member_count, status in rows
+    ]
+    return Page(items=teams, next_cursor=next_cursor)
+
+
+async def list_invites(tx: Transaction, *, user_id: UUID, page: PageRequest) -> Page[InviteResponse]:
+    statement = (
+        select(Team, User.display_name)
+        .join(Membership, Membership.team_id == Team.id)
+        .join(User, User.id == Membership.invited_by_id)
+        .where(Membership.user_id == user_id, Membership.status == MembershipStatus.INVITED)
+    )
+    rows, next_cursor = await fetch_page(
+        tx.session, statement, order_by=[Membership.status_changed_at, Team.id], page=page, descending=True
+    )
+    invites = [InviteResponse(team=TeamSummary.model_validate(team), inviter_name=name) for team, name in rows]
+    return Page(items=invites, next_cursor=next_cursor)
+
+
+async def list_pending_members(
+    tx: Transaction, *, team_id: UUID, viewer_id: UUID, page: PageRequest
+) -> Page[PendingMemberResponse]:
+    """List join requests, then invites, each newest first."""
+    statement = (
+        select(User, build_player_access(viewer_id), Membership.status)
+        .join(Membership, Membership.user_id == User.id)
+        .where(Membership.team_id == team_id, IS_PENDING_MEMBERSHIP)
+    )
+    rows, next_cursor = await fetch_page(
+        tx.session,
+        statement,
+        order_by=[Membership.status, Membership.status_changed_at, User.id],
+        page=page,
+        descending=True,
+    )
+    members = [
+        PendingMemberResponse(
+            player=build_player_summary(user, access), is_join_request=status == MembershipStatus.REQUESTED
+        )
+        for user, access, status in rows
+    ]
+    return Page(items=members, next_cursor=next_cursor)
