@@ -3,6 +3,23 @@ import { expect, getButton, getText, test } from '../support/test';
 
 const DAY_SECONDS = 24 * 60 * 60;
 
+test('acceptance 3: an existing user joins a team', async ({ openApp }) => {
+  const manager = await createUser('Priya Shah');
+  const playerName = `Noor ${manager.userId.slice(0, 8)}`;
+  const team = await createTeam(manager, 'Dalston City');
+  const playerPage = await openApp(await createUser(playerName), 'teams');
+  const managerPage = await openApp(manager, `teams/${team.id}?tab=members`);
+
+  await getButton(managerPage, 'Invite players').click();
+  await managerPage.getByLabel('Search by name or email').fill(playerName);
+  await getButton(managerPage, `Invite ${playerName}`).click();
+  await getButton(playerPage, 'Join Dalston City').click();
+  await getButton(managerPage, 'Back').click();
+
+  await expect(getText(managerPage, 'Montevideo · 2 players')).toBeVisible();
+  await expect(getText(managerPage, playerName)).toHaveCount(1);
+});
+
 test('acceptance 4: an expired code is refused', async ({ openApp }) => {
   const team = await createTeam(await createUser('Priya Shah'), 'Dalston City');
   const player = await createUser('Leah Novak');

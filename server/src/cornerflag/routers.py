@@ -13,6 +13,7 @@ from cornerflag.photos.router import router as photos_router
 from cornerflag.player_search.router import router as player_search_router
 from cornerflag.profiles.router import router as profiles_router
 from cornerflag.realtime.socket_handlers import register_socket_handlers as register_realtime_handlers
+from cornerflag.reports.router import router as reports_router
 from cornerflag.teams.router import router as teams_router
 
 API_ROUTERS: list[APIRouter] = [
@@ -24,6 +25,7 @@ API_ROUTERS: list[APIRouter] = [
     photos_router,
     player_search_router,
     profiles_router,
+    reports_router,
     teams_router,
 ]
 PAGE_ROUTERS: list[APIRouter] = [auth_page_router, invites_page_router]

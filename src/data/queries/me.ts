@@ -1,5 +1,6 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api, unwrapResponse } from '../api/client';
+import { buildPhotoUpload } from '../api/photoUpload';
 import type { Schemas } from '../api/types';
 import { useCurrentUserId } from '../auth/session';
 import type { Mutation } from './mutation';
@@ -19,5 +20,16 @@ export function useUpdateProfile(): Mutation<Schemas['ProfileRequest'], Me> {
   return useMutation({
     mutationFn: body => unwrapResponse(api.PUT('/v1/me/profile', { body })),
     meta: { invalidates: ['me', 'players', 'teams'], hasInlineError: true },
+  });
+}
+
+/** Uploads a photo, or deletes it when given null. */
+export function useSetProfilePhoto(): Mutation<FormData | null> {
+  return useMutation({
+    mutationFn: formData =>
+      formData
+        ? unwrapResponse(api.PUT('/v1/me/photo', buildPhotoUpload(formData)))
+        : unwrapResponse(api.DELETE('/v1/me/photo')),
+    meta: { invalidates: ['me', 'players', 'teams'] },
   });
 }

@@ -7,6 +7,7 @@ export function registerAccountRoutes(router: FakeRouter) {
 
   router.setHandler('post', '/v1/auth/sign-in', () => session);
   router.setHandler('post', '/v1/auth/sign-up', () => session);
+  router.setHandler('post', '/v1/auth/code/verify', () => session);
   router.setHandler('post', '/v1/auth/sign-out', () => {});
   router.setHandler('get', '/v1/cities', () => buildPage([LONDON]));
   router.setHandler('get', '/v1/cities/{city_id}/venues', () =>

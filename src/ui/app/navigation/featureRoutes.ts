@@ -1,10 +1,14 @@
+import { accountRoutes } from '@ui/features/account';
 import { authRoutes } from '@ui/features/auth';
 import { chatRoutes } from '@ui/features/chat';
 import { eventsRoutes } from '@ui/features/events';
 import { fieldsRoutes } from '@ui/features/fields';
+import { friendsRoutes } from '@ui/features/friends';
+import { invitesRoutes } from '@ui/features/invites';
 import { leaguesRoutes } from '@ui/features/leagues';
 import { notificationsRoutes } from '@ui/features/notifications';
 import { playersRoutes } from '@ui/features/players';
+import { safetyRoutes } from '@ui/features/safety';
 import { scoutingRoutes } from '@ui/features/scouting';
 import { statsRoutes } from '@ui/features/stats';
 import { teamsRoutes } from '@ui/features/teams';
@@ -12,13 +16,17 @@ import type { FeatureRouteParams } from '@ui/shared/navigation/params';
 import type { RouteTable } from '@ui/shared/navigation/types';
 
 export const featureRoutes: RouteTable<FeatureRouteParams> = {
+  ...accountRoutes,
   ...authRoutes,
   ...chatRoutes,
   ...eventsRoutes,
   ...fieldsRoutes,
+  ...friendsRoutes,
+  ...invitesRoutes,
   ...leaguesRoutes,
   ...notificationsRoutes,
   ...playersRoutes,
+  ...safetyRoutes,
   ...scoutingRoutes,
   ...statsRoutes,
   ...teamsRoutes,

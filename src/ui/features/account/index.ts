@@ -1,1 +1,2 @@
+export { accountRoutes } from './routes';
 export { ProfileSetupScreen } from './screens/ProfileSetupScreen';

@@ -1,1 +1,3 @@
+export { ConfirmEmailBanner } from './components/ConfirmEmailBanner';
+export { PasswordForm } from './components/PasswordForm';
 export { authRoutes } from './routes';

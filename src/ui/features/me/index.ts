@@ -1,1 +1,1 @@
-export { PendingScreen as MeScreen } from '@ui/shared/navigation/PendingScreen';
+export { MeScreen } from './screens/MeScreen';

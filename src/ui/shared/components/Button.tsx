@@ -8,6 +8,7 @@ import { Text } from './Text';
 const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'raised', foreground: 'text' },
+  hero: { background: 'heroFill', foreground: 'heroText' },
   danger: { background: 'dangerTint', foreground: 'danger' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { getServerTime } from '@data/api/serverTime';
+import { useMe, useSetProfilePhoto } from '@data/queries/me';
 import {
+  Avatar,
   CityField,
   Field,
   FormTextField,
   type Option,
   OptionList,
+  PhotoField,
   SegmentedControl,
   SelectField,
 } from '@ui/shared/components';
@@ -52,8 +55,22 @@ function buildBirthYearOptions(): Option<number | null>[] {
 }
 
 export function IdentityFields({ form }: { form: ProfileForm }): ReactNode {
+  const me = useMe().data;
+  const setPhoto = useSetProfilePhoto();
   return (
     <>
+      {me && (
+        <PhotoField
+          label={t('account.choosePhoto')}
+          hasPhoto={me.photoUrl !== null}
+          setPhoto={setPhoto}
+        >
+          <Avatar
+            player={{ ...me, displayName: form.watch('displayName') || me.email }}
+            size="xl"
+          />
+        </PhotoField>
+      )}
       <FormTextField
         control={form.control}
         name="displayName"

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { type Me, useMe } from '@data/queries/me';
+import { PasswordForm } from '@ui/features/auth';
 import {
   Button,
   ErrorBanner,
@@ -11,8 +12,10 @@ import {
   SkeletonDetail,
   TabHeader,
 } from '@ui/shared/components';
+import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import { CommunityFields, IdentityFields, PlayingFields } from '../components/ProfileFields';
+import { SignOutSheet } from '../components/SignOutSheet';
 import { useProfileForm } from '../hooks/useProfileForm';
 
 const STEPS = [
@@ -31,7 +34,7 @@ const STEPS = [
   },
 ] as const;
 
-function ProfileSetupSteps({ me }: { me: Me }): ReactNode {
+function ProfileSetupSteps({ me, onExit }: { me: Me; onExit(): void }): ReactNode {
   const { form, submitForm } = useProfileForm(me);
   const [stepIndex, setStepIndex] = useState(0);
   const { name, icon, Fields, fieldNames } = STEPS[stepIndex] ?? STEPS[0];
@@ -48,7 +51,7 @@ function ProfileSetupSteps({ me }: { me: Me }): ReactNode {
       header={
         <Header
           title={t('account.setup.step', { step: stepIndex + 1, stepCount: STEPS.length })}
-          onBack={() => setStepIndex(Math.max(0, stepIndex - 1))}
+          onBack={stepIndex === 0 ? onExit : () => setStepIndex(stepIndex - 1)}
         />
       }
       footer={
@@ -74,11 +77,22 @@ function ProfileSetupSteps({ me }: { me: Me }): ReactNode {
   );
 }
 
-/** Also shown after sign-in, until the profile has loaded. */
+/** Shown after sign-in until the account has a usable password and a complete profile. */
 export function ProfileSetupScreen(): ReactNode {
   const meQuery = useMe();
-  if (meQuery.data) {
-    return <ProfileSetupSteps me={meQuery.data} />;
+  const signOutSheet = useDisclosure();
+  const me = meQuery.data;
+  if (me) {
+    return (
+      <>
+        {me.needsNewPassword ? (
+          <PasswordForm message={t('auth.change.revokedMessage')} onClose={signOutSheet.open} />
+        ) : (
+          <ProfileSetupSteps me={me} onExit={signOutSheet.open} />
+        )}
+        <SignOutSheet isOpen={signOutSheet.isOpen} onClose={signOutSheet.close} />
+      </>
+    );
   }
   return (
     <Screen header={<TabHeader title={t('common.appName')} />}>

@@ -71,11 +71,25 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
           autoComplete="current-password"
           onSubmitEditing={submitForm}
         />
+        <Row justify="flex-end">
+          <TextButton
+            label={t('auth.reset.link')}
+            onPress={() =>
+              navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+            }
+          />
+        </Row>
         <ErrorBanner message={form.formState.errors.root?.message} />
         <Button
           label={t('auth.signIn')}
           isBusy={form.formState.isSubmitting}
           onPress={submitForm}
+        />
+        <Button
+          label={t('auth.code.request')}
+          icon="email-fast-outline"
+          variant="secondary"
+          onPress={() => navigation.navigate('RequestCode', { email: form.getValues('email') })}
         />
         <Row gap="xs" justify="center" wrap style={styles.signUp}>
           <Text color="secondaryText">{t('auth.newHere')}</Text>

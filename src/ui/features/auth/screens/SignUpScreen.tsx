@@ -9,6 +9,7 @@ import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { EmailField, PasswordField } from '../components/CredentialFields';
+import { RulesNotice } from '../components/RulesNotice';
 import { emailSchema, newPasswordSchema } from '../credentialSchemas';
 
 const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
@@ -51,6 +52,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactNode {
         autoComplete="new-password"
         onSubmitEditing={submitForm}
       />
+      <RulesNotice />
     </FormScreen>
   );
 }

@@ -1,27 +1,60 @@
-import type { ReactNode } from 'react';
-import { useTeamMembers } from '@data/queries/teams';
-import { Badge, EmptyState, PagedList, PlayerRow } from '@ui/shared/components';
+import { type ReactNode, useState } from 'react';
+import { type TeamMember, useTeamMembers } from '@data/queries/teams';
+import { Badge, Button, EmptyState, IconButton, PagedList, PlayerRow } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { MemberMenu } from './MemberMenu';
 
-export function TeamMembers({ teamId }: { teamId: string }): ReactNode {
+export function TeamMembers({
+  teamId,
+  isManager,
+}: {
+  teamId: string;
+  isManager: boolean;
+}): ReactNode {
+  const navigation = useAppNavigation();
   const membersQuery = useTeamMembers(teamId);
+  const [selectedMember, setSelectedMember] = useState<TeamMember | null>(null);
   return (
-    <PagedList
-      query={membersQuery}
-      getKey={member => member.id}
-      renderItem={member => (
-        <PlayerRow
-          player={member}
-          trailing={member.role === 'manager' ? <Badge label={t('teams.manager')} /> : undefined}
-        />
-      )}
-      empty={
-        <EmptyState
-          icon="account-group"
-          title={t('teams.members.emptyTitle')}
-          message={t('teams.members.emptyMessage')}
-        />
-      }
-    />
+    <>
+      <PagedList
+        query={membersQuery}
+        header={
+          isManager && (
+            <Button
+              label={t('invites.invitePlayers')}
+              icon="account-plus-outline"
+              variant="secondary"
+              onPress={() => navigation.navigate('InvitePlayers', { teamId })}
+            />
+          )
+        }
+        getKey={member => member.id}
+        renderItem={member => (
+          <PlayerRow
+            player={member}
+            trailing={member.role === 'manager' ? <Badge label={t('teams.manager')} /> : undefined}
+            controls={
+              isManager && (
+                <IconButton
+                  icon="dots-horizontal"
+                  label={t('teams.members.manage', { name: member.displayName })}
+                  onPress={() => setSelectedMember(member)}
+                  isPlain
+                />
+              )
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="account-group"
+            title={t('teams.members.emptyTitle')}
+            message={t('teams.members.emptyMessage')}
+          />
+        }
+      />
+      <MemberMenu teamId={teamId} member={selectedMember} onClose={() => setSelectedMember(null)} />
+    </>
   );
 }

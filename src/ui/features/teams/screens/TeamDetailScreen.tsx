@@ -6,9 +6,10 @@ import { t } from '@ui/shared/i18n';
 import type { TeamTab } from '@ui/shared/navigation/params/teams';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { TeamMembers } from '../components/TeamMembers';
+import { TeamSettings } from '../components/TeamSettings';
 import { formatTeamDetails } from '../formatTeamDetails';
 
-const TABS: TeamTab[] = ['schedule', 'members'];
+const TABS: TeamTab[] = ['schedule', 'members', 'settings'];
 const TAB_OPTIONS = TABS.map(value => ({ value, label: t(`teams.tabs.${value}`) }));
 
 export function TeamDetailScreen({ navigation, route }: ScreenProps<'TeamDetail'>): ReactNode {
@@ -42,7 +43,8 @@ export function TeamDetailScreen({ navigation, route }: ScreenProps<'TeamDetail'
         onChange={selectedTab => navigation.setParams({ tab: selectedTab })}
       />
       {tab === 'schedule' && <TeamSchedule teamId={teamId} isManager={isManager} />}
-      {tab === 'members' && <TeamMembers teamId={teamId} />}
+      {tab === 'members' && <TeamMembers teamId={teamId} isManager={isManager} />}
+      {tab === 'settings' && <TeamSettings teamId={teamId} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createFakeApi } from '@test/api/createFakeApi';
 import { buildTeam } from '@test/factories/teams';
+import { pressButton } from '@test/interactions';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
@@ -22,4 +23,24 @@ test('opens a team from its row', async () => {
   );
 
   expect(await screen.findByRole('tab', { name: 'Members' })).toBeOnTheScreen();
+});
+
+test('accepts an invite', async () => {
+  const api = createFakeApi();
+  api.tables.invites.push({ team: buildTeam(), inviterName: 'Priya Shah' });
+  await renderScreen('teams', { api });
+
+  await pressButton('Join Marsh Athletic');
+
+  expect(await screen.findByText("You've joined Marsh Athletic")).toBeOnTheScreen();
+});
+
+test('asks to join a recruiting team', async () => {
+  const api = createFakeApi();
+  api.tables.recruitingTeams.push({ team: buildTeam(), memberCount: 9, hasRequested: false });
+  await renderScreen('teams', { api });
+
+  await pressButton('Ask to join Marsh Athletic');
+
+  expect(await screen.findByText('Request sent')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useMyTeams } from '@data/queries/teams';
+import { MyInvites, RecruitingTeams } from '@ui/features/invites';
 import {
   type Action,
   ActionSheet,
@@ -53,6 +54,8 @@ export function TeamsScreen(): ReactNode {
     >
       <PagedList
         query={teamsQuery}
+        header={<MyInvites />}
+        footer={<RecruitingTeams />}
         getKey={team => team.id}
         renderItem={team => (
           <ListRow

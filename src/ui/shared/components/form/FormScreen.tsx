@@ -15,6 +15,8 @@ type FormScreenProps<Values extends FieldValues, Output> = {
   /** The handler from useFormSubmit. */
   onSubmit(): void;
   submitLabel?: string;
+  /** Replaces going back. */
+  onClose?(): void;
   children: ReactNode;
 };
 
@@ -24,13 +26,14 @@ export function FormScreen<Values extends FieldValues, Output>({
   subtitle,
   form,
   onSubmit,
+  onClose,
   submitLabel = t('common.save'),
   children,
 }: FormScreenProps<Values, Output>): ReactNode {
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   return (
     <Screen
-      header={<Header title={title} subtitle={subtitle} isModal />}
+      header={<Header title={title} subtitle={subtitle} onBack={onClose} isModal />}
       footer={
         <>
           <ErrorBanner message={errors.root?.message} />

@@ -1,21 +1,29 @@
+import type { AccountRouteParams } from './account';
 import type { AuthRouteParams } from './auth';
 import type { ChatRouteParams } from './chat';
 import type { EventsRouteParams } from './events';
 import type { FieldsRouteParams } from './fields';
+import type { FriendsRouteParams } from './friends';
+import type { InvitesRouteParams } from './invites';
 import type { LeaguesRouteParams } from './leagues';
 import type { NotificationsRouteParams } from './notifications';
 import type { PlayersRouteParams } from './players';
+import type { SafetyRouteParams } from './safety';
 import type { ScoutingRouteParams } from './scouting';
 import type { StatsRouteParams } from './stats';
 import type { TeamsRouteParams } from './teams';
 
-export type FeatureRouteParams = AuthRouteParams &
+export type FeatureRouteParams = AccountRouteParams &
+  AuthRouteParams &
   ChatRouteParams &
   EventsRouteParams &
   FieldsRouteParams &
+  FriendsRouteParams &
+  InvitesRouteParams &
   LeaguesRouteParams &
   NotificationsRouteParams &
   PlayersRouteParams &
+  SafetyRouteParams &
   ScoutingRouteParams &
   StatsRouteParams &
   TeamsRouteParams;

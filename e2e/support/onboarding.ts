@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+import { PASSWORD } from './api';
+import { getButton } from './test';
+
+export async function fillField(page: Page, label: string, text: string): Promise<void> {
+  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+export async function signUp(page: Page, email: string): Promise<void> {
+  await getButton(page, 'Create an account').click();
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', PASSWORD);
+  await getButton(page, 'Create account').click();
+}
+
+export async function completeProfile(page: Page, displayName: string): Promise<void> {
+  await fillField(page, 'Name', displayName);
+  await getButton(page, 'Continue').click();
+  await page.getByRole('radio', { name: 'Forward' }).click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, /^City/).click();
+  await fillField(page, 'Search cities', 'montev');
+  await getButton(page, 'Montevideo, Uruguay').click();
+  await getButton(page, 'Finish').click();
+}

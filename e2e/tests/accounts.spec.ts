@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+import { createTeam, createUser, generateEmail, listMail } from '../support/api';
+import { completeProfile, fillField, signUp } from '../support/onboarding';
+import { expect, getButton, getText, test } from '../support/test';
+
+async function findInLatestMail(recipient: string, pattern: RegExp): Promise<string> {
+  const [mail] = await listMail(recipient);
+  return mail!.body.match(pattern)![0];
+}
+
+async function signInWithCode(page: Page, email: string): Promise<void> {
+  await fillField(page, 'Email', email);
+  await getButton(page, 'Email me a code').click();
+  await getButton(page, 'Send code').click();
+  await getText(page, 'Check your email').waitFor();
+  await fillField(page, 'Six-digit code', await findInLatestMail(email, /\d{6}/));
+}
+
+test('acceptance 1: a new user signs up', async ({ openApp }) => {
+  const page = await openApp(null);
+
+  await signUp(page, generateEmail());
+  await completeProfile(page, 'Sam Okafor');
+
+  await expect(getText(page, 'Find your team')).toBeVisible();
+  await page.getByRole('tab', { name: 'Me', exact: true }).click();
+  await expect(getText(page, 'Sam Okafor')).toBeVisible();
+  await expect(getText(page, 'Forward · Right foot · Montevideo')).toBeVisible();
+});
+
+test('acceptance 2: a duplicate sign-up is blocked', async ({ openApp }) => {
+  const user = await createUser('Priya Shah');
+  const page = await openApp(null);
+
+  await signUp(page, user.email.toUpperCase());
+
+  await expect(getText(page, 'You already have an account')).toBeVisible();
+  await fillField(page, 'Password', 'cornerflag');
+  await getButton(page, 'Sign in').click();
+  await expect(getText(page, 'Hi, Priya')).toBeVisible();
+});
+
+test('an emailed code signs a new user up', async ({ openApp }) => {
+  const page = await openApp(null);
+
+  await signInWithCode(page, generateEmail());
+
+  await expect(getText(page, 'Step 1 of 3')).toBeVisible();
+});
+
+test('code sign-in to an unconfirmed account asks for a new password', async ({ openApp }) => {
+  const user = await createUser('Priya Shah');
+  const page = await openApp(null);
+
+  await signInWithCode(page, user.email);
+  await fillField(page, 'New password', 'a new password');
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, 'Hi, Priya')).toBeVisible();
+});
+
+test('an emailed link resets the password', async ({ openApp }) => {
+  const user = await createUser('Priya Shah');
+  const page = await openApp(null);
+  await fillField(page, 'Email', user.email);
+  await getButton(page, 'Forgot password?').click();
+  await getButton(page, 'Send link').click();
+  await getButton(page, 'Back to sign in').click();
+
+  const resetPage = await page.context().newPage();
+  await resetPage.goto(await findInLatestMail(user.email, /http\S+/));
+  await fillField(resetPage, 'New password', 'a new password');
+  await getButton(resetPage, 'Save password').click();
+  await getText(resetPage, 'Password changed').waitFor();
+  await fillField(page, 'Password', 'a new password');
+  await getButton(page, 'Sign in').click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('an invite link survives sign-up', async ({ openApp }) => {
+  const team = await createTeam(await createUser('Priya Shah'), 'Dalston City');
+  const page = await openApp(null, `join/${team.inviteCode}`);
+
+  await signUp(page, generateEmail());
+  await completeProfile(page, 'Sam Okafor');
+  await getButton(page, 'Join team').click();
+
+  await expect(getText(page, "You've joined Dalston City")).toBeVisible();
+});
+
+test('a picked photo replaces the default avatar', async ({ openApp }) => {
+  const page = await openApp(await createUser('Sam Okafor'), 'settings/profile');
+  const fileChooser = page.waitForEvent('filechooser');
+
+  await getButton(page, 'Choose photo').click();
+  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot() });
+
+  await expect(page.locator('img[src*="/v1/photos/"]')).toHaveJSProperty('naturalHeight', 512);
+});

@@ -1,0 +1,2 @@
+export { FriendButton } from './components/FriendButton';
+export { friendsRoutes } from './routes';

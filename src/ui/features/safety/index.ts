@@ -1,0 +1,2 @@
+export { usePlayerSafetyActions } from './hooks/usePlayerSafetyActions';
+export { safetyRoutes } from './routes';

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { t } from '../i18n';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+
+type AnswerButtonsProps = {
+  /** The name of the player or team, for a screen reader. */
+  subject: string;
+  acceptLabel?: string;
+  isBusy: boolean;
+  onAccept(): void;
+  onDecline(): void;
+};
+
+/** The decline and accept controls of an invite or a request. */
+export function AnswerButtons({
+  subject,
+  acceptLabel = t('common.accept'),
+  isBusy,
+  onAccept,
+  onDecline,
+}: AnswerButtonsProps): ReactNode {
+  return (
+    <Row gap="none">
+      <IconButton
+        icon="close"
+        label={`${t('common.decline')} ${subject}`}
+        onPress={onDecline}
+        isDisabled={isBusy}
+        isPlain
+      />
+      <Button
+        label={acceptLabel}
+        accessibilityLabel={`${acceptLabel} ${subject}`}
+        isSmall
+        isBusy={isBusy}
+        onPress={onAccept}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,53 @@
+export const safety = {
+  report: {
+    titles: {
+      player: 'Report player',
+      team: 'Report team',
+      venue: 'Report venue',
+      message: 'Report message',
+    },
+    privacy: "They won't be told who reported them.",
+    reason: "What's wrong?",
+    reasonRequired: 'Choose a reason.',
+    reasons: {
+      abuse: 'Abuse, threats or hate',
+      inappropriate: 'Offensive name, photo or text',
+      spam: 'Spam or a scam',
+      impersonation: 'Pretending to be someone else',
+      other: 'Something else',
+    },
+    details: 'Tell us more (optional)',
+    submit: 'Send report',
+    sent: "Thanks. We'll look into it.",
+  },
+  block: {
+    action: 'Block player',
+    confirmTitle: 'Block {{name}}?',
+    confirmMessage:
+      "You won't be able to message each other or send requests and invites, and you won't see their messages.",
+    done: '{{name}} is blocked',
+    unblock: 'Unblock',
+    unblockNamed: 'Unblock {{name}}',
+    title: 'Blocked players',
+    emptyTitle: 'Nobody is blocked',
+    emptyMessage: 'You can block a player from the menu on their profile.',
+  },
+  rules: {
+    title: 'Community rules',
+    headline: 'Play fair, on and off the pitch',
+    message: 'We remove content and suspend accounts that break these rules.',
+    respectTitle: 'Respect everyone',
+    respectText: 'No abuse, threats, bullying or hate, in chat or anywhere else.',
+    contentTitle: 'Keep it clean',
+    contentText: 'No sexual, violent or illegal names, photos or messages, and no spam.',
+    identityTitle: 'Be yourself',
+    identityText: 'Use your own name and photo. Only list teams and venues that you run.',
+    ratingsTitle: 'Rate what you saw',
+    ratingsText: "Score the performance, not the person. Don't trade ratings or invent games.",
+    minorsTitle: 'Look after young players',
+    minorsText: 'You must be 13 or older. Profiles of under-18s are for friends only.',
+    reportingTitle: 'Speak up',
+    reportingText:
+      'Report a player, team, venue or message from its menu, and block anyone you like.',
+  },
+} as const;

@@ -1,0 +1,5 @@
+export type AccountRouteParams = {
+  Settings: undefined;
+  EditProfile: undefined;
+  DataCredits: undefined;
+};

@@ -1,0 +1,4 @@
+export type FriendsRouteParams = {
+  Friends: undefined;
+  FindPlayers: undefined;
+};

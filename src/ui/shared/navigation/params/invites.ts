@@ -1,0 +1,3 @@
+export type InvitesRouteParams = {
+  InvitePlayers: { teamId: string };
+};
