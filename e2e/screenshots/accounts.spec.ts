@@ -1,5 +1,11 @@
 import { API_URL } from '../support/addresses';
-import { createTeam, createUser, createUserWithoutProfile, generateEmail, getSeededUser } from '../support/api';
+import {
+  createTeam,
+  createUser,
+  createUserWithoutProfile,
+  generateEmail,
+  getSeededUser,
+} from '../support/api';
 import { fillField } from '../support/onboarding';
 import { captureScreen } from '../support/screenshots';
 import { getButton, getText, test } from '../support/test';
@@ -38,7 +44,10 @@ test('profile setup', async ({ openApp }) => {
 });
 
 test('settings', async ({ openApp }) => {
-  const page = await openApp(await createUser('Maximiliano Alexandre Etcheverry Larrosa'), 'settings');
+  const page = await openApp(
+    await createUser('Maximiliano Alexandre Etcheverry Larrosa'),
+    'settings',
+  );
   await captureScreen(page, 'settings/settings');
   for (const [name, rowLabel, exitLabel] of [
     ['profile', 'Edit profile', 'Close'],
@@ -60,7 +69,9 @@ test('friends', async ({ openApp }) => {
   await captureScreen(page, 'friends/list');
   await getButton(page, 'Find players').click();
   await fillField(page, 'Search by name or email', 'duarte');
-  await getText(page, /Duarte/).first().waitFor();
+  await getText(page, /Duarte/)
+    .first()
+    .waitFor();
   await captureScreen(page, 'friends/search');
 });
 

@@ -22,7 +22,11 @@ test('teams of a player', async ({ openApp }) => {
 
 test('team with a long name', async ({ openApp }) => {
   const player = await createUser('Maximiliano Alexandre Etcheverry Larrosa');
-  const team = await createTeam(await createUser('Priya Shah'), 'Club Social y Deportivo Veteranos del Parque Rodó', [player]);
+  const team = await createTeam(
+    await createUser('Priya Shah'),
+    'Club Social y Deportivo Veteranos del Parque Rodó',
+    [player],
+  );
   const page = await openApp(player, `teams/${team.id}?tab=settings`);
   await captureScreen(page, 'teams/settings-player');
   await getButton(page, 'Report team').click();
@@ -34,7 +38,9 @@ test('team of a manager', async ({ openApp }) => {
   await getButton(page, /^Rambla Sur/).click();
   await page.getByRole('tab', { name: 'Members' }).click();
   await captureScreen(page, 'teams/members');
-  await getButton(page, /^Manage /).nth(1).click();
+  await getButton(page, /^Manage /)
+    .nth(1)
+    .click();
   await captureScreen(page, 'teams/member-menu');
   await getButton(page, 'Close').click();
   await page.getByRole('tab', { name: 'Settings' }).click();

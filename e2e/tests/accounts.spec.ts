@@ -94,7 +94,9 @@ test('a picked photo replaces the default avatar', async ({ openApp }) => {
   const fileChooser = page.waitForEvent('filechooser');
 
   await getButton(page, 'Choose photo').click();
-  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot() });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot() });
 
   await expect(page.locator('img[src*="/v1/photos/"]')).toHaveJSProperty('naturalHeight', 512);
 });

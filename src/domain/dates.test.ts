@@ -1,4 +1,10 @@
-import { addMonths, buildInstant, formatCalendarDate, getCalendarDate, getTimezoneCity } from './dates';
+import {
+  addMonths,
+  buildInstant,
+  formatCalendarDate,
+  getCalendarDate,
+  getTimezoneCity,
+} from './dates';
 
 test.each([
   ['2027-10-26', '2027-10-26T18:00:00.000Z'],

@@ -7,15 +7,23 @@ export function registerFriendsRoutes(router: FakeRouter) {
   const friendRequests: Friend[] = [];
   const blockedPlayers: PlayerSummary[] = [];
 
-  router.setHandler('get', '/v1/me/friends', ({ query }) => buildPage(query.get('status') === 'pending' ? friendRequests : friends));
+  router.setHandler('get', '/v1/me/friends', ({ query }) =>
+    buildPage(query.get('status') === 'pending' ? friendRequests : friends),
+  );
   router.setHandler('get', '/v1/me/friends/{player_id}', ({ path }) => ({
-    status: [...friends, ...friendRequests].find(({ player }) => player.id === path.player_id)?.status ?? 'none',
+    status:
+      [...friends, ...friendRequests].find(({ player }) => player.id === path.player_id)?.status ??
+      'none',
   }));
   router.setHandler('put', '/v1/me/friends/{player_id}', () => ({ status: 'requestSent' }));
-  router.setHandler('delete', '/v1/me/friends/{player_id}', () => { friendRequests.shift(); });
+  router.setHandler('delete', '/v1/me/friends/{player_id}', () => {
+    friendRequests.shift();
+  });
   router.setHandler('get', '/v1/me/blocks', () => buildPage(blockedPlayers));
   router.setHandler('put', '/v1/me/blocks/{player_id}', () => {});
-  router.setHandler('delete', '/v1/me/blocks/{player_id}', () => { blockedPlayers.shift(); });
+  router.setHandler('delete', '/v1/me/blocks/{player_id}', () => {
+    blockedPlayers.shift();
+  });
   router.setHandler('post', '/v1/reports', () => ({ id: 'report-1' }));
   return { friends, friendRequests, blockedPlayers };
 }

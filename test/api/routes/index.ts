@@ -1,5 +1,7 @@
 import type { FakeRouter } from '../FakeRouter';
 import { registerAccountRoutes } from './account';
+import { registerFriendsRoutes } from './friends';
+import { registerInvitesRoutes } from './invites';
 import { registerPlayerSearchRoutes } from './playerSearch';
 import { registerTeamsRoutes } from './teams';
 
@@ -7,6 +9,8 @@ import { registerTeamsRoutes } from './teams';
 export function registerRoutes(router: FakeRouter) {
   return {
     ...registerAccountRoutes(router),
+    ...registerFriendsRoutes(router),
+    ...registerInvitesRoutes(router),
     ...registerPlayerSearchRoutes(router),
     ...registerTeamsRoutes(router),
   };

@@ -11,6 +11,7 @@ from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.core.sockets import Resource
 from cornerflag.models.team import Membership, MembershipStatus, Team, TeamRole
+from cornerflag.reminders.service import sync_team_reminders
 from cornerflag.teams.errors import (
     DuplicateMembershipError,
     InviteExpiredError,
@@ -29,6 +30,7 @@ async def publish_team_change(tx: Transaction, *, team_id: UUID) -> None:
 
 async def propagate_membership_change(tx: Transaction, *, team_id: UUID, user_id: UUID) -> None:
     """Update everything that is derived from a team's active members."""
+    await sync_team_reminders(tx, team_id=team_id)
     await publish_team_change(tx, team_id=team_id)
     tx.publish_user_change([user_id], *TEAM_RESOURCES)
 

@@ -22,6 +22,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_cities")),
     )
     op.create_table(
+        "email_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("content", sa.LargeBinary(), nullable=False),
@@ -61,6 +69,7 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("email_confirmed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("needs_new_password", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("search_name", sa.Text(collation="C"), nullable=False),
         sa.Column("photo_id", sa.Uuid(), nullable=True),
@@ -93,6 +102,14 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_city_id"), "users", ["city_id"], unique=False)
     op.create_index(op.f("ix_users_photo_id"), "users", ["photo_id"], unique=False)
+    op.create_index(
+        op.f("ix_users_search_name"),
+        "users",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
     op.create_table(
         "venues",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -120,6 +137,7 @@ def upgrade() -> None:
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_name", sa.Text(), nullable=False),
         sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
         sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
         sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
@@ -244,6 +262,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_outbound_mails_next_attempt_at"), "outbound_mails", ["next_attempt_at"], unique=False)
     op.create_table(
+        "password_resets",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_password_resets_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_password_resets")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_password_resets_token_hash")),
+    )
+    op.create_table(
         "pitches",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
@@ -281,6 +308,48 @@ def upgrade() -> None:
     op.create_index(op.f("ix_reminders_target_id_user_id"), "reminders", ["target_id", "user_id"], unique=False)
     op.create_index("ix_reminders_unsent", "reminders", ["send_at"], unique=False, postgresql_where=sa.text("NOT sent"))
     op.create_index(op.f("ix_reminders_user_id_send_at"), "reminders", ["user_id", "send_at"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "player",
+                "team",
+                "venue",
+                "message",
+                name="reporttargettype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "abuse",
+                "inappropriate",
+                "spam",
+                "impersonation",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
     op.create_table(
         "teams",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -417,6 +486,7 @@ def upgrade() -> None:
         ),
         sa.Column("invited_by_id", sa.Uuid(), nullable=True),
         sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("requires_invite", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(["invited_by_id"], ["users.id"], name=op.f("fk_memberships_invited_by_id")),
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_memberships_team_id"), ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),

@@ -9,7 +9,16 @@ test('saves the trimmed name with the unchanged fields', async () => {
   await pressButton('Save');
 
   await screen.findByText('Profile saved');
-  expect(api.listRequestBodies('put', '/v1/me/profile')).toEqual([{ displayName: 'Sam O.', birthYear: 1995, position: 'MID', foot: 'R', cityId: 2643743, visibility: 'public' }]);
+  expect(api.listRequestBodies('put', '/v1/me/profile')).toEqual([
+    {
+      displayName: 'Sam O.',
+      birthYear: 1995,
+      position: 'MID',
+      foot: 'R',
+      cityId: 2643743,
+      visibility: 'public',
+    },
+  ]);
 });
 
 test('uploads nothing when photo access is denied', async () => {

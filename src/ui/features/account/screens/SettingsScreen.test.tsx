@@ -9,7 +9,9 @@ test('signs out while offline', async () => {
   await renderScreen('settings', { api });
 
   await pressButton('Sign out');
-  await userEvent.press(within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }));
+  await userEvent.press(
+    within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }),
+  );
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

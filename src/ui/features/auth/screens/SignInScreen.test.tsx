@@ -14,7 +14,12 @@ test('stores the token after sign-in', async () => {
 
   await submitCredentials('sam@example.com');
 
-  await waitFor(async () => expect(await services.tokenStorage.loadCredentials()).toEqual({ userId: 'user-1', token: 'token' }));
+  await waitFor(async () =>
+    expect(await services.tokenStorage.loadCredentials()).toEqual({
+      userId: 'user-1',
+      token: 'token',
+    }),
+  );
 });
 
 test('shows an error beside a malformed email', async () => {

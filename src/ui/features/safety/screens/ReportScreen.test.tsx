@@ -17,5 +17,7 @@ test('sends the target and the reason', async () => {
   await pressButton('Send report');
 
   await screen.findByText("Thanks. We'll look into it.");
-  expect(api.listRequestBodies('post', '/v1/reports')).toEqual([{ targetType: 'team', targetId: 'team-1', reason: 'spam', details: '' }]);
+  expect(api.listRequestBodies('post', '/v1/reports')).toEqual([
+    { targetType: 'team', targetId: 'team-1', reason: 'spam', details: '' },
+  ]);
 });

@@ -16,15 +16,25 @@ testQueryStates({ screenPath: 'teams/team-1?tab=members', apiPath: '/v1/teams/{t
 testQueryStates({ screenPath: 'teams/team-1?tab=settings', apiPath: '/v1/teams/{team_id}' });
 
 test('shares the invite link', async () => {
-  const { services } = await renderSettings({ myRole: 'manager', inviteCode: 'K7M29QXD', inviteCodeExpiresAt: '2027-01-10T12:00:00Z' });
+  const { services } = await renderSettings({
+    myRole: 'manager',
+    inviteCode: 'K7M29QXD',
+    inviteCodeExpiresAt: '2027-01-10T12:00:00Z',
+  });
 
   await pressButton('Share link');
 
-  expect(services.shareSheet.shareText).toHaveBeenCalledWith('Join Marsh Athletic on Cornerflag with the code K7M29QXD: https://cornerflag.example/join/K7M29QXD');
+  expect(services.shareSheet.shareText).toHaveBeenCalledWith(
+    'Join Marsh Athletic on Cornerflag with the code K7M29QXD: https://cornerflag.example/join/K7M29QXD',
+  );
 });
 
 test('marks an expired invite code', async () => {
-  await renderSettings({ myRole: 'manager', inviteCode: 'K7M29QXD', inviteCodeExpiresAt: '2027-01-07T12:00:00Z' });
+  await renderSettings({
+    myRole: 'manager',
+    inviteCode: 'K7M29QXD',
+    inviteCodeExpiresAt: '2027-01-07T12:00:00Z',
+  });
 
   expect(await screen.findByText(/This code has expired/)).toBeOnTheScreen();
 });
