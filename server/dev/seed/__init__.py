@@ -7,6 +7,7 @@ from cornerflag.runtime import Runtime
 from dev.seed.community import seed_community
 from dev.seed.friends import seed_friends
 from dev.seed.invites import seed_invites
+from dev.seed.leagues import seed_leagues
 
 
 async def seed_empty_database(runtime: Runtime) -> None:
@@ -16,3 +17,4 @@ async def seed_empty_database(runtime: Runtime) -> None:
         community = await seed_community(tx, runtime)
         await seed_friends(tx, community)
         await seed_invites(tx, community)
+        await seed_leagues(tx, community)

@@ -54,10 +54,13 @@ def upgrade() -> None:
         "leagues",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(collation="C"), nullable=False),
         sa.Column("season", sa.Text(), nullable=False),
         sa.Column("city_id", sa.Integer(), nullable=False),
         sa.Column("points_win", sa.Integer(), nullable=False),
         sa.Column("points_draw", sa.Integer(), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("points_draw BETWEEN 0 AND points_win", name=op.f("ck_leagues_points_order")),
         sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_leagues_city_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_leagues")),
     )
@@ -435,6 +438,17 @@ def upgrade() -> None:
         ),
         sa.Column("home_goals", sa.Integer(), nullable=True),
         sa.Column("away_goals", sa.Integer(), nullable=True),
+        sa.Column("is_walkover", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(home_goals, away_goals) = CASE WHEN status = 'played' THEN 2 ELSE 0 END",
+            name=op.f("ck_fixtures_goals_when_played"),
+        ),
+        sa.CheckConstraint("status = 'played' OR NOT is_walkover", name=op.f("ck_fixtures_walkover_when_played")),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_fixtures_positive_duration")),
+        sa.CheckConstraint(
+            "home_goals BETWEEN 0 AND 99 AND away_goals BETWEEN 0 AND 99", name=op.f("ck_fixtures_goal_range")
+        ),
+        sa.CheckConstraint("home_team_id <> away_team_id", name=op.f("ck_fixtures_distinct_teams")),
         sa.ForeignKeyConstraint(["away_team_id"], ["teams.id"], name=op.f("fk_fixtures_away_team_id")),
         sa.ForeignKeyConstraint(["home_team_id"], ["teams.id"], name=op.f("fk_fixtures_home_team_id")),
         sa.ForeignKeyConstraint(["league_id"], ["leagues.id"], name=op.f("fk_fixtures_league_id")),
@@ -451,13 +465,22 @@ def upgrade() -> None:
         sa.Column(
             "status",
             sa.Enum(
-                "pending", "accepted", name="leagueteamstatus", native_enum=False, create_constraint=True, length=32
+                "pending",
+                "accepted",
+                "withdrawn",
+                name="leagueteamstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
             ),
             nullable=False,
         ),
+        sa.Column("is_requested_by_team", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("claim_code", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(["league_id"], ["leagues.id"], name=op.f("fk_league_teams_league_id")),
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_league_teams_team_id")),
         sa.PrimaryKeyConstraint("league_id", "team_id", name=op.f("pk_league_teams")),
+        sa.UniqueConstraint("claim_code", name=op.f("uq_league_teams_claim_code")),
     )
     op.create_index(op.f("ix_league_teams_team_id"), "league_teams", ["team_id"], unique=False)
     op.create_table(
@@ -525,6 +548,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("fixture_id", "user_id", name=op.f("pk_appearances")),
     )
     op.create_index(op.f("ix_appearances_user_id"), "appearances", ["user_id"], unique=False)
+    op.create_table(
+        "fixture_scorers",
+        sa.Column("fixture_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("search_name", sa.Text(), nullable=True),
+        sa.Column("goals", sa.Integer(), nullable=False),
+        sa.CheckConstraint("goals > 0", name=op.f("ck_fixture_scorers_positive_goals")),
+        sa.CheckConstraint("num_nonnulls(user_id, name) = 1", name=op.f("ck_fixture_scorers_user_or_name")),
+        sa.ForeignKeyConstraint(
+            ["fixture_id"], ["fixtures.id"], name=op.f("fk_fixture_scorers_fixture_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_fixture_scorers_team_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_fixture_scorers_user_id")),
+        sa.PrimaryKeyConstraint("fixture_id", "sort_index", name=op.f("pk_fixture_scorers")),
+    )
+    op.create_table(
+        "points_adjustments",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("league_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("points <> 0", name=op.f("ck_points_adjustments_nonzero_points")),
+        sa.ForeignKeyConstraint(
+            ["league_id", "team_id"],
+            ["league_teams.league_id", "league_teams.team_id"],
+            name=op.f("fk_points_adjustments_league_id_team_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_points_adjustments")),
+    )
+    op.create_index(
+        op.f("ix_points_adjustments_league_id_team_id"), "points_adjustments", ["league_id", "team_id"], unique=False
+    )
     op.create_table(
         "team_events",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),

@@ -1,0 +1,64 @@
+"""Reads entries, and the teams that an admin can add."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from cornerflag.core.database import Transaction
+from cornerflag.core.errors import NotFoundError
+from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.league_entries.schemas import TeamCandidateResponse
+from cornerflag.leagues.queries import build_entry_response, select_entries
+from cornerflag.leagues.schemas import LeagueEntryResponse
+from cornerflag.models.city import City
+from cornerflag.models.league import League, LeagueTeam, LeagueTeamStatus
+from cornerflag.models.team import Team
+from cornerflag.teams.queries import MEMBER_COUNT
+
+IS_CURRENT_ENTRY = LeagueTeam.status != LeagueTeamStatus.WITHDRAWN
+
+
+async def get_entry(tx: Transaction, *, league_id: UUID, team_id: UUID, status: LeagueTeamStatus) -> LeagueTeam:
+    """Return the entry with its team. Raises NotFoundError unless it exists and has this status."""
+    entry = await tx.session.scalar(
+        select(LeagueTeam)
+        .options(joinedload(LeagueTeam.team, innerjoin=True))
+        .where(LeagueTeam.league_id == league_id, LeagueTeam.team_id == team_id, LeagueTeam.status == status)
+    )
+    if entry is None:
+        raise NotFoundError(f"team {team_id} has no {status} entry in league {league_id}")
+    return entry
+
+
+async def get_entry_response(
+    tx: Transaction, *, entry: LeagueTeam, viewer_id: UUID, is_admin: bool
+) -> LeagueEntryResponse:
+    result = await tx.session.execute(
+        select_entries(viewer_id).where(LeagueTeam.league_id == entry.league_id, LeagueTeam.team_id == entry.team_id)
+    )
+    return build_entry_response(*result.one(), is_admin=is_admin)
+
+
+async def search_team_candidates(
+    tx: Transaction, *, league: League, query: str, page: PageRequest
+) -> Page[TeamCandidateResponse]:
+    """List registered teams outside the league: those that match query, or else those of the league's city."""
+    entered_team_ids = select(LeagueTeam.team_id).where(LeagueTeam.league_id == league.id, IS_CURRENT_ENTRY)
+    name_filters = [Team.search_name.contains(word, autoescape=True) for word in query.split()]
+    statement = (
+        select(Team, City.name, MEMBER_COUNT)
+        .join(City, City.id == Team.city_id)
+        .where(Team.closed_at.is_(None), Team.id.not_in(entered_team_ids), MEMBER_COUNT > 0)
+        .where(*(name_filters or [Team.city_id == league.city_id]))
+    )
+    rows, next_cursor = await fetch_page(
+        tx.session, statement, order_by=[Team.city_id != league.city_id, Team.search_name, Team.id], page=page
+    )
+    candidates = [
+        TeamCandidateResponse(
+            id=team.id, name=team.name, crest_url=team.crest_url, city_name=city_name, member_count=member_count
+        )
+        for team, city_name, member_count in rows
+    ]
+    return Page(items=candidates, next_cursor=next_cursor)
