@@ -4,10 +4,12 @@ from sqlalchemy import select
 
 from cornerflag.models.user import User
 from cornerflag.runtime import Runtime
+from dev.seed.bookings import seed_bookings
 from dev.seed.community import seed_community
 from dev.seed.friends import seed_friends
 from dev.seed.invites import seed_invites
 from dev.seed.leagues import seed_leagues
+from dev.seed.venues import seed_venues
 
 
 async def seed_empty_database(runtime: Runtime) -> None:
@@ -17,4 +19,6 @@ async def seed_empty_database(runtime: Runtime) -> None:
         community = await seed_community(tx, runtime)
         await seed_friends(tx, community)
         await seed_invites(tx, community)
+        await seed_venues(tx, community)
         await seed_leagues(tx, community)
+        await seed_bookings(tx, community)

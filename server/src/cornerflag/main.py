@@ -9,7 +9,17 @@ from cornerflag.core.settings import Settings
 from cornerflag.core.sockets import create_socket_server
 from cornerflag.gateways import Gateways
 from cornerflag.gateways.mail import SmtpMailGateway
+from cornerflag.gateways.payment import PaymentGateway
 from cornerflag.gateways.push import SocketPushGateway
+from cornerflag.gateways.stripe_payment import StripePaymentGateway
+
+
+def create_payment_gateway(settings: Settings) -> PaymentGateway | None:
+    if not (settings.stripe_secret_key and settings.stripe_publishable_key):
+        return None
+    return StripePaymentGateway(
+        secret_key=settings.stripe_secret_key.get_secret_value(), public_key=settings.stripe_publishable_key
+    )
 
 
 def create_production_gateways(settings: Settings) -> Gateways:
@@ -19,7 +29,7 @@ def create_production_gateways(settings: Settings) -> Gateways:
         socket_server=socket_server,
         mail=SmtpMailGateway(settings),
         push=SocketPushGateway(socket_server),
-        payment=None,
+        payment=create_payment_gateway(settings),
     )
 
 

@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from cornerflag.auth.pages import router as auth_page_router
 from cornerflag.auth.router import router as auth_router
 from cornerflag.blocks.router import router as blocks_router
+from cornerflag.bookings.router import router as bookings_router
 from cornerflag.cities.router import router as cities_router
 from cornerflag.fixtures.router import router as fixtures_router
 from cornerflag.friends.router import router as friends_router
@@ -20,10 +21,14 @@ from cornerflag.realtime.socket_handlers import register_socket_handlers as regi
 from cornerflag.reports.router import router as reports_router
 from cornerflag.standings.router import router as standings_router
 from cornerflag.teams.router import router as teams_router
+from cornerflag.venue_admin.router import router as venue_admin_router
+from cornerflag.venue_search.router import router as venue_search_router
+from cornerflag.venues.router import router as venues_router
 
 API_ROUTERS: list[APIRouter] = [
     auth_router,
     blocks_router,
+    bookings_router,
     cities_router,
     fixtures_router,
     friends_router,
@@ -37,6 +42,9 @@ API_ROUTERS: list[APIRouter] = [
     reports_router,
     standings_router,
     teams_router,
+    venue_admin_router,
+    venue_search_router,
+    venues_router,
 ]
 PAGE_ROUTERS: list[APIRouter] = [auth_page_router, invites_page_router]
 SOCKET_HANDLER_REGISTRATIONS = [register_realtime_handlers]

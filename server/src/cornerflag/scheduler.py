@@ -5,10 +5,11 @@ from datetime import UTC, datetime
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from cornerflag.auth import jobs as auth_jobs
+from cornerflag.bookings import jobs as bookings_jobs
 from cornerflag.runtime import Job, Runtime
 
 # Notification delivery is last, so that run_all_jobs also delivers what the other jobs create.
-JOBS: list[Job] = [*auth_jobs.JOBS]
+JOBS: list[Job] = [*auth_jobs.JOBS, *bookings_jobs.JOBS]
 
 
 def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:

@@ -21,3 +21,7 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     smtp_use_tls: bool = False
     mail_from: str = "Cornerflag <no-reply@localhost>"
+
+    # Online booking is available only when both are set.
+    stripe_secret_key: SecretStr | None = None
+    stripe_publishable_key: str | None = None

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -117,15 +118,29 @@ def upgrade() -> None:
         "venues",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), server_default="", nullable=False),
         sa.Column("city_id", sa.Integer(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "surface",
+            sa.Enum(
+                "artificial", "grass", "hard", name="surface", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("facilities", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("open_hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_venues_city_id")),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_venues_photo_id"), ondelete="SET NULL"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_venues")),
     )
     op.create_index(op.f("ix_venues_city_id"), "venues", ["city_id"], unique=False)
+    op.create_index(op.f("ix_venues_lat_lng"), "venues", ["lat", "lng"], unique=False)
+    op.create_index(op.f("ix_venues_photo_id"), "venues", ["photo_id"], unique=False)
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -278,6 +293,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("size", sa.Integer(), nullable=False),
+        sa.Column("slot_minutes", sa.Integer(), nullable=False),
+        sa.Column("price_per_slot", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("peak_prices", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("price_per_slot > 0", name=op.f("ck_pitches_positive_price")),
+        sa.CheckConstraint("size IN (5, 7, 11)", name=op.f("ck_pitches_size")),
+        sa.CheckConstraint("slot_minutes BETWEEN 30 AND 180", name=op.f("ck_pitches_slot_minutes")),
         sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_pitches_venue_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pitches")),
     )
@@ -387,8 +411,16 @@ def upgrade() -> None:
     op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "online", "phone", "closure", name="bookingkind", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
         sa.Column("pitch_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("team_id", sa.Uuid(), nullable=True),
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
@@ -407,10 +439,40 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("held_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("note", sa.Text(), server_default="", nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("pitch_id"), "="),
+            (sa.text("tstzrange(starts_at, ends_at)"), "&&"),
+            where=sa.text("status IN ('held', 'paid')"),
+            using="gist",
+            name="ex_bookings_overlap",
+        ),
+        sa.CheckConstraint("(kind = 'online') = (user_id IS NOT NULL)", name=op.f("ck_bookings_user_if_online")),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_bookings_positive_duration")),
         sa.ForeignKeyConstraint(["pitch_id"], ["pitches.id"], name=op.f("fk_bookings_pitch_id")),
-        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_bookings_team_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_bookings_team_id"), ondelete="SET NULL"),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bookings_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_index(
+        "ix_bookings_held_until",
+        "bookings",
+        ["held_until"],
+        unique=False,
+        postgresql_where=sa.text("held_until IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_bookings_pitch_id_ends_at"), "bookings", ["pitch_id", "ends_at"], unique=False)
+    op.create_index(op.f("ix_bookings_user_id_starts_at"), "bookings", ["user_id", "starts_at"], unique=False)
+    op.create_index(
+        "uq_bookings_user_hold",
+        "bookings",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'held' AND held_until IS NOT NULL"),
     )
     op.create_table(
         "fixtures",
@@ -565,6 +627,41 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_fixture_scorers_team_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_fixture_scorers_user_id")),
         sa.PrimaryKeyConstraint("fixture_id", "sort_index", name=op.f("pk_fixture_scorers")),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("intent_id", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "created",
+                "capturing",
+                "captured",
+                "voiding",
+                "voided",
+                "refunding",
+                "refunded",
+                name="paymentstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("settle_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("card_brand", sa.Text(), nullable=True),
+        sa.Column("card_last4", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["booking_id"], ["bookings.id"], name=op.f("fk_payments_booking_id")),
+        sa.PrimaryKeyConstraint("booking_id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("intent_id", name=op.f("uq_payments_intent_id")),
+    )
+    op.create_index(
+        "ix_payments_unsettled",
+        "payments",
+        ["settle_at"],
+        unique=False,
+        postgresql_where=sa.text("settle_at IS NOT NULL"),
     )
     op.create_table(
         "points_adjustments",

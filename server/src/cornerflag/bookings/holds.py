@@ -1,0 +1,103 @@
+"""Creates and expires the holds that reserve a slot during checkout."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from cornerflag.access.team_roles import require_team_manager
+from cornerflag.access.venue_roles import get_listed_pitch
+from cornerflag.bookings.errors import HoldExpiredError, InvalidSlotError, SlotUnavailableError
+from cornerflag.bookings.schemas import HoldRequest
+from cornerflag.bookings.state import lock_booking, lock_bookings, publish_booking_change, set_booking_status
+from cornerflag.core.database import Transaction
+from cornerflag.models.booking import Booking, BookingStatus
+from cornerflag.models.user import User
+from cornerflag.models.venue import Pitch
+from cornerflag.venues.service import lock_pitches
+from cornerflag.venues.slots import TimeRange, calculate_slot_price, find_bookable_slot
+
+HOLD_DURATION = timedelta(minutes=10)
+
+
+async def expire_booking_holds(tx: Transaction, condition: ColumnElement[bool]) -> None:
+    """Store `expired` for the matching lapsed holds, which takes them out of the exclusion constraint."""
+    venue_id = select(Pitch.venue_id).where(Pitch.id == Booking.pitch_id).correlate(Booking).scalar_subquery()
+    rows = await tx.session.execute(
+        update(Booking)
+        .where(condition, Booking.held_until <= tx.now)
+        .values(status=BookingStatus.EXPIRED, held_until=None)
+        .returning(venue_id, Booking.user_id)
+        .execution_options(synchronize_session=False)
+    )
+    for expired_venue_id, user_id in rows:
+        publish_booking_change(tx, venue_id=expired_venue_id, user_id=user_id)
+
+
+async def lock_own_holds(tx: Transaction, *, user_id: UUID, pitch_id: UUID) -> list[Booking]:
+    """Lock the user, then the pitches, then the user's live holds. Every hold request uses this order."""
+    await tx.session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    is_own_hold = (Booking.user_id == user_id) & (Booking.status == BookingStatus.HELD)
+    held_pitch_ids = list(await tx.session.scalars(select(Booking.pitch_id).where(is_own_hold)))
+    pitch_ids = [pitch_id, *held_pitch_ids]
+    await lock_pitches(tx, Pitch.id.in_(pitch_ids))
+    await expire_booking_holds(tx, Booking.pitch_id.in_(pitch_ids))
+    return await lock_bookings(tx, is_own_hold) if held_pitch_ids else []
+
+
+async def insert_hold(tx: Transaction, *, pitch: Pitch, slot: TimeRange, user_id: UUID, team_id: UUID | None) -> UUID:
+    booking_id = await tx.session.scalar(
+        insert(Booking)
+        .values(
+            pitch_id=pitch.id,
+            user_id=user_id,
+            team_id=team_id,
+            starts_at=slot.starts_at,
+            ends_at=slot.ends_at,
+            status=BookingStatus.HELD,
+            amount=calculate_slot_price(pitch, slot.starts_at, pitch.venue.timezone),
+            currency=pitch.currency,
+            held_until=tx.now + HOLD_DURATION,
+        )
+        .on_conflict_do_nothing()
+        .returning(Booking.id)
+    )
+    if booking_id is None:
+        raise SlotUnavailableError(f"pitch {pitch.id} is held or booked at {slot.starts_at.isoformat()}")
+    publish_booking_change(tx, venue_id=pitch.venue_id, user_id=user_id)
+    return booking_id
+
+
+async def create_booking_hold(tx: Transaction, *, user: User, request: HoldRequest) -> UUID:
+    """Hold a slot in place of the user's previous hold, or return their existing hold on that slot.
+
+    Raises SlotUnavailableError, InvalidSlotError, NotFoundError, or ForbiddenError for a team that the
+    user does not manage. After an error, the previous hold remains.
+    """
+    if request.team_id:
+        await require_team_manager(tx, user, request.team_id)
+    own_holds = await lock_own_holds(tx, user_id=user.id, pitch_id=request.pitch_id)
+    for hold in own_holds:
+        if (hold.pitch_id, hold.starts_at) == (request.pitch_id, request.starts_at):
+            hold.team_id = request.team_id or hold.team_id
+            return hold.id
+
+    pitch = await get_listed_pitch(tx, pitch_id=request.pitch_id)
+    slot = find_bookable_slot(pitch.venue, pitch.slot_minutes, request.starts_at, tx.now)
+    if slot is None:
+        raise InvalidSlotError("startsAt", f"no bookable slot starts at {request.starts_at.isoformat()}")
+    for hold in own_holds:
+        if not hold.is_capture_pending:
+            set_booking_status(tx, hold, BookingStatus.CANCELLED)
+    return await insert_hold(tx, pitch=pitch, slot=slot, user_id=user.id, team_id=request.team_id)
+
+
+async def set_hold_team(tx: Transaction, *, booking_id: UUID, user: User, team_id: UUID | None) -> None:
+    """Raises HoldExpiredError, NotFoundError, or ForbiddenError for a team that the user does not manage."""
+    booking = await lock_booking(tx, booking_id, Booking.user_id == user.id)
+    if team_id:
+        await require_team_manager(tx, user, team_id)
+    if booking.get_status(tx.now) != BookingStatus.HELD:
+        raise HoldExpiredError(f"booking {booking_id} is no longer held")
+    booking.team_id = team_id

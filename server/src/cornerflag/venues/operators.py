@@ -1,0 +1,59 @@
+"""Manages who operates a venue."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from cornerflag.access.venue_roles import select_operator_ids
+from cornerflag.access.visibility import build_player_access, get_contactable_user
+from cornerflag.core.database import Transaction
+from cornerflag.core.pagination import Page
+from cornerflag.models.notification import NotificationKind
+from cornerflag.models.user import User
+from cornerflag.models.venue import Venue, VenueOperator
+from cornerflag.notifications.service import create_notifications
+from cornerflag.summaries import PlayerSummary, build_player_summary
+from cornerflag.venues.errors import LastOperatorError
+
+
+async def list_operators(tx: Transaction, *, venue_id: UUID, viewer_id: UUID) -> Page[PlayerSummary]:
+    rows = await tx.session.execute(
+        select(User, build_player_access(viewer_id))
+        .where(User.id.in_(select_operator_ids(venue_id)))
+        .order_by(User.search_name, User.id)
+    )
+    return Page(items=[build_player_summary(user, access) for user, access in rows])
+
+
+async def add_operator(tx: Transaction, *, venue: Venue, user_id: UUID, actor: User) -> None:
+    """Does nothing for an existing operator. Raises NotFoundError if actor may not contact the user."""
+    await get_contactable_user(tx, sender_id=actor.id, user_id=user_id)
+    added_ids = await tx.session.scalars(
+        insert(VenueOperator)
+        .values(venue_id=venue.id, user_id=user_id)
+        .on_conflict_do_nothing()
+        .returning(VenueOperator.user_id)
+    )
+    await create_notifications(
+        tx,
+        user_ids=added_ids,
+        kind=NotificationKind.BOOKING,
+        title=f"You now help run {venue.name}",
+        body=f"{actor.display_name} made you an operator.",
+        link=f"venue-admin/{venue.id}",
+    )
+    tx.publish_user_change([user_id], "venues")
+
+
+async def remove_operator(tx: Transaction, *, venue_id: UUID, user_id: UUID) -> None:
+    """Raises LastOperatorError if the venue would have no operator."""
+    operator_ids = await tx.session.scalars(
+        select_operator_ids(venue_id).order_by(VenueOperator.user_id).with_for_update()
+    )
+    if list(operator_ids) == [user_id]:
+        raise LastOperatorError(f"user {user_id} is the only operator of venue {venue_id}")
+    await tx.session.execute(
+        delete(VenueOperator).where(VenueOperator.venue_id == venue_id, VenueOperator.user_id == user_id)
+    )
+    tx.publish_user_change([user_id], "venues", "slots")
