@@ -4,6 +4,7 @@ import { auth, authErrors } from './auth';
 import { common, commonErrors } from './common';
 import { friends } from './friends';
 import { invites } from './invites';
+import { leagues, leaguesErrors } from './leagues';
 import { me } from './me';
 import { safety } from './safety';
 import { teams, teamsErrors } from './teams';
@@ -12,7 +13,8 @@ const errors = {
   ...accountErrors,
   ...authErrors,
   ...commonErrors,
+  ...leaguesErrors,
   ...teamsErrors,
 } satisfies Record<ErrorCode, string>;
 
-export const en = { account, auth, common, friends, invites, me, safety, teams, errors };
+export const en = { account, auth, common, friends, invites, leagues, me, safety, teams, errors };
