@@ -29,6 +29,15 @@ export const browserShareSheet: ShareSheet = {
     paragraph.style.cssText = 'white-space:pre-wrap;overflow-wrap:anywhere';
     return showShareDialog(paragraph);
   },
+  shareJsonFile({ content, fileName }) {
+    const href = URL.createObjectURL(
+      new Blob([JSON.stringify(content, null, 2)], { type: 'application/json' }),
+    );
+    const download = `${fileName}.json`;
+    return showShareDialog(
+      Object.assign(document.createElement('a'), { href, download, textContent: download }),
+    );
+  },
   shareImage({ dataUri, fileName }) {
     const image = Object.assign(new Image(), { src: dataUri, alt: fileName });
     image.style.cssText = 'max-width:100%;max-height:60vh;margin:auto;border-radius:12px';

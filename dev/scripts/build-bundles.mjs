@@ -29,7 +29,8 @@ function buildBundle(platform) {
 }
 
 function verifyBundleContents(bundlePath) {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const { sections } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sources = sections.flatMap(section => section.map.sources);
   const forbiddenSource = sources.find(source =>
     FORBIDDEN_SOURCE_PATTERN.test(relative('.', source)),
   );

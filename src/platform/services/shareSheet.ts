@@ -5,8 +5,9 @@ export type SharedImage = {
   fileName: string;
 };
 
-/** Both functions also resolve when the user dismisses the sheet. */
+/** Each function also resolves when the user dismisses the sheet. */
 export type ShareSheet = {
   shareText(message: string): Promise<void>;
   shareImage(image: SharedImage): Promise<void>;
+  shareJsonFile(file: { content: unknown; fileName: string }): Promise<void>;
 };

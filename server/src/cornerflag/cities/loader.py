@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from cornerflag.core.text import normalize_search_text
 from cornerflag.models.city import City, CityName
 
-PRIMARY_NAME_WEIGHT = 5
+PRIMARY_NAME_WEIGHT = 20
 
 
 async def load_cities(connection: AsyncConnection) -> None:

@@ -9,7 +9,7 @@ from cornerflag.models.city import City, CityName
 from cornerflag.models.venue import Venue
 from cornerflag.summaries import VenueSummary
 
-EXACT_MATCH_WEIGHT = 30
+EXACT_MATCH_WEIGHT = 50
 
 
 async def get_city(tx: Transaction, *, city_id: int) -> City:

@@ -55,7 +55,7 @@ export function ListRow({
   );
   const label = accessibilityLabel ?? (subtitle ? `${title}, ${subtitle}` : title);
   return (
-    <Row style={styles.row}>
+    <Row gap="xs" style={styles.row}>
       {onPress ? (
         <Pressable role="button" label={label} onPress={() => onPress()} style={styles.content}>
           {content}
@@ -69,7 +69,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg },
+  row: { paddingHorizontal: spacing.md },
   content: {
     flex: 1,
     minHeight: sizes.row,

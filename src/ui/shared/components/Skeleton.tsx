@@ -45,5 +45,5 @@ export function SkeletonDetail(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { height: sizes.row, paddingHorizontal: spacing.lg },
+  row: { height: sizes.row, paddingHorizontal: spacing.md },
 });

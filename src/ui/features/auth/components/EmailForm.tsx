@@ -14,12 +14,15 @@ type EmailFormProps = {
   submitLabel: string;
   defaultEmail?: string;
   onSubmit(email: string): Promise<unknown>;
-  children: ReactNode;
+  /** Shown above the field. `children` are shown below it. */
+  intro: ReactNode;
+  children?: ReactNode;
 };
 
 export function EmailForm({
   defaultEmail = '',
   onSubmit,
+  intro,
   children,
   ...screen
 }: EmailFormProps): ReactNode {
@@ -30,13 +33,14 @@ export function EmailForm({
   const submitForm = useFormSubmit(form, ({ email }) => onSubmit(email));
   return (
     <FormScreen {...screen} form={form} onSubmit={submitForm}>
-      {children}
+      {intro}
       <EmailField
         control={form.control}
         name="email"
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
+      {children}
     </FormScreen>
   );
 }

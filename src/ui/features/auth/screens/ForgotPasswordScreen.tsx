@@ -34,12 +34,13 @@ export function ForgotPasswordScreen({
       submitLabel={t('auth.reset.send')}
       defaultEmail={route.params?.email}
       onSubmit={requestReset.mutateAsync}
-    >
-      <IntroCard
-        icon="lock-reset"
-        title={t('auth.reset.headline')}
-        message={t('auth.reset.message')}
-      />
-    </EmailForm>
+      intro={
+        <IntroCard
+          icon="lock-reset"
+          title={t('auth.reset.headline')}
+          message={t('auth.reset.message')}
+        />
+      }
+    />
   );
 }

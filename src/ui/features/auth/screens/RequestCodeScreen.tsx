@@ -18,12 +18,14 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
       submitLabel={t('auth.code.send')}
       defaultEmail={route.params?.email}
       onSubmit={sendCode}
+      intro={
+        <IntroCard
+          icon="email-fast-outline"
+          title={t('auth.code.headline')}
+          message={t('auth.code.message')}
+        />
+      }
     >
-      <IntroCard
-        icon="email-fast-outline"
-        title={t('auth.code.headline')}
-        message={t('auth.code.message')}
-      />
       <RulesNotice />
     </EmailForm>
   );

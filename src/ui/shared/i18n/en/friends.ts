@@ -13,7 +13,7 @@ export const friends = {
   withdrawMessage: '{{name}} will no longer be able to accept it.',
   requested: 'Requested',
   requestSent: 'Request sent',
-  requestReceived: 'Wants to be friends',
+  requestReceived: 'Friend request',
   remove: 'Remove friend',
   removeTitle: 'Remove {{name}}?',
   removeMessage: "You'll stop seeing each other's activity.",

@@ -61,7 +61,7 @@ export const teams = {
     regenerate: 'Make a new code',
     regenerateTitle: 'Make a new code?',
     regenerateMessage: 'The current code and link will stop working. The new ones last 7 days.',
-    copy: 'Copy code',
+    copy: 'Copy',
     copied: 'Code copied',
     share: 'Share link',
     shareMessage: 'Join {{team}} on Cornerflag with the code {{code}}: {{url}}',
