@@ -6,9 +6,11 @@ from cornerflag.models.user import User
 from cornerflag.runtime import Runtime
 from dev.seed.bookings import seed_bookings
 from dev.seed.community import seed_community
+from dev.seed.events import seed_events
 from dev.seed.friends import seed_friends
 from dev.seed.invites import seed_invites
 from dev.seed.leagues import seed_leagues
+from dev.seed.notifications import seed_notifications
 from dev.seed.venues import seed_venues
 
 
@@ -22,3 +24,5 @@ async def seed_empty_database(runtime: Runtime) -> None:
         await seed_venues(tx, community)
         await seed_leagues(tx, community)
         await seed_bookings(tx, community)
+        await seed_events(tx, community)
+        await seed_notifications(tx, community)

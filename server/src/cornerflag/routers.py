@@ -6,18 +6,24 @@ from cornerflag.auth.pages import router as auth_page_router
 from cornerflag.auth.router import router as auth_router
 from cornerflag.blocks.router import router as blocks_router
 from cornerflag.bookings.router import router as bookings_router
+from cornerflag.calendars.pages import router as calendars_page_router
+from cornerflag.calendars.router import router as calendars_router
 from cornerflag.cities.router import router as cities_router
+from cornerflag.events.router import router as events_router
 from cornerflag.fixtures.router import router as fixtures_router
 from cornerflag.friends.router import router as friends_router
+from cornerflag.home.router import router as home_router
 from cornerflag.invites.pages import router as invites_page_router
 from cornerflag.invites.router import router as invites_router
 from cornerflag.league_directory.router import router as league_directory_router
 from cornerflag.league_entries.router import router as league_entries_router
 from cornerflag.leagues.router import router as leagues_router
+from cornerflag.notifications.router import router as notifications_router
 from cornerflag.photos.router import router as photos_router
 from cornerflag.player_search.router import router as player_search_router
 from cornerflag.profiles.router import router as profiles_router
 from cornerflag.realtime.socket_handlers import register_socket_handlers as register_realtime_handlers
+from cornerflag.reminders.router import router as reminders_router
 from cornerflag.reports.router import router as reports_router
 from cornerflag.standings.router import router as standings_router
 from cornerflag.teams.router import router as teams_router
@@ -29,16 +35,21 @@ API_ROUTERS: list[APIRouter] = [
     auth_router,
     blocks_router,
     bookings_router,
+    calendars_router,
     cities_router,
+    events_router,
     fixtures_router,
     friends_router,
+    home_router,
     invites_router,
     league_directory_router,
     league_entries_router,
     leagues_router,
+    notifications_router,
     photos_router,
     player_search_router,
     profiles_router,
+    reminders_router,
     reports_router,
     standings_router,
     teams_router,
@@ -46,5 +57,5 @@ API_ROUTERS: list[APIRouter] = [
     venue_search_router,
     venues_router,
 ]
-PAGE_ROUTERS: list[APIRouter] = [auth_page_router, invites_page_router]
+PAGE_ROUTERS: list[APIRouter] = [auth_page_router, calendars_page_router, invites_page_router]
 SOCKET_HANDLER_REGISTRATIONS = [register_realtime_handlers]

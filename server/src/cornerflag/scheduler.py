@@ -6,10 +6,19 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from cornerflag.auth import jobs as auth_jobs
 from cornerflag.bookings import jobs as bookings_jobs
+from cornerflag.events import jobs as events_jobs
+from cornerflag.notifications import jobs as notifications_jobs
+from cornerflag.reminders import jobs as reminders_jobs
 from cornerflag.runtime import Job, Runtime
 
 # Notification delivery is last, so that run_all_jobs also delivers what the other jobs create.
-JOBS: list[Job] = [*auth_jobs.JOBS, *bookings_jobs.JOBS]
+JOBS: list[Job] = [
+    *auth_jobs.JOBS,
+    *bookings_jobs.JOBS,
+    *events_jobs.JOBS,
+    *reminders_jobs.JOBS,
+    *notifications_jobs.JOBS,
+]
 
 
 def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:

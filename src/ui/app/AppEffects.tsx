@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 import { useSessionStore } from '@data/auth/session';
 import { startConnectivityMonitor } from '@data/offline/connectivity';
 import { connectSocket } from '@data/realtime/socket';
+import { startForegroundSync } from '@data/reminders/notificationSync';
+import { usePlatform } from '@ui/shared/hooks/usePlatform';
 
 function useIsForeground(): boolean {
   const [appState, setAppState] = useState(AppState.currentState);
@@ -16,6 +18,7 @@ function useIsForeground(): boolean {
 
 /** Runs the work that belongs to no screen. */
 export function AppEffects(): ReactNode {
+  const services = usePlatform();
   const isForeground = useIsForeground();
   const token = useSessionStore(state => state.credentials?.token);
 
@@ -25,5 +28,6 @@ export function AppEffects(): ReactNode {
     () => (isForeground && token ? connectSocket(token) : undefined),
     [isForeground, token],
   );
+  useEffect(() => (token ? startForegroundSync(services) : undefined), [token, services]);
   return null;
 }

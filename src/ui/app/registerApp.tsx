@@ -5,6 +5,7 @@ import { configureApiClient } from '@data/api/client';
 import { restoreSession } from '@data/auth/session';
 import { configureSocket } from '@data/realtime/socket';
 import type { PlatformServices } from '@platform/services';
+import { initializeNotifications } from '@ui/features/notifications';
 import { name as appName } from '../../../app.json';
 import { App } from './App';
 
@@ -13,6 +14,8 @@ export function registerApp(services: PlatformServices): void {
   services.crashReporter.startReporting();
   configureApiClient(services.buildSettings.apiUrl);
   configureSocket(services.buildSettings.apiUrl);
-  restoreSession(services.tokenStorage).catch(services.crashReporter.reportError);
+  const { reportError } = services.crashReporter;
+  const sessionRestoration = restoreSession(services.tokenStorage).catch(reportError);
+  initializeNotifications(services, sessionRestoration).catch(reportError);
   AppRegistry.registerComponent(appName, () => () => <App services={services} />);
 }

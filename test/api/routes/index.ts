@@ -1,7 +1,10 @@
 import type { FakeRouter } from '../FakeRouter';
 import { registerAccountRoutes } from './account';
+import { registerEventsRoutes } from './events';
 import { registerFriendsRoutes } from './friends';
+import { registerHomeRoutes } from './home';
 import { registerInvitesRoutes } from './invites';
+import { registerNotificationsRoutes } from './notifications';
 import { registerPlayerSearchRoutes } from './playerSearch';
 import { registerTeamsRoutes } from './teams';
 
@@ -9,8 +12,11 @@ import { registerTeamsRoutes } from './teams';
 export function registerRoutes(router: FakeRouter) {
   return {
     ...registerAccountRoutes(router),
+    ...registerEventsRoutes(router),
     ...registerFriendsRoutes(router),
+    ...registerHomeRoutes(router),
     ...registerInvitesRoutes(router),
+    ...registerNotificationsRoutes(router),
     ...registerPlayerSearchRoutes(router),
     ...registerTeamsRoutes(router),
   };

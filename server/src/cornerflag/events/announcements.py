@@ -5,12 +5,12 @@ from uuid import UUID
 from cornerflag.access.team_roles import select_member_ids
 from cornerflag.core.database import Transaction
 from cornerflag.events.propagation import propagate_event_changes
-from cornerflag.events.snapshots import list_event_snapshots
 from cornerflag.models.event import TeamEvent
 from cornerflag.models.notification import NotificationKind
 from cornerflag.models.team import Membership
 from cornerflag.notifications.service import create_notifications
 from cornerflag.schedule.columns import match_ids
+from cornerflag.schedule.snapshots import list_event_snapshots
 from cornerflag.schedule.text import AVAILABILITY_QUESTION
 
 

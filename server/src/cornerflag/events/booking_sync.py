@@ -8,7 +8,7 @@ from cornerflag.core.database import Transaction
 from cornerflag.events.announcements import announce_new_events
 from cornerflag.events.availability_requests import calculate_automatic_request_time
 from cornerflag.events.locks import lock_teams
-from cornerflag.events.service import cancel_events
+from cornerflag.events.service import delete_events
 from cornerflag.models.booking import Booking, BookingStatus
 from cornerflag.models.event import EventType, TeamEvent
 from cornerflag.models.venue import Pitch
@@ -47,6 +47,6 @@ async def sync_booking_event(tx: Transaction, *, booking_id: UUID) -> None:
         if booking.status == BookingStatus.PAID:
             await create_booking_event(tx, booking=booking)
         else:
-            await cancel_events(tx, TeamEvent.booking_id == booking_id, actor_id=booking.user_id)
+            await delete_events(tx, TeamEvent.booking_id == booking_id, actor_id=booking.user_id)
     await sync_reminders(tx, target_ids=[booking_id])
     tx.publish_user_change([booking.user_id], "events", "home")

@@ -5,8 +5,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 
-from cornerflag.events.snapshots import EventSnapshot
 from cornerflag.models.event import EventStatus
+from cornerflag.schedule.snapshots import EventSnapshot
 from cornerflag.schedule.text import format_date_time
 
 

@@ -1,20 +1,20 @@
 """Mirrors league fixtures into both teams' schedules."""
 
 from collections.abc import Collection
-from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import case, delete, literal, select, tuple_, union_all
+from sqlalchemy import case, literal, select, tuple_, union_all
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.core.database import Transaction
 from cornerflag.events.availability_requests import AUTOMATIC_REQUEST_LEAD_TIME
 from cornerflag.events.locks import lock_teams
 from cornerflag.events.propagation import propagate_event_changes
-from cornerflag.events.snapshots import list_event_snapshots
-from cornerflag.models.event import EventStatus, EventType, TeamEvent
+from cornerflag.events.service import delete_events
+from cornerflag.models.event import EventType, TeamEvent
 from cornerflag.models.fixture import Fixture
 from cornerflag.schedule.columns import match_ids
+from cornerflag.schedule.snapshots import list_event_snapshots
 
 TEAM_ID_COLUMNS = (Fixture.home_team_id, Fixture.away_team_id)
 MIRRORED_COLUMN_NAMES = ("starts_at", "ends_at", "venue_id", "status")
@@ -73,8 +73,4 @@ async def sync_fixture_events(tx: Transaction, *, fixture_ids: Collection[UUID])
 async def delete_fixture_events(tx: Transaction, *, fixture_ids: Collection[UUID]) -> None:
     """Delete the events and reminders of fixtures that are about to be deleted, and tell their players."""
     await lock_fixture_teams(tx, fixture_ids=fixture_ids)
-    is_fixture_event = match_ids(TeamEvent.fixture_id, fixture_ids)
-    before = await list_event_snapshots(tx, is_fixture_event)
-    await tx.session.execute(delete(TeamEvent).where(is_fixture_event))
-    after = [replace(event, status=EventStatus.CANCELLED, revision=event.revision + 1) for event in before]
-    await propagate_event_changes(tx, before=before, after=after, is_deletion=True)
+    await delete_events(tx, match_ids(TeamEvent.fixture_id, fixture_ids), actor_id=None)

@@ -113,3 +113,20 @@ class EventDetailResponse(EventResponse):
 
 class AvailabilityRequestResponse(ResponseModel):
     recipient_count: int
+
+
+class AgendaBooking(ResponseModel):
+    id: UUID
+    starts_at: datetime
+    ends_at: datetime
+    timezone: str
+    location_name: str
+    reminder_lead_hours: list[int]
+
+
+class AgendaItem(ResponseModel):
+    """Holds an event, or a booking that is in none of the user's team schedules."""
+
+    id: UUID
+    event: EventResponse | None
+    booking: AgendaBooking | None

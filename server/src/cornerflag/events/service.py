@@ -1,9 +1,10 @@
 """Creates, edits and cancels a team's events."""
 
+from dataclasses import replace
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, select, update
+from sqlalchemy import ColumnElement, and_, delete, select, update
 
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError
@@ -14,12 +15,12 @@ from cornerflag.events.locks import lock_event, lock_teams
 from cornerflag.events.propagation import propagate_event_changes
 from cornerflag.events.recurrence import list_weekly_start_times, shift_start_time
 from cornerflag.events.schemas import CreateEventRequest, EventDetailsRequest, SeriesScope, UpdateEventRequest
-from cornerflag.events.snapshots import list_event_snapshots
 from cornerflag.models.city import City
 from cornerflag.models.event import EventStatus, TeamEvent
 from cornerflag.models.team import Team
 from cornerflag.models.venue import Venue
 from cornerflag.schedule.columns import IS_SCHEDULED, match_ids
+from cornerflag.schedule.snapshots import list_event_snapshots
 
 MAX_EVENT_DURATION = timedelta(days=14)
 
@@ -143,3 +144,11 @@ async def cancel_upcoming_team_events(tx: Transaction, *, team_id: UUID) -> None
     """Cancel the upcoming events of a team that closes. Only members who are still active are told."""
     await lock_teams(tx, team_ids=[team_id])
     await cancel_events(tx, and_(TeamEvent.team_id == team_id, TeamEvent.starts_at > tx.now), actor_id=None)
+
+
+async def delete_events(tx: Transaction, condition: ColumnElement[bool], *, actor_id: UUID | None) -> None:
+    """Delete the matching events, and announce them as cancelled. The caller holds their teams' row locks."""
+    before = await list_event_snapshots(tx, condition)
+    await tx.session.execute(delete(TeamEvent).where(condition))
+    after = [replace(event, status=EventStatus.CANCELLED, revision=event.revision + 1) for event in before]
+    await propagate_event_changes(tx, before=before, after=after, actor_id=actor_id, is_deletion=True)

@@ -26,6 +26,7 @@ class Notification(Base):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at"),
+        Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
         Index("ix_notifications_undelivered", "created_at", postgresql_where=text("delivered_at IS NULL")),
     )
 

@@ -26,7 +26,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import distinct_on, insert
 
 from cornerflag.core.database import Transaction
-from cornerflag.models.booking import Booking, BookingStatus
+from cornerflag.models.booking import Booking
 from cornerflag.models.event import Availability, AvailabilityAnswer, TeamEvent
 from cornerflag.models.reminder import Reminder, ReminderTargetType
 from cornerflag.models.team import Membership
@@ -34,6 +34,7 @@ from cornerflag.schedule.columns import (
     EVENT_TARGET_ID,
     IS_EVENT_MEMBERSHIP,
     IS_MEMBER_AVAILABILITY,
+    IS_PAID_BOOKING,
     IS_PERSONAL_BOOKING,
     IS_SCHEDULED,
     match_ids,
@@ -70,7 +71,7 @@ def select_participants(target_ids: Collection[UUID]) -> Subquery:
     )
     booking_users = select(
         Booking.user_id, literal(ReminderTargetType.BOOKING.value), Booking.id, null(), Booking.starts_at
-    ).where(match_ids(Booking.id, target_ids), Booking.status == BookingStatus.PAID, IS_PERSONAL_BOOKING)
+    ).where(match_ids(Booking.id, target_ids), IS_PAID_BOOKING, IS_PERSONAL_BOOKING)
     return union_all(members, booking_users).subquery("participants")
 
 

@@ -17,17 +17,18 @@ from sqlalchemy import (
     exists,
     func,
     literal,
+    select,
 )
 from sqlalchemy.orm import aliased
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
-from cornerflag.models.booking import Booking
+from cornerflag.models.booking import Booking, BookingStatus
 from cornerflag.models.city import City
 from cornerflag.models.event import Availability, EventStatus, TeamEvent
 from cornerflag.models.fixture import Fixture
 from cornerflag.models.league import League
 from cornerflag.models.team import Membership, Team
-from cornerflag.models.venue import Venue
+from cornerflag.models.venue import Pitch, Venue
 
 ColumnTs = TypeVarTuple("ColumnTs")
 
@@ -37,6 +38,7 @@ IS_SCHEDULED = TeamEvent.status == EventStatus.SCHEDULED
 IS_HOME_TEAM = Fixture.home_team_id == TeamEvent.team_id
 IS_EVENT_MEMBERSHIP = and_(Membership.team_id == TeamEvent.team_id, IS_ACTIVE_MEMBERSHIP)
 IS_MEMBER_AVAILABILITY = and_(Availability.event_id == TeamEvent.id, Availability.user_id == Membership.user_id)
+IS_PAID_BOOKING = Booking.status == BookingStatus.PAID
 # True for a booking that its user does not already see as a team's event.
 IS_PERSONAL_BOOKING = ~exists().where(
     TeamEvent.booking_id == Booking.id, IS_EVENT_MEMBERSHIP, Membership.user_id == Booking.user_id
@@ -51,6 +53,18 @@ EVENT_TITLE = func.coalesce(TeamEvent.title, OPPONENT_TITLE).cast(Text)
 EVENT_TITLE_WITH_TEAM = func.coalesce(TeamEvent.title + " · " + Team.name, Team.name + " " + OPPONENT_TITLE).cast(Text)
 EVENT_LOCATION_NAME: ColumnElement[str | None] = func.nullif(func.concat_ws(" · ", Venue.name, TeamEvent.location), "")
 EVENT_TIMEZONE = func.coalesce(Venue.timezone, City.timezone)
+
+BOOKING_DETAILS_QUERY = (
+    select(
+        Booking.id,
+        Booking.starts_at,
+        Booking.ends_at,
+        Venue.timezone,
+        (Venue.name + " · " + Pitch.name).label("location_name"),
+    )
+    .join(Pitch, Pitch.id == Booking.pitch_id)
+    .join(Venue, Venue.id == Pitch.venue_id)
+)
 
 
 def join_event_details(statement: Select[*ColumnTs]) -> Select[*ColumnTs]:

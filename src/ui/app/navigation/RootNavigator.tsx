@@ -9,6 +9,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useSessionStore } from '@data/auth/session';
 import { useMe } from '@data/queries/me';
 import { ProfileSetupScreen } from '@ui/features/account';
+import { useTappedNotification } from '@ui/features/notifications';
 import { usePlatform } from '@ui/shared/hooks/usePlatform';
 import { useTheme } from '@ui/shared/theme';
 import { buildLinkingOptions } from './linking';
@@ -25,6 +26,11 @@ function useNavigationTheme(): Theme {
       colors: { background, card: surface, text, border, primary: accent, notification: accent },
     };
   }, [colors, isDark]);
+}
+
+function TabsScreen(): ReactNode {
+  useTappedNotification();
+  return <TabNavigator />;
 }
 
 export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactNode {
@@ -51,7 +57,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         )}
         {credentials && isProfileComplete && (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Tabs" component={TabsScreen} />
             {renderRoutes('signedIn')}
           </>
         )}

@@ -1,8 +1,13 @@
-import { PendingScreen } from '@ui/shared/navigation/PendingScreen';
 import type { EventsRouteParams } from '@ui/shared/navigation/params/events';
 import type { RouteTable } from '@ui/shared/navigation/types';
+import { AgendaScreen } from './screens/AgendaScreen';
+import { CreateEventScreen } from './screens/CreateEventScreen';
+import { EditEventScreen } from './screens/EditEventScreen';
+import { EventDetailScreen } from './screens/EventDetailScreen';
 
 export const eventsRoutes: RouteTable<EventsRouteParams> = {
-  EventDetail: { component: PendingScreen, path: 'events/:eventId' },
-  CreateEvent: { component: PendingScreen, path: 'teams/:teamId/new-event' },
+  Agenda: { component: AgendaScreen, path: 'agenda' },
+  EventDetail: { component: EventDetailScreen, path: 'events/:eventId' },
+  CreateEvent: { component: CreateEventScreen, path: 'teams/:teamId/new-event', isModal: true },
+  EditEvent: { component: EditEventScreen, path: 'events/:eventId/edit', isModal: true },
 };

@@ -1,1 +1,1 @@
-export { PendingScreen as HomeScreen } from '@ui/shared/navigation/PendingScreen';
+export { HomeScreen } from './screens/HomeScreen';

@@ -1,8 +1,9 @@
-import { PendingScreen } from '@ui/shared/navigation/PendingScreen';
 import type { NotificationsRouteParams } from '@ui/shared/navigation/params/notifications';
 import type { RouteTable } from '@ui/shared/navigation/types';
+import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
+import { NotificationsScreen } from './screens/NotificationsScreen';
 
 export const notificationsRoutes: RouteTable<NotificationsRouteParams> = {
-  Notifications: { component: PendingScreen, path: 'notifications' },
-  NotificationSettings: { component: PendingScreen, path: 'settings/notifications' },
+  Notifications: { component: NotificationsScreen, path: 'notifications' },
+  NotificationSettings: { component: NotificationSettingsScreen, path: 'settings/notifications' },
 };

@@ -3,11 +3,14 @@ import { account, accountErrors } from './account';
 import { auth, authErrors } from './auth';
 import { bookings, bookingsErrors } from './bookings';
 import { common, commonErrors } from './common';
+import { events, eventsErrors } from './events';
 import { fields, fieldsErrors } from './fields';
 import { friends } from './friends';
+import { home } from './home';
 import { invites } from './invites';
 import { leagues, leaguesErrors } from './leagues';
 import { me } from './me';
+import { notifications } from './notifications';
 import { safety } from './safety';
 import { teams, teamsErrors } from './teams';
 import { venueAdmin, venueAdminErrors } from './venueAdmin';
@@ -17,6 +20,7 @@ const errors = {
   ...authErrors,
   ...bookingsErrors,
   ...commonErrors,
+  ...eventsErrors,
   ...fieldsErrors,
   ...leaguesErrors,
   ...teamsErrors,
@@ -28,11 +32,14 @@ export const en = {
   auth,
   bookings,
   common,
+  events,
   fields,
   friends,
+  home,
   invites,
   leagues,
   me,
+  notifications,
   safety,
   teams,
   venueAdmin,

@@ -1,10 +1,11 @@
-"""An event's state at one moment. Comparing two snapshots decides what members are told."""
+"""An event's state at one moment, as notifications, mail and calendars describe it."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, select
 
 from cornerflag.core.database import Transaction
 from cornerflag.models.event import EventStatus, TeamEvent
@@ -15,7 +16,7 @@ from cornerflag.schedule.columns import (
     EVENT_TITLE_WITH_TEAM,
     join_event_details,
 )
-from cornerflag.schedule.text import format_time_and_location
+from cornerflag.schedule.text import format_time, format_time_and_location
 
 
 @dataclass(frozen=True)
@@ -26,8 +27,11 @@ class EventSnapshot:
     title: str
     status: EventStatus
     starts_at: datetime
+    ends_at: datetime
     timezone: str
     location_name: str | None
+    meet_minutes_before: int | None
+    note: str | None
     revision: int
 
     def is_upcoming(self, now: datetime) -> bool:
@@ -36,8 +40,13 @@ class EventSnapshot:
     def format_time_and_location(self) -> str:
         return format_time_and_location(self.starts_at, self.timezone, self.location_name)
 
+    def format_meet_time(self) -> str | None:
+        if self.meet_minutes_before is None:
+            return None
+        return f"Meet at {format_time(self.starts_at - timedelta(minutes=self.meet_minutes_before), self.timezone)}."
 
-SNAPSHOT_QUERY = join_event_details(
+
+SNAPSHOT_QUERY: Select[*tuple[Any, ...]] = join_event_details(
     select(
         TeamEvent.id,
         TeamEvent.team_id,
@@ -45,8 +54,11 @@ SNAPSHOT_QUERY = join_event_details(
         EVENT_TITLE_WITH_TEAM,
         TeamEvent.status,
         TeamEvent.starts_at,
+        TeamEvent.ends_at,
         EVENT_TIMEZONE,
         EVENT_LOCATION_NAME,
+        TeamEvent.meet_minutes_before,
+        TeamEvent.note,
         TeamEvent.revision,
     )
 ).order_by(TeamEvent.starts_at, TeamEvent.id)

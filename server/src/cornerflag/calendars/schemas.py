@@ -1,0 +1,5 @@
+from cornerflag.core.schemas import ResponseModel
+
+
+class CalendarSubscriptionResponse(ResponseModel):
+    url: str

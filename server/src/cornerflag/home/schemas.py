@@ -1,0 +1,15 @@
+from cornerflag.core.schemas import ResponseModel
+from cornerflag.events.schemas import AgendaItem
+
+
+class HomeSchedule(ResponseModel):
+    # The next game, or the next event or booking when no game is scheduled.
+    featured: AgendaItem | None
+    # The earliest agenda items apart from the featured one.
+    upcoming: list[AgendaItem]
+
+
+class HomeResponse(ResponseModel):
+    has_team: bool
+    unread_notification_count: int
+    schedule: HomeSchedule

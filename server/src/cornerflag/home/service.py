@@ -1,0 +1,23 @@
+"""Assembles Home from its sections."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from cornerflag.access.team_roles import select_team_ids
+from cornerflag.core.database import Transaction
+from cornerflag.home.schedule import get_home_schedule
+from cornerflag.home.schemas import HomeResponse
+from cornerflag.notifications.inbox import select_unread_count
+
+
+async def get_home(tx: Transaction, *, user_id: UUID) -> HomeResponse:
+    result = await tx.session.execute(
+        select(select_team_ids(user_id).exists(), select_unread_count(user_id).scalar_subquery())
+    )
+    has_team, unread_notification_count = result.one()
+    return HomeResponse(
+        has_team=has_team,
+        unread_notification_count=unread_notification_count,
+        schedule=await get_home_schedule(tx, user_id=user_id),
+    )

@@ -1,0 +1,49 @@
+"""Reads the reminders that a phone schedules."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Integer, Label, SQLColumnExpression, func, select
+
+from cornerflag.core.database import Transaction
+from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.models.notification import NotificationKind
+from cornerflag.models.reminder import Reminder
+from cornerflag.notifications.preferences import is_kind_enabled
+from cornerflag.reminders.content import HAS_ANSWER, build_reminder_contents
+from cornerflag.reminders.schemas import ReminderResponse
+
+IS_REMINDER_ENABLED = is_kind_enabled(Reminder.user_id, NotificationKind.REMINDER)
+SECONDS_PER_HOUR = 3600
+
+
+def select_reminder_lead_hours(target_id: SQLColumnExpression[UUID], user_id: SQLColumnExpression[UUID]) -> Label[Any]:
+    """Select an array of the hours before the start at which the user's unsent reminders are due."""
+    lead_hours = (func.extract("epoch", Reminder.starts_at - Reminder.send_at) / SECONDS_PER_HOUR).cast(Integer)
+    return func.array(
+        select(lead_hours)
+        .where(Reminder.target_id == target_id, Reminder.user_id == user_id, ~Reminder.sent, IS_REMINDER_ENABLED)
+        .order_by(lead_hours.desc())
+        .scalar_subquery()
+    ).label("reminder_lead_hours")
+
+
+async def list_reminders(tx: Transaction, *, user_id: UUID, page: PageRequest) -> Page[ReminderResponse]:
+    """List the sent and unsent reminders of targets that have not started, earliest first."""
+    statement = select(Reminder, HAS_ANSWER).where(
+        Reminder.user_id == user_id, Reminder.starts_at > tx.now, IS_REMINDER_ENABLED
+    )
+    rows, next_cursor = await fetch_page(tx.session, statement, order_by=[Reminder.send_at, Reminder.id], page=page)
+    contents = await build_reminder_contents(tx, rows)
+    items = [
+        ReminderResponse(
+            **dict(contents[reminder.id]),
+            target_type=reminder.target_type,
+            target_id=reminder.target_id,
+            send_at=reminder.send_at,
+            sent=reminder.sent,
+        )
+        for reminder, _ in rows
+        if reminder.id in contents
+    ]
+    return Page(items=items, next_cursor=next_cursor)

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import type { Schemas } from '@data/api/types';
+import { useAvailability } from '@data/queries/availability';
+import type { AgendaItem, TeamEvent } from '@data/queries/events';
+import { formatDate } from '@domain/dates';
+import { joinDetails } from '@domain/names';
+import { Badge, ListRow } from '@ui/shared/components';
+import { t } from '@ui/shared/i18n';
+import { formatZonedDateTime } from '@ui/shared/i18n/formatters';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { EVENT_TYPE_ICONS } from '../eventTypeIcons';
+import { formatZonedTimeRange } from '../formatZonedTimeRange';
+import { EventBadge } from './EventBadge';
+
+const ANSWER_TONES = { yes: 'accent', no: 'neutral', maybe: 'neutral', none: 'warning' } as const;
+
+function EventRow({ event }: { event: TeamEvent }): ReactNode {
+  const navigation = useAppNavigation();
+  const answer = useAvailability(event).myAnswer ?? 'none';
+  return (
+    <ListRow
+      icon={EVENT_TYPE_ICONS[event.type]}
+      title={event.title}
+      subtitle={formatZonedDateTime(event.startsAt, event.timezone)}
+      trailing={
+        event.isAvailabilityLocked ? (
+          <EventBadge event={event} />
+        ) : (
+          <Badge label={t(`events.myAnswers.${answer}`)} tone={ANSWER_TONES[answer]} />
+        )
+      }
+      onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+    />
+  );
+}
+
+function BookingRow({ booking }: { booking: Schemas['AgendaBooking'] }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      icon="soccer-field"
+      title={booking.locationName}
+      subtitle={joinDetails(
+        formatDate(booking.startsAt, booking.timezone),
+        formatZonedTimeRange(booking),
+      )}
+      trailing={<Badge label={t('events.badges.paid')} />}
+      onPress={() => navigation.navigate('BookingReceipt', { bookingId: booking.id })}
+    />
+  );
+}
+
+export function AgendaRow({ item: { event, booking } }: { item: AgendaItem }): ReactNode {
+  return event ? <EventRow event={event} /> : booking && <BookingRow booking={booking} />;
+}

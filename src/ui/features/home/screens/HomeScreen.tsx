@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useHome } from '@data/queries/home';
+import { NotificationPermissionBanner } from '@ui/features/notifications';
+import { QueryView, Screen, ScrollContent, SkeletonDetail } from '@ui/shared/components';
+import { FindTeamSection } from '../components/FindTeamSection';
+import { HomeHeader } from '../components/HomeHeader';
+import { NextGameSection } from '../components/NextGameSection';
+import { UpcomingSection } from '../components/UpcomingSection';
+
+export function HomeScreen(): ReactNode {
+  const homeQuery = useHome();
+  return (
+    <Screen header={<HomeHeader home={homeQuery.data} />}>
+      <QueryView query={homeQuery} skeleton={<SkeletonDetail />}>
+        {home => (
+          <ScrollContent onRefresh={homeQuery.refetch}>
+            <NotificationPermissionBanner />
+            <NextGameSection home={home} />
+            <UpcomingSection home={home} />
+            <FindTeamSection home={home} />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

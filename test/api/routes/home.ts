@@ -1,0 +1,12 @@
+import type { Home } from '@data/queries/home';
+import type { FakeRouter } from '../FakeRouter';
+
+export function registerHomeRoutes(router: FakeRouter) {
+  const home: Home = {
+    hasTeam: false,
+    unreadNotificationCount: 0,
+    schedule: { featured: null, upcoming: [] },
+  };
+  router.setHandler('get', '/v1/me/home', () => home);
+  return { home };
+}
