@@ -1,9 +1,11 @@
 import type { FakeRouter } from '../FakeRouter';
 import { registerAccountRoutes } from './account';
 import { registerEventsRoutes } from './events';
+import { registerFixturesRoutes } from './fixtures';
 import { registerFriendsRoutes } from './friends';
 import { registerHomeRoutes } from './home';
 import { registerInvitesRoutes } from './invites';
+import { registerLeaguesRoutes } from './leagues';
 import { registerNotificationsRoutes } from './notifications';
 import { registerPlayerSearchRoutes } from './playerSearch';
 import { registerTeamsRoutes } from './teams';
@@ -13,9 +15,11 @@ export function registerRoutes(router: FakeRouter) {
   return {
     ...registerAccountRoutes(router),
     ...registerEventsRoutes(router),
+    ...registerFixturesRoutes(router),
     ...registerFriendsRoutes(router),
     ...registerHomeRoutes(router),
     ...registerInvitesRoutes(router),
+    ...registerLeaguesRoutes(router),
     ...registerNotificationsRoutes(router),
     ...registerPlayerSearchRoutes(router),
     ...registerTeamsRoutes(router),

@@ -5,6 +5,7 @@ import { eventsRoutes } from '@ui/features/events';
 import { fieldsRoutes } from '@ui/features/fields';
 import { friendsRoutes } from '@ui/features/friends';
 import { invitesRoutes } from '@ui/features/invites';
+import { leagueAdminRoutes } from '@ui/features/leagueAdmin';
 import { leaguesRoutes } from '@ui/features/leagues';
 import { notificationsRoutes } from '@ui/features/notifications';
 import { playersRoutes } from '@ui/features/players';
@@ -23,6 +24,7 @@ export const featureRoutes: RouteTable<FeatureRouteParams> = {
   ...fieldsRoutes,
   ...friendsRoutes,
   ...invitesRoutes,
+  ...leagueAdminRoutes,
   ...leaguesRoutes,
   ...notificationsRoutes,
   ...playersRoutes,

@@ -1,2 +1,15 @@
+export { FixtureList } from './components/FixtureList';
+export { MatchupRow } from './components/FixtureRow';
+export { MenuButton } from './components/MenuButton';
+export { TimezoneNote } from './components/TimezoneNote';
+export { PendingEntryRow } from './components/PendingEntryRow';
+export {
+  formatFixtureStatus,
+  formatFixtureTitle,
+  formatGroupTitle,
+  formatLeagueDetails,
+  formatPointsAdjustment,
+} from './formatters';
+export { hasEnoughTeams, listAcceptedTeams } from './leagueTeams';
 export { leaguesRoutes } from './routes';
-export { PendingScreen as LeaguesScreen } from '@ui/shared/navigation/PendingScreen';
+export { LeaguesScreen } from './screens/LeaguesScreen';

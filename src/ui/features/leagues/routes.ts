@@ -1,9 +1,11 @@
-import { PendingScreen } from '@ui/shared/navigation/PendingScreen';
 import type { LeaguesRouteParams } from '@ui/shared/navigation/params/leagues';
 import type { RouteTable } from '@ui/shared/navigation/types';
+import { FixtureDetailScreen } from './screens/FixtureDetailScreen';
+import { LeagueDetailScreen } from './screens/LeagueDetailScreen';
+import { TeamProfileScreen } from './screens/TeamProfileScreen';
 
 export const leaguesRoutes: RouteTable<LeaguesRouteParams> = {
-  LeagueDetail: { component: PendingScreen, path: 'leagues/:leagueId' },
-  FixtureDetail: { component: PendingScreen, path: 'fixtures/:fixtureId' },
-  TeamProfile: { component: PendingScreen, path: 'team-profiles/:teamId' },
+  LeagueDetail: { component: LeagueDetailScreen, path: 'leagues/:leagueId' },
+  FixtureDetail: { component: FixtureDetailScreen, path: 'fixtures/:fixtureId' },
+  TeamProfile: { component: TeamProfileScreen, path: 'team-profiles/:teamId' },
 };

@@ -8,6 +8,7 @@ import { fields, fieldsErrors } from './fields';
 import { friends } from './friends';
 import { home } from './home';
 import { invites } from './invites';
+import { leagueAdmin } from './leagueAdmin';
 import { leagues, leaguesErrors } from './leagues';
 import { me } from './me';
 import { notifications } from './notifications';
@@ -37,6 +38,7 @@ export const en = {
   friends,
   home,
   invites,
+  leagueAdmin,
   leagues,
   me,
   notifications,

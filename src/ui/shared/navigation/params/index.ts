@@ -5,6 +5,7 @@ import type { EventsRouteParams } from './events';
 import type { FieldsRouteParams } from './fields';
 import type { FriendsRouteParams } from './friends';
 import type { InvitesRouteParams } from './invites';
+import type { LeagueAdminRouteParams } from './leagueAdmin';
 import type { LeaguesRouteParams } from './leagues';
 import type { NotificationsRouteParams } from './notifications';
 import type { PlayersRouteParams } from './players';
@@ -20,6 +21,7 @@ export type FeatureRouteParams = AccountRouteParams &
   FieldsRouteParams &
   FriendsRouteParams &
   InvitesRouteParams &
+  LeagueAdminRouteParams &
   LeaguesRouteParams &
   NotificationsRouteParams &
   PlayersRouteParams &

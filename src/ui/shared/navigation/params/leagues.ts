@@ -1,5 +1,7 @@
+export type LeagueTab = 'calendar' | 'table' | 'results' | 'messages';
+
 export type LeaguesRouteParams = {
-  LeagueDetail: { leagueId: string; tab?: 'calendar' | 'table' | 'results' | 'messages' };
+  LeagueDetail: { leagueId: string; tab?: LeagueTab };
   FixtureDetail: { fixtureId: string };
   TeamProfile: { teamId: string };
 };

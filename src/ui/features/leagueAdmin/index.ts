@@ -1,0 +1,1 @@
+export { leagueAdminRoutes } from './routes';

@@ -1,0 +1,87 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BOW, buildLeagueEntry } from '@test/factories/leagues';
+import { confirmAction, createLeagueApi, pressButton } from '@test/leagueScreens';
+import { testQueryStates } from '@test/queryStates';
+import { renderScreen } from '@test/renderScreen';
+
+for (const path of ['teams', 'add-teams', 'teams/team-2/rename']) {
+  testQueryStates({ screenPath: `leagues/league-1/${path}`, apiPath: '/v1/leagues/{league_id}' });
+}
+
+test('shows the empty state for a league without teams', async () => {
+  await renderScreen('leagues/league-1/teams', { api: createLeagueApi({ entries: [] }) });
+
+  expect(await screen.findByText('No teams yet')).toBeOnTheScreen();
+});
+
+test('invites a registered team', async () => {
+  const api = createLeagueApi({ isAdmin: true, entries: [] });
+  api.tables.teamCandidates.push({ ...BOW, cityName: 'London', memberCount: 12 });
+  await renderScreen('leagues/league-1/add-teams', { api });
+
+  await pressButton('Invite Bow United');
+
+  await waitFor(() =>
+    expect(api.listRequestBodies('post', '/v1/leagues/{league_id}/teams')).toEqual([
+      { teamId: 'team-2' },
+    ]),
+  );
+});
+
+test.each([
+  ['Withdraw, keep results', true],
+  ['Withdraw, strike out results', false],
+])('"%s" sends keepResults %s', async (label, keepResults) => {
+  const { api } = await renderScreen('leagues/league-1/teams', {
+    api: createLeagueApi({ isAdmin: true }),
+  });
+
+  await pressButton('Bow United options');
+  await confirmAction(label, 'Withdraw Bow United?');
+
+  await waitFor(() =>
+    expect(
+      api.listRequestBodies('post', '/v1/leagues/{league_id}/teams/{team_id}/withdraw'),
+    ).toEqual([{ keepResults }]),
+  );
+});
+
+test("shares an unclaimed team's code", async () => {
+  const api = createLeagueApi({
+    isAdmin: true,
+    entries: [buildLeagueEntry(BOW, { claimCode: 'K7M29QXD' })],
+  });
+  const { services } = await renderScreen('leagues/league-1/teams', { api });
+
+  await pressButton('Bow United options');
+  await pressButton(/^Share claim code/);
+
+  await waitFor(() =>
+    expect(services.shareSheet.shareText).toHaveBeenCalledWith(expect.stringContaining('K7M29QXD')),
+  );
+});
+
+test('renames an unclaimed team', async () => {
+  const { api } = await renderScreen('leagues/league-1/teams/team-2/rename', {
+    api: createLeagueApi({ isAdmin: true }),
+  });
+
+  await userEvent.type(await screen.findByLabelText('Team name'), ' B');
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(api.listRequestBodies('put', '/v1/leagues/{league_id}/teams/{team_id}/name')).toEqual([
+      { name: 'Bow United B' },
+    ]),
+  );
+});
+
+test('explains a claim code that matches no team', async () => {
+  const api = createLeagueApi();
+  api.setError('post', '/v1/teams/claim', { status: 404, code: 'claim_code_not_found' });
+  await renderScreen('claim/K7M29QXD', { api });
+
+  await pressButton('Claim team');
+
+  expect(await screen.findByText(/doesn't match a team/)).toBeOnTheScreen();
+});

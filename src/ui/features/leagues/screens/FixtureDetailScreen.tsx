@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { type FixtureDetail, useFixture } from '@data/queries/fixtures';
+import { useTopicSubscription } from '@data/realtime/useTopicSubscription';
+import { joinDetails } from '@domain/names';
+import { EventAvailability } from '@ui/features/events';
+import {
+  Header,
+  IconButton,
+  QueryView,
+  Screen,
+  ScrollContent,
+  showErrorToast,
+  SkeletonDetail,
+} from '@ui/shared/components';
+import { usePlatform } from '@ui/shared/hooks/usePlatform';
+import { t } from '@ui/shared/i18n';
+import type { ScreenProps } from '@ui/shared/navigation/types';
+import { FixtureComparison } from '../components/FixtureComparison';
+import { FixtureHero } from '../components/FixtureHero';
+import { FixtureInfo, FixtureStatusBanner } from '../components/FixtureInfo';
+import { EnterResultButton, FixtureMenu } from '../components/FixtureMenu';
+import { formatFixtureSummary } from '../formatters';
+
+function FixtureHeader({ fixture }: { fixture: FixtureDetail }): ReactNode {
+  const { shareSheet } = usePlatform();
+  const shareFixture = (): void => {
+    shareSheet
+      .shareText(
+        joinDetails(formatFixtureSummary(fixture), fixture.venue?.name, fixture.league.name),
+      )
+      .catch(showErrorToast);
+  };
+  return (
+    <Header
+      title={t('leagues.round', { round: fixture.round })}
+      subtitle={fixture.league.name}
+      actions={
+        <>
+          <IconButton
+            icon="share-variant-outline"
+            label={t('common.share')}
+            onPress={shareFixture}
+          />
+          {fixture.isAdmin && <FixtureMenu fixture={fixture} />}
+        </>
+      }
+    />
+  );
+}
+
+function FixtureSections({ fixture }: { fixture: FixtureDetail }): ReactNode {
+  return (
+    <>
+      <FixtureHero fixture={fixture} />
+      <FixtureStatusBanner fixture={fixture} />
+      {fixture.myEventId !== null && fixture.status === 'scheduled' && (
+        <EventAvailability eventId={fixture.myEventId} />
+      )}
+      <FixtureInfo fixture={fixture} />
+      <FixtureComparison fixture={fixture} />
+    </>
+  );
+}
+
+export function FixtureDetailScreen({ route }: ScreenProps<'FixtureDetail'>): ReactNode {
+  const fixtureQuery = useFixture(route.params.fixtureId);
+  const fixture = fixtureQuery.data;
+  useTopicSubscription('league', fixture?.leagueId);
+  const needsResult = fixture?.isAdmin && fixture.acceptsResult && fixture.status === 'scheduled';
+  return (
+    <Screen
+      header={fixture ? <FixtureHeader fixture={fixture} /> : <Header />}
+      footer={needsResult && <EnterResultButton fixture={fixture} />}
+    >
+      <QueryView query={fixtureQuery} skeleton={<SkeletonDetail />}>
+        {loadedFixture => (
+          <ScrollContent onRefresh={fixtureQuery.refetch}>
+            <FixtureSections fixture={loadedFixture} />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

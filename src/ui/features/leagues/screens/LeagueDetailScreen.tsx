@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { type League, useLeague } from '@data/queries/leagues';
+import { useTopicSubscription } from '@data/realtime/useTopicSubscription';
+import {
+  Banner,
+  Header,
+  QueryView,
+  Screen,
+  SkeletonDetail,
+  Toolbar,
+  TopTabs,
+} from '@ui/shared/components';
+import { t } from '@ui/shared/i18n';
+import type { LeagueTab } from '@ui/shared/navigation/params/leagues';
+import type { ScreenProps } from '@ui/shared/navigation/types';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { CalendarTab } from '../components/CalendarTab';
+import { LeagueMenu } from '../components/LeagueMenu';
+import { ResultsTab } from '../components/ResultsTab';
+import { TableTab } from '../components/TableTab';
+import { formatLeagueDetails } from '../formatters';
+
+const TABS: LeagueTab[] = ['calendar', 'table', 'results'];
+const TAB_OPTIONS = TABS.map(value => ({ value, label: t(`leagues.tabs.${value}`) }));
+
+function getPendingEntryMessage(league: League): string | undefined {
+  const pendingEntries = league.entries.filter(entry => entry.status === 'pending');
+  const requestCount = pendingEntries.filter(entry => entry.isRequestedByTeam).length;
+  if (league.isAdmin && requestCount > 0) {
+    return t('leagues.list.requestCount', { count: requestCount });
+  }
+  const ownEntry = pendingEntries.find(entry => entry.myRole === 'manager');
+  return (
+    ownEntry &&
+    t(`leagues.entry.${ownEntry.isRequestedByTeam ? 'request' : 'invite'}.notice`, {
+      team: ownEntry.team.name,
+    })
+  );
+}
+
+function LeagueNotice({ league }: { league: League }): ReactNode {
+  const navigation = useAppNavigation();
+  const message = getPendingEntryMessage(league);
+  if (league.isClosed) {
+    return (
+      <Toolbar>
+        <Banner icon="lock-outline" tone="neutral" message={t('leagues.closed')} />
+      </Toolbar>
+    );
+  }
+  return message ? (
+    <Toolbar>
+      <Banner
+        icon="shield-plus-outline"
+        tone="accent"
+        message={message}
+        action={{
+          label: t('leagues.entry.view'),
+          onPress: () => navigation.navigate('LeagueTeams', { leagueId: league.id }),
+        }}
+      />
+    </Toolbar>
+  ) : null;
+}
+
+export function LeagueDetailScreen({ navigation, route }: ScreenProps<'LeagueDetail'>): ReactNode {
+  const { leagueId, tab = 'calendar' } = route.params;
+  const leagueQuery = useLeague(leagueId);
+  const league = leagueQuery.data;
+  useTopicSubscription('league', leagueId);
+  const selectTab = (selectedTab: LeagueTab): void => navigation.setParams({ tab: selectedTab });
+
+  // Once the league has loaded, each tab shows the states of its own query.
+  if (!league) {
+    return (
+      <Screen header={<Header />}>
+        <QueryView query={leagueQuery} skeleton={<SkeletonDetail />}>
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={
+        <Header
+          title={league.name}
+          subtitle={formatLeagueDetails(league)}
+          actions={<LeagueMenu league={league} />}
+        />
+      }
+    >
+      <TopTabs options={TAB_OPTIONS} value={tab} onChange={selectTab} />
+      <LeagueNotice league={league} />
+      {tab === 'calendar' && <CalendarTab league={league} />}
+      {tab === 'table' && <TableTab league={league} />}
+      {tab === 'results' && (
+        <ResultsTab league={league} onOpenCalendar={() => selectTab('calendar')} />
+      )}
+    </Screen>
+  );
+}

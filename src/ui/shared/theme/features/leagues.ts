@@ -1,0 +1,15 @@
+export const leagueSizes = {
+  tableHeaderRow: 36,
+  tableRow: 48,
+  positionColumn: 22,
+  teamColumn: 140,
+  narrowStatColumn: 22,
+  statColumn: 28,
+  wideStatColumn: 34,
+  pointsColumn: 42,
+  formBadge: 20,
+  fixtureRow: 56,
+  scoreColumn: 52,
+  gameDayDot: 5,
+  narrowScreen: 360,
+};
