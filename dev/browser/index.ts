@@ -4,6 +4,9 @@ import { browserBuildSettings } from './buildSettings';
 import { browserCrashReporter } from './crashReporter';
 import { browserHaptics } from './haptics';
 import { browserLocalNotifications } from './localNotifications';
+import { browserLocation } from './location';
+import { browserMapView } from './mapView';
+import { browserPaymentSheet } from './paymentSheet';
 import { browserPhotoPicker } from './photoPicker';
 import { browserShareSheet } from './shareSheet';
 import { browserTokenStorage } from './tokenStorage';
@@ -14,6 +17,9 @@ export const browserServices = {
   crashReporter: browserCrashReporter,
   haptics: browserHaptics,
   localNotifications: browserLocalNotifications,
+  location: browserLocation,
+  mapView: browserMapView,
+  paymentSheet: browserPaymentSheet,
   photoPicker: browserPhotoPicker,
   shareSheet: browserShareSheet,
   tokenStorage: browserTokenStorage,

@@ -4,6 +4,9 @@ import { createFakeBuildSettings } from './buildSettings';
 import { createFakeCrashReporter } from './crashReporter';
 import { createFakeHaptics } from './haptics';
 import { createFakeLocalNotifications } from './localNotifications';
+import { createFakeLocation } from './location';
+import { createFakeMapView } from './mapView';
+import { createFakePaymentSheet } from './paymentSheet';
 import { createFakePhotoPicker } from './photoPicker';
 import { createFakeShareSheet } from './shareSheet';
 import { createFakeTokenStorage } from './tokenStorage';
@@ -15,6 +18,9 @@ export function createFakePlatformServices() {
     crashReporter: createFakeCrashReporter(),
     haptics: createFakeHaptics(),
     localNotifications: createFakeLocalNotifications(),
+    location: createFakeLocation(),
+    mapView: createFakeMapView(),
+    paymentSheet: createFakePaymentSheet(),
     photoPicker: createFakePhotoPicker(),
     shareSheet: createFakeShareSheet(),
     tokenStorage: createFakeTokenStorage(),

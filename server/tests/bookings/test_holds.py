@@ -75,6 +75,20 @@ async def test_cancelled_hold_frees_its_slot(player, pitch):
     assert await get_slot_status(player, pitch) == "free"
 
 
+async def test_released_hold_is_cancelled(player, pitch):
+    hold = await create_hold(player, pitch)
+
+    await player.delete(f"/bookings/{hold['id']}/hold")
+
+    assert await get_booking_status(player, hold) == "cancelled"
+
+
+async def test_releasing_leaves_a_paid_booking_unchanged(player, paid_booking):
+    await player.delete(f"/bookings/{paid_booking['id']}/hold")
+
+    assert await get_booking_status(player, paid_booking) == "paid"
+
+
 async def test_lapsed_hold_is_expired_without_a_job(player, pitch, clock):
     hold = await create_hold(player, pitch)
 

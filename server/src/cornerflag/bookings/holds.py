@@ -101,3 +101,13 @@ async def set_hold_team(tx: Transaction, *, booking_id: UUID, user: User, team_i
     if booking.get_status(tx.now) != BookingStatus.HELD:
         raise HoldExpiredError(f"booking {booking_id} is no longer held")
     booking.team_id = team_id
+
+
+async def release_hold(tx: Transaction, *, booking_id: UUID, user_id: UUID) -> None:
+    """Cancel the booking only if it is a live hold, so that a late request cannot undo a payment.
+
+    Raises NotFoundError.
+    """
+    booking = await lock_booking(tx, booking_id, Booking.user_id == user_id)
+    if booking.is_live_hold(tx.now):
+        set_booking_status(tx, booking, BookingStatus.CANCELLED)

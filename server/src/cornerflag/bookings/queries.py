@@ -54,7 +54,6 @@ def build_booking_response(
 ) -> BookingResponse:
     status = booking.get_status(now)
     is_refundable = now < get_cancel_deadline(booking)
-    is_live_hold = status == BookingStatus.HELD and not booking.is_capture_pending
     return BookingResponse(
         id=booking.id,
         reference=format_reference(booking),
@@ -74,8 +73,7 @@ def build_booking_response(
         card_brand=payment.card_brand if payment else None,
         card_last4=payment.card_last4 if payment else None,
         cancel_deadline=get_cancel_deadline(booking),
-        is_refundable=is_refundable,
-        can_cancel=is_live_hold or (status == BookingStatus.PAID and is_refundable),
+        can_cancel=booking.is_live_hold(now) or (status == BookingStatus.PAID and is_refundable),
     )
 
 

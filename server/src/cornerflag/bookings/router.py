@@ -52,6 +52,11 @@ async def list_booking_reminders(
     return await queries.list_pending_reminders(tx, booking_id=booking_id, user_id=current_user.id)
 
 
+@router.delete("/bookings/{booking_id}/hold", status_code=204)
+async def release_booking_hold(tx: RequestTransaction, current_user: CurrentUser, booking_id: UUID) -> None:
+    await holds.release_hold(tx, booking_id=booking_id, user_id=current_user.id)
+
+
 @router.put("/bookings/{booking_id}/team")
 async def set_booking_team(
     tx: RequestTransaction, current_user: CurrentUser, booking_id: UUID, body: BookingTeamRequest

@@ -37,8 +37,6 @@ class BookingResponse(ResponseModel):
     card_brand: str | None
     card_last4: str | None
     cancel_deadline: datetime
-    # Whether cancel_deadline is still ahead.
-    is_refundable: bool
     can_cancel: bool
 
 

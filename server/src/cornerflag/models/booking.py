@@ -76,6 +76,9 @@ class Booking(Base):
     def is_capture_pending(self) -> bool:
         return self.status == BookingStatus.HELD and self.held_until is None
 
+    def is_live_hold(self, now: datetime) -> bool:
+        return self.held_until is not None and self.held_until > now
+
     def get_status(self, now: datetime) -> BookingStatus:
         """Return the status, counting a lapsed hold as expired before any job has stored that."""
         return BookingStatus.EXPIRED if self.held_until and self.held_until <= now else self.status

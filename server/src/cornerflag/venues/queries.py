@@ -35,7 +35,7 @@ async def get_venue(tx: Transaction, runtime: Runtime, *, venue_id: UUID, viewer
         raise NotFoundError(f"venue {venue_id} does not exist")
     venue, city, is_operator = row
     pitches = list(await tx.session.scalars(select_pitches(venue_id)))
-    currencies = [pitch.currency for pitch in pitches] or get_territory_currencies(city.country_code, tx.now.date())
+    currencies = get_territory_currencies(city.country_code, tx.now.date())
     return VenueResponse(
         **dict(VenueListing.model_validate(venue)),
         city=CitySummary.model_validate(city),

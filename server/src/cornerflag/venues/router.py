@@ -54,6 +54,11 @@ async def set_venue_photo(tx: RequestTransaction, venue: OperatedVenue, file: Up
     await service.set_venue_photo(tx, venue=venue, upload=file)
 
 
+@router.delete("/venues/{venue_id}/photo", status_code=204)
+async def delete_venue_photo(tx: RequestTransaction, venue: OperatedVenue) -> None:
+    await service.delete_venue_photo(tx, venue=venue)
+
+
 @router.post("/venues/{venue_id}/pitches", status_code=201)
 async def create_pitch(tx: RequestTransaction, venue: OperatedVenue, body: PitchRequest) -> PitchResponse:
     return PitchResponse.model_validate(await service.create_pitch(tx, venue_id=venue.id, request=body))

@@ -100,7 +100,7 @@ class VenueResponse(VenueListing):
     facilities: list[Facility]
     open_hours: list[OpeningPeriod]
     pitches: list[PitchResponse]
-    # The currency to offer for a new pitch.
+    # The currency of the venue's country.
     default_currency: str
     first_bookable_date: date
     last_bookable_date: date

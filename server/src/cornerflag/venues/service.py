@@ -11,7 +11,7 @@ from cornerflag.core.database import Transaction
 from cornerflag.core.errors import ConflictError
 from cornerflag.models.booking import Booking, build_is_active_booking
 from cornerflag.models.venue import Facility, OpeningPeriodJson, PeakPriceJson, Pitch, Venue, VenueOperator
-from cornerflag.photos.service import replace_photo
+from cornerflag.photos.service import delete_photo, replace_photo
 from cornerflag.venues.errors import OverlappingPeriodsError, PitchHasBookingsError
 from cornerflag.venues.money import validate_amount
 from cornerflag.venues.schemas import PitchRequest, VenueRequest
@@ -65,6 +65,11 @@ async def set_venue_photo(tx: Transaction, *, venue: Venue, upload: UploadFile) 
     venue.photo_id = await replace_photo(
         tx, previous_id=venue.photo_id, upload=upload, max_edge_pixels=PHOTO_EDGE_PIXELS
     )
+    publish_venue_change(tx, venue_id=venue.id)
+
+
+async def delete_venue_photo(tx: Transaction, *, venue: Venue) -> None:
+    await delete_photo(tx, photo_id=venue.photo_id)
     publish_venue_change(tx, venue_id=venue.id)
 
 

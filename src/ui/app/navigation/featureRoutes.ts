@@ -13,6 +13,7 @@ import { safetyRoutes } from '@ui/features/safety';
 import { scoutingRoutes } from '@ui/features/scouting';
 import { statsRoutes } from '@ui/features/stats';
 import { teamsRoutes } from '@ui/features/teams';
+import { venueAdminRoutes } from '@ui/features/venueAdmin';
 import type { FeatureRouteParams } from '@ui/shared/navigation/params';
 import type { RouteTable } from '@ui/shared/navigation/types';
 
@@ -32,4 +33,5 @@ export const featureRoutes: RouteTable<FeatureRouteParams> = {
   ...scoutingRoutes,
   ...statsRoutes,
   ...teamsRoutes,
+  ...venueAdminRoutes,
 };

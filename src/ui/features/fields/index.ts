@@ -1,2 +1,8 @@
+export { DateStrip } from './components/DateStrip';
+export { MapCard, MapPin } from './components/MapCard';
+export { ProgressBar } from './components/ProgressBar';
+export { VenuePhoto, VenueThumbnail } from './components/VenuePhoto';
+export { formatOpeningHours, formatPitchSize, PITCH_SIZE_OPTIONS } from './formatVenue';
+export { useMapPack } from './hooks/useMapPack';
 export { fieldsRoutes } from './routes';
-export { PendingScreen as FieldsScreen } from '@ui/shared/navigation/PendingScreen';
+export { FieldsScreen } from './screens/FieldsScreen';

@@ -1,10 +1,13 @@
-import { PendingScreen } from '@ui/shared/navigation/PendingScreen';
 import type { FieldsRouteParams } from '@ui/shared/navigation/params/fields';
 import type { RouteTable } from '@ui/shared/navigation/types';
+import { BookingCheckoutScreen } from './screens/BookingCheckoutScreen';
+import { BookingReceiptScreen } from './screens/BookingReceiptScreen';
+import { MyBookingsScreen } from './screens/MyBookingsScreen';
+import { VenueDetailScreen } from './screens/VenueDetailScreen';
 
 export const fieldsRoutes: RouteTable<FieldsRouteParams> = {
-  VenueDetail: { component: PendingScreen, path: 'venues/:venueId' },
-  MyBookings: { component: PendingScreen, path: 'bookings' },
-  BookingReceipt: { component: PendingScreen, path: 'bookings/:bookingId' },
-  OperatorVenues: { component: PendingScreen, path: 'venue-admin' },
+  VenueDetail: { component: VenueDetailScreen, path: 'venues/:venueId' },
+  BookingCheckout: { component: BookingCheckoutScreen, path: 'checkout/:bookingId' },
+  MyBookings: { component: MyBookingsScreen, path: 'bookings' },
+  BookingReceipt: { component: BookingReceiptScreen, path: 'bookings/:bookingId' },
 };

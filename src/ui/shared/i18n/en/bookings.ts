@@ -5,6 +5,7 @@ export const bookings = {
     upcoming: { title: 'No games booked', message: 'Pitches that you book will show up here.' },
     past: { title: 'No past bookings', message: 'Played and cancelled bookings are kept here.' },
   },
+  cancelBy: 'Cancel by {{deadline}}',
   findPitch: 'Find a pitch',
   statuses: {
     held: 'Held',
@@ -32,7 +33,6 @@ export const bookings = {
     refundable: 'Free cancellation',
     refundableUntil: 'Until {{deadline}}',
     nonRefundable: 'No refund',
-    nonRefundableReason: "Kick-off is within 24 hours, so this booking can't be cancelled.",
     pay: 'Pay {{amount}}',
     checkPayment: 'Check payment',
     capturePending:
@@ -45,10 +45,15 @@ export const bookings = {
   },
   receipt: {
     title: 'Booking receipt',
-    headlines: { upcoming: 'The pitch is yours', played: 'Game played', refunded: 'Booking cancelled' },
+    headlines: {
+      upcoming: 'The pitch is yours',
+      played: 'Game played',
+      refunded: 'Booking cancelled',
+    },
     emailed: "We've emailed you the receipt.",
     refunded: '{{amount}} has been refunded to your card.',
     refundPending: 'Your refund of {{amount}} is on its way.',
+    timezone: '{{city}} time',
     reference: 'Reference',
     address: 'Address',
     team: 'Team',
@@ -59,7 +64,6 @@ export const bookings = {
     reminderSeparator: ' and ',
     bookAgain: 'Book here again',
     cancel: 'Cancel booking',
-    cancelHint: 'Full refund until {{deadline}}',
     cancelTitle: 'Cancel this booking?',
     cancelMessage: 'The slot goes back on sale and {{amount}} is refunded to your card.',
     cancelTeamMessage:
@@ -70,7 +74,8 @@ export const bookings = {
 } as const;
 
 export const bookingsErrors = {
-  cancellation_deadline_exceeded: "Kick-off is within 24 hours, so this booking can't be cancelled.",
+  cancellation_deadline_exceeded:
+    "Kick-off is within 24 hours, so this booking can't be cancelled.",
   hold_expired: "Your hold has expired, and you haven't been charged.",
   payment_declined: "Your card was declined and you haven't been charged. Try another card.",
   payment_in_progress: "We're still confirming your payment. Try again in a moment.",

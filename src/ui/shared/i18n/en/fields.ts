@@ -3,8 +3,10 @@ export const fields = {
   nearMe: 'Near me',
   searchArea: 'Search area: {{area}}',
   useLocation: 'Use my location',
-  locationDenied: 'Location is off for Cornerflag, so search by city instead.',
-  locationUnavailable: "We couldn't find where you are, so search by city instead.",
+  locationErrors: {
+    denied: 'Location is off for Cornerflag, so search by city instead.',
+    unavailable: "We couldn't find where you are, so search by city instead.",
+  },
   fromPrice: 'from',
   noFreeSlots: 'No free slots at these times. Open the venue to see other days.',
   bookSlot: 'Book {{time}} at {{venue}}, {{price}}',
@@ -45,13 +47,12 @@ export const fields = {
   venue: {
     open: 'Open {{hours}}',
     closed: 'Closed on this day',
-    pitchCount_one: '{{count}} pitch',
-    pitchCount_other: '{{count}} pitches',
+    pitchCount_one: '{{count}} pitch in {{city}}',
+    pitchCount_other: '{{count}} pitches in {{city}}',
     manage: 'Manage venue',
     unlisted: 'This venue no longer takes bookings on Cornerflag.',
     noPitchesTitle: 'No pitches yet',
     noPitchesMessage: "This venue hasn't added a pitch to book so far.",
-    onlineBookingUnavailable: "Online booking isn't available. Contact the venue to book a slot.",
     pickDate: 'Pick a date',
   },
   slots: {

@@ -1,6 +1,7 @@
 export type FieldsRouteParams = {
-  VenueDetail: { venueId: string };
+  /** `size` selects the first pitch of that size. */
+  VenueDetail: { venueId: string; date?: string; pitchId?: string; size?: string };
+  BookingCheckout: { bookingId: string };
   MyBookings: undefined;
   BookingReceipt: { bookingId: string };
-  OperatorVenues: undefined;
 };

@@ -13,6 +13,7 @@ import type { SafetyRouteParams } from './safety';
 import type { ScoutingRouteParams } from './scouting';
 import type { StatsRouteParams } from './stats';
 import type { TeamsRouteParams } from './teams';
+import type { VenueAdminRouteParams } from './venueAdmin';
 
 export type FeatureRouteParams = AccountRouteParams &
   AuthRouteParams &
@@ -28,4 +29,5 @@ export type FeatureRouteParams = AccountRouteParams &
   SafetyRouteParams &
   ScoutingRouteParams &
   StatsRouteParams &
-  TeamsRouteParams;
+  TeamsRouteParams &
+  VenueAdminRouteParams;

@@ -1,0 +1,1 @@
+export { fakePaymentSheet as browserPaymentSheet } from '../payment/fakePaymentSheet';

@@ -1,0 +1,83 @@
+import { advanceClock, createTeam, createUser, getSeededUser } from '../support/api';
+import { createBookableVenue, createHold, payWithTestCard } from '../support/bookings';
+import { captureScreen } from '../support/screenshots';
+import { getButton, getText, test } from '../support/test';
+
+const LONG_NAME = 'Complejo Deportivo Municipal Hermanos Wanderers 50';
+
+test('search and venue', async ({ openApp }) => {
+  const page = await openApp(await getSeededUser('player'), 'fields');
+  await captureScreen(page, 'fields/search');
+  await getButton(page, /^Day:/).click();
+  await captureScreen(page, 'fields/day-sheet');
+  await getButton(page, 'Any day').click();
+  await getButton(page, /^Complejo La Farola/).click();
+  await page
+    .getByRole('radio', { name: /day \d+ / })
+    .nth(4)
+    .click();
+  await getButton(page, /^\d\d:00, \$/)
+    .nth(2)
+    .click();
+  await captureScreen(page, 'fields/venue');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Search area/).click();
+  await page.getByLabel('Search cities').fill('london');
+  await getButton(page, 'London, United Kingdom').click();
+  await getButton(page, /^Canalside/).waitFor();
+  await captureScreen(page, 'fields/search-without-map');
+  await getButton(page, 'My bookings').click();
+  await captureScreen(page, 'fields/bookings');
+});
+
+test('empty states', async ({ openApp }) => {
+  const page = await openApp(await createUser('Sam Okafor', { cityId: 2886242 }), 'fields', {
+    permissions: [],
+  });
+  await getButton(page, 'Use my location').click();
+  await captureScreen(page, 'fields/search-empty');
+  await getButton(page, 'My bookings').click();
+  await captureScreen(page, 'fields/bookings-empty');
+});
+
+test('checkout and receipt', async ({ openApp }) => {
+  const manager = await createUser('Priya Shah');
+  await createTeam(manager, 'Marsh Athletic');
+  const hold = await createHold(manager, await createBookableVenue(LONG_NAME));
+  const page = await openApp(manager, `checkout/${hold.id}`);
+  await getButton(page, /^Just for me/).click();
+  await page.getByRole('radio', { name: 'Marsh Athletic' }).click();
+  await captureScreen(page, 'fields/checkout');
+  await getButton(page, /^Pay /).click();
+  await captureScreen(page, 'fields/payment-sheet');
+  await getButton(page, 'Close').click();
+  await payWithTestCard(page, 'Declines');
+  await captureScreen(page, 'fields/checkout-declined');
+  await payWithTestCard(page, 'Times out');
+  await captureScreen(page, 'fields/checkout-timeout');
+  await advanceClock(60);
+  await getText(page, 'The pitch is yours').waitFor();
+  await captureScreen(page, 'fields/receipt');
+  await getButton(page, 'Cancel booking').click();
+  await captureScreen(page, 'fields/cancel-sheet');
+  await getButton(page, 'Cancel and refund').click();
+  await getText(page, 'Booking cancelled').waitFor();
+  await captureScreen(page, 'fields/receipt-refunded');
+});
+
+test('expired, lost and offline holds', async ({ openApp }) => {
+  const venue = await createBookableVenue(LONG_NAME, LONG_NAME);
+  const player = await createUser('Leah Novak');
+  const page = await openApp(player, `checkout/${(await createHold(player, venue)).id}`);
+  await advanceClock(11 * 60);
+  await createHold(venue.operator, venue);
+  await captureScreen(page, 'fields/checkout-expired');
+  await getButton(page, 'Hold it again').click();
+  await captureScreen(page, 'fields/conflict-sheet');
+  await getButton(page, /^Book 20:00/).click();
+  await page.getByRole('timer').waitFor();
+  await page.context().setOffline(true);
+  await getButton(page, /^Pay /).click();
+  await captureScreen(page, 'fields/checkout-offline');
+  await captureScreen(await openApp(player, venue.path), 'fields/venue-long-name');
+});

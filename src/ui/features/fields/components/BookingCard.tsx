@@ -1,0 +1,57 @@
+import { memo, type ReactNode } from 'react';
+import type { Booking } from '@data/queries/bookings';
+import { formatDate } from '@domain/dates';
+import { formatShortAmount } from '@domain/money';
+import { joinDetails } from '@domain/names';
+import { Badge, Card, Column, Divider, Icon, Pressable, Row, Text } from '@ui/shared/components';
+import { t } from '@ui/shared/i18n';
+import { formatZonedDateTime } from '@ui/shared/i18n/formatters';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { formatBookingTime } from '../formatBooking';
+import { VenueThumbnail } from './VenuePhoto';
+
+function BookingCardView({ booking }: { booking: Booking }): ReactNode {
+  const navigation = useAppNavigation();
+  const { venue } = booking;
+  const title = joinDetails(
+    formatDate(booking.startsAt, venue.timezone),
+    formatBookingTime(booking),
+  );
+  const status = t(`bookings.statuses.${booking.status}`);
+  return (
+    <Pressable
+      role="button"
+      label={`${venue.name}, ${title}, ${status}`}
+      onPress={() => navigation.navigate('BookingReceipt', { bookingId: booking.id })}
+    >
+      <Card>
+        <Row gap="md">
+          <VenueThumbnail venue={venue} />
+          <Column flex>
+            <Text variant="bodyBold">{title}</Text>
+            <Text variant="caption" color="secondaryText">
+              {joinDetails(venue.name, booking.pitch.name, booking.team?.name)}
+            </Text>
+          </Column>
+          <Icon name="chevron-right" color="secondaryText" />
+        </Row>
+        <Divider />
+        <Row justify="space-between" wrap>
+          <Badge
+            label={joinDetails(status, formatShortAmount(booking.amount, booking.currency))}
+            tone={booking.status === 'paid' ? 'accent' : 'neutral'}
+          />
+          <Text variant="caption" color="secondaryText">
+            {booking.canCancel
+              ? t('bookings.cancelBy', {
+                  deadline: formatZonedDateTime(booking.cancelDeadline, venue.timezone),
+                })
+              : booking.reference}
+          </Text>
+        </Row>
+      </Card>
+    </Pressable>
+  );
+}
+
+export const BookingCard = memo(BookingCardView);

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Booking } from '@data/queries/bookings';
+import { formatDate, getTimezoneCity, hasDeviceUtcOffset } from '@domain/dates';
+import { joinDetails } from '@domain/names';
+import { formatSlotRange } from '@domain/slotTimes';
+import { Badge, Card, Column, HeroCard, Row, Text } from '@ui/shared/components';
+import { t } from '@ui/shared/i18n';
+import { spacing } from '@ui/shared/theme';
+import { listReceiptLines } from '../formatBooking';
+
+export function ReceiptCard({ booking }: { booking: Booking }): ReactNode {
+  const { timezone } = booking.venue;
+  return (
+    <Card padding="none" gap="none">
+      <HeroCard gap="xxs" style={styles.hero}>
+        <Text variant="overline" color="heroSecondaryText">
+          {joinDetails(booking.venue.name, booking.pitch.name)}
+        </Text>
+        <Row justify="space-between" wrap>
+          <Text variant="display" color="heroText">
+            {formatSlotRange(booking, timezone)}
+          </Text>
+          <Badge label={t(`bookings.statuses.${booking.status}`)} tone="hero" />
+        </Row>
+        <Text variant="caption" color="heroSecondaryText">
+          {joinDetails(
+            formatDate(booking.startsAt, timezone, 'long'),
+            !hasDeviceUtcOffset(booking.startsAt, timezone) &&
+              t('bookings.receipt.timezone', { city: getTimezoneCity(timezone) }),
+          )}
+        </Text>
+      </HeroCard>
+      <Column gap="md" style={styles.lines}>
+        {listReceiptLines(booking).map(({ label, value }) => (
+          <Row key={label} gap="lg" align="flex-start">
+            <Text color="secondaryText">{label}</Text>
+            <Text variant="bodyStrong" align="right" selectable flex>
+              {value}
+            </Text>
+          </Row>
+        ))}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { borderRadius: 0 },
+  lines: { padding: spacing.lg },
+});

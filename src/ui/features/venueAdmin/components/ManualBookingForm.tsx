@@ -1,0 +1,170 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import type { Venue } from '@data/queries/venues';
+import { useCreateManualBookings } from '@data/queries/venueSchedule';
+import {
+  DateField,
+  FormScreen,
+  FormTextField,
+  ListGroup,
+  SegmentedControl,
+  SelectField,
+  showToast,
+  StepperRow,
+  SwitchRow,
+} from '@ui/shared/components';
+import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
+import { t } from '@ui/shared/i18n';
+import type { RouteParams } from '@ui/shared/navigation/types';
+import { useGoBack } from '@ui/shared/navigation/useAppNavigation';
+import { amountSchema } from '../amountSchema';
+import { ManualBookingConflicts } from './ManualBookingConflicts';
+import { TimeRangeFields } from './TimeRangeFields';
+
+const MAX_NOTE_LENGTH = 100;
+const DEFAULT_WEEK_COUNT = 12;
+const WEEK_COUNT_RANGE = { min: 2, max: 52 };
+const KINDS = ['phone', 'closure'] as const;
+const KIND_OPTIONS = KINDS.map(value => ({
+  value,
+  label: t(`venueAdmin.manualForm.kinds.${value}`),
+}));
+
+const manualBookingSchema = z.object({
+  kind: z.enum(KINDS),
+  note: z.string(),
+  pitchId: z.string(),
+  date: z.string(),
+  startTime: z.string(),
+  endTime: z.string(),
+  weekCount: z.number(),
+  amount: amountSchema,
+});
+
+type ManualBookingValues = z.infer<typeof manualBookingSchema>;
+type ManualBookingFormProps = { venue: Venue; initialValues: RouteParams['CreateManualBooking'] };
+
+function buildDefaultValues({
+  venue,
+  initialValues,
+}: ManualBookingFormProps): Partial<ManualBookingValues> {
+  const {
+    pitchId = venue.pitches[0]?.id,
+    date,
+    startTime = '19:00',
+    endTime = '20:00',
+  } = initialValues;
+  return {
+    kind: 'phone',
+    note: '',
+    pitchId,
+    date: date && date > venue.firstBookableDate ? date : venue.firstBookableDate,
+    startTime,
+    endTime,
+    weekCount: 1,
+    amount: '',
+  };
+}
+
+export function ManualBookingForm(props: ManualBookingFormProps): ReactNode {
+  const { venue } = props;
+  const goBack = useGoBack();
+  const createBookings = useCreateManualBookings();
+  const form = useForm<ManualBookingValues>({
+    resolver: zodResolver(manualBookingSchema),
+    defaultValues: buildDefaultValues(props),
+  });
+  const { control } = form;
+  const kind = useController({ control, name: 'kind' }).field;
+  const pitchId = useController({ control, name: 'pitchId' }).field;
+  const date = useController({ control, name: 'date' });
+  const startTime = useController({ control, name: 'startTime' });
+  const endTime = useController({ control, name: 'endTime' }).field;
+  const weekCount = useController({ control, name: 'weekCount' }).field;
+  const currency =
+    venue.pitches.find(({ id }) => id === pitchId.value)?.currency ?? venue.defaultCurrency;
+
+  const submitForm = useFormSubmit(form, async values => {
+    const { conflictDates } = await createBookings.mutateAsync({
+      ...values,
+      amount: values.amount || null,
+    });
+    if (conflictDates.length === 0) {
+      showToast(t('venueAdmin.manualForm.saved'));
+      goBack();
+    }
+  });
+
+  if (createBookings.data?.conflictDates.length) {
+    return <ManualBookingConflicts result={createBookings.data} />;
+  }
+  return (
+    <FormScreen
+      title={t('venueAdmin.schedule.add')}
+      subtitle={venue.name}
+      form={form}
+      onSubmit={submitForm}
+    >
+      <SegmentedControl
+        options={KIND_OPTIONS}
+        value={kind.value}
+        onChange={newKind => {
+          kind.onChange(newKind);
+          form.resetField('amount');
+        }}
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t(`venueAdmin.manualForm.notes.${kind.value}`)}
+        maxLength={MAX_NOTE_LENGTH}
+      />
+      <SelectField
+        label={t('venueAdmin.manualForm.pitch')}
+        options={venue.pitches.map(({ id, name }) => ({ value: id, label: name }))}
+        value={pitchId.value}
+        onChange={pitchId.onChange}
+      />
+      <DateField
+        label={t('venueAdmin.manualForm.date')}
+        value={date.field.value}
+        minDate={venue.firstBookableDate}
+        maxDate={venue.lastBookableDate}
+        onChange={date.field.onChange}
+        error={(date.fieldState.error ?? startTime.fieldState.error)?.message}
+      />
+      <TimeRangeFields
+        startTime={startTime.field.value}
+        endTime={endTime.value}
+        onStartChange={startTime.field.onChange}
+        onEndChange={endTime.onChange}
+      />
+      <ListGroup>
+        <SwitchRow
+          title={t('venueAdmin.manualForm.weekly')}
+          value={weekCount.value > 1}
+          onChange={isWeekly => weekCount.onChange(isWeekly ? DEFAULT_WEEK_COUNT : 1)}
+        />
+        {weekCount.value > 1 && (
+          <StepperRow
+            {...WEEK_COUNT_RANGE}
+            label={t('venueAdmin.manualForm.weekCount')}
+            value={weekCount.value}
+            onChange={weekCount.onChange}
+          />
+        )}
+      </ListGroup>
+      {kind.value === 'phone' && (
+        <FormTextField
+          control={control}
+          name="amount"
+          label={t('venueAdmin.manualForm.amount', { currency })}
+          hint={t('venueAdmin.manualForm.amountHint')}
+          inputMode="decimal"
+        />
+      )}
+    </FormScreen>
+  );
+}

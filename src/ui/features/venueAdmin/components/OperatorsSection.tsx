@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import type { PlayerSummary } from '@data/api/types';
+import { useAddVenueOperator, useRemoveVenueOperator } from '@data/queries/venueAdmin';
+import { ListGroup, ListRow, PlayerPickerSheet, PlayerRow, Section } from '@ui/shared/components';
+import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
+import { t } from '@ui/shared/i18n';
+import { RemoveButton } from './RemoveButton';
+
+export function OperatorsSection({
+  venueId,
+  operators,
+}: {
+  venueId: string;
+  operators: PlayerSummary[];
+}): ReactNode {
+  const pickerSheet = useDisclosure();
+  const addOperator = useAddVenueOperator(venueId);
+  const removeOperator = useRemoveVenueOperator(venueId);
+  return (
+    <Section title={t('venueAdmin.settings.operators')} isMinor>
+      <ListGroup>
+        {operators.map(operator => (
+          <PlayerRow
+            key={operator.id}
+            player={operator}
+            subtitle={null}
+            controls={
+              operators.length > 1 && (
+                <RemoveButton
+                  name={operator.displayName}
+                  consequence={t('venueAdmin.settings.removeOperatorMessage', {
+                    name: operator.displayName,
+                  })}
+                  onConfirm={() => removeOperator.mutate(operator.id)}
+                />
+              )
+            }
+          />
+        ))}
+        <ListRow
+          icon="account-plus-outline"
+          title={t('venueAdmin.settings.addOperator')}
+          onPress={pickerSheet.open}
+        />
+      </ListGroup>
+      <PlayerPickerSheet
+        title={t('venueAdmin.settings.addOperator')}
+        isOpen={pickerSheet.isOpen}
+        onClose={pickerSheet.close}
+        onSelect={player => addOperator.mutate(player.id)}
+      />
+    </Section>
+  );
+}

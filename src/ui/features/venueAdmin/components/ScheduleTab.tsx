@@ -1,0 +1,100 @@
+import { type ReactNode, useState } from 'react';
+import type { FreeSlot, Venue } from '@data/queries/venues';
+import {
+  useVenueSchedule,
+  type VenueBooking,
+  type VenueSchedule,
+} from '@data/queries/venueSchedule';
+import { formatTime, getCalendarDate } from '@domain/dates';
+import { DateStrip } from '@ui/features/fields';
+import { EmptyState, QueryView, ScrollContent, Toolbar } from '@ui/shared/components';
+import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
+import { t } from '@ui/shared/i18n';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { ScheduleGrid } from './ScheduleGrid';
+import { VenueBookingSheet } from './VenueBookingSheet';
+
+type ScheduleTabProps = { venue: Venue; date: string; onDateChange(date: string): void };
+
+export function ScheduleTab({ venue, date, onDateChange }: ScheduleTabProps): ReactNode {
+  const { id: venueId, timezone } = venue;
+  const navigation = useAppNavigation();
+  const scheduleQuery = useVenueSchedule(venueId, date);
+  const bookingSheet = useDisclosure();
+  const [selectedBooking, setSelectedBooking] = useState<VenueBooking>();
+
+  const openBooking = (booking: VenueBooking): void => {
+    setSelectedBooking(booking);
+    bookingSheet.open();
+  };
+  const openBookingForm = ({ pitch, startsAt, endsAt }: FreeSlot): void =>
+    navigation.navigate('CreateManualBooking', {
+      venueId,
+      pitchId: pitch.id,
+      date: getCalendarDate(startsAt, timezone),
+      startTime: formatTime(startsAt, timezone),
+      endTime: formatTime(endsAt, timezone),
+    });
+
+  const renderSchedule = (schedule: VenueSchedule): ReactNode => {
+    if (venue.pitches.length === 0) {
+      return (
+        <EmptyState
+          icon="soccer-field"
+          title={t('venueAdmin.schedule.noPitchesTitle')}
+          message={t('venueAdmin.schedule.noPitchesMessage')}
+          action={{
+            label: t('venueAdmin.pitchForm.add'),
+            onPress: () => navigation.navigate('EditPitch', { venueId }),
+          }}
+        />
+      );
+    }
+    if (schedule.bookings.length === 0 && schedule.freeSlots.length === 0) {
+      return (
+        <EmptyState
+          icon="calendar-blank"
+          title={t('venueAdmin.schedule.emptyTitle')}
+          message={t('venueAdmin.schedule.emptyMessage')}
+          action={{
+            label: t('venueAdmin.schedule.addBooking'),
+            onPress: () => navigation.navigate('CreateManualBooking', { venueId, date }),
+          }}
+        />
+      );
+    }
+    return (
+      <ScheduleGrid
+        venue={venue}
+        schedule={schedule}
+        onSelectBooking={openBooking}
+        onSelectFreeSlot={openBookingForm}
+      />
+    );
+  };
+
+  return (
+    <>
+      {venue.isOperator && venue.pitches.length > 0 && (
+        <Toolbar>
+          <DateStrip value={date} onChange={onDateChange} />
+        </Toolbar>
+      )}
+      <QueryView query={scheduleQuery} unavailableMessage={t('venueAdmin.notOperator')}>
+        {schedule => (
+          <ScrollContent onRefresh={scheduleQuery.refetch}>
+            {renderSchedule(schedule)}
+          </ScrollContent>
+        )}
+      </QueryView>
+      {selectedBooking && (
+        <VenueBookingSheet
+          venue={venue}
+          booking={selectedBooking}
+          isOpen={bookingSheet.isOpen}
+          onClose={bookingSheet.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { venueAdminRoutes } from './routes';
