@@ -7,6 +7,7 @@ import { recordServerTime } from '@data/api/serverTime';
 import { restoreSession } from '@data/auth/session';
 import { queryClient } from '@data/queries/queryClient';
 import { configureSocket } from '@data/realtime/socket';
+import { usePermissionStore } from '@data/reminders/permission';
 import { AppProviders } from '@ui/app/AppProviders';
 import { buildLinkingOptions } from '@ui/app/navigation/linking';
 import { RootNavigator } from '@ui/app/navigation/RootNavigator';
@@ -32,6 +33,7 @@ export async function configureTestEnvironment({
   queryClient.clear();
   onlineManager.setOnline(!api.isOffline);
   useToastStore.setState({ toast: null });
+  usePermissionStore.setState(usePermissionStore.getInitialState());
   recordServerTime(SERVER_TIME);
   configureApiClient(apiUrl, api.fetchResponse);
   configureSocket(apiUrl);

@@ -104,6 +104,7 @@ export const browserLocalNotifications: LocalNotifications = {
     setup = initialSetup;
     setInterval(fireDueTriggers, POLL_INTERVAL_MS);
   },
+  reportLaunchNotification: async () => {},
   hasPermission: async () => localStorage.getItem(PERMISSION_KEY) === 'granted',
   requestPermission: () =>
     showPermissionDialog('“Cornerflag” would like to send you notifications.'),

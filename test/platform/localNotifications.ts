@@ -19,6 +19,7 @@ export function createFakeLocalNotifications(): FakeLocalNotifications {
     async initialize(setup) {
       fake.setup = setup;
     },
+    reportLaunchNotification: async () => {},
     hasPermission: async () => fake.isGranted,
     requestPermission: jest.fn().mockResolvedValue(undefined),
     openSystemSettings: jest.fn().mockResolvedValue(undefined),

@@ -1,5 +1,7 @@
 from datetime import datetime, timedelta
 
+from icalendar import Calendar
+
 from tests.assertions import get_items, get_json
 
 # Six days after the fake clock's start. London is on UTC until 2027-03-28.
@@ -41,3 +43,14 @@ async def list_reminder_times(user):
 
 async def list_notifications(user, kind):
     return [item for item in get_items(await user.get("/me/notifications")) if item["kind"] == kind]
+
+
+async def get_feed_url(user, **params):
+    return get_json(await user.get("/me/calendar-subscription", params=params))["url"]
+
+
+async def list_feed_entries(client, user, **params):
+    response = await client.get(await get_feed_url(user, **params))
+    return Calendar.from_ical(response.content).events
+
+

@@ -1,16 +1,7 @@
 from icalendar import Calendar
 
 from tests.assertions import get_json
-from tests.factories.events import cancel_event, create_event, update_event
-
-
-async def get_feed_url(user, **params):
-    return get_json(await user.get("/me/calendar-subscription", params=params))["url"]
-
-
-async def list_feed_entries(client, user, **params):
-    response = await client.get(await get_feed_url(user, **params))
-    return Calendar.from_ical(response.content).events
+from tests.factories.events import cancel_event, create_event, get_feed_url, list_feed_entries, update_event
 
 
 async def test_moved_event_keeps_uid_and_increments_sequence(client, manager, player, event):

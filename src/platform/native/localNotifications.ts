@@ -88,6 +88,8 @@ export const nativeLocalNotifications: LocalNotifications = {
         actions: ANSWERS.map(id => ({ id, title: setup.answerLabels[id] })),
       },
     ]);
+  },
+  async reportLaunchNotification() {
     // iOS reports the tap that launched the app as an event.
     const launch = Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
     if (launch) {

@@ -20,8 +20,10 @@ export type NotificationSetup = {
 };
 
 export type LocalNotifications = {
-  /** Call once at start-up. It also reports the tap that launched the app. */
+  /** Call once, as the bundle starts. */
   initialize(setup: NotificationSetup): Promise<void>;
+  /** Calls `onOpen` if a tap launched the app. Android knows this only once a screen is mounted. */
+  reportLaunchNotification(): Promise<void>;
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<void>;
   openSystemSettings(): Promise<void>;

@@ -29,5 +29,8 @@ export function AppEffects(): ReactNode {
     [isForeground, token],
   );
   useEffect(() => (token ? startForegroundSync(services) : undefined), [token, services]);
+  useEffect(() => {
+    services.localNotifications.reportLaunchNotification().catch(services.crashReporter.reportError);
+  }, [services]);
   return null;
 }

@@ -1,18 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { invalidateResources } from '@data/queries/queryClient';
-import type { LocalNotifications } from '@platform/services/localNotifications';
+import { refreshPermission, usePermissionStore } from '@data/reminders/permission';
 import { usePlatform } from '@ui/shared/hooks/usePlatform';
-
-type PermissionState = {
-  /** Null until the system has been asked. */
-  isGranted: boolean | null;
-  /** Stored by the app, because Android does not tell "never asked" from "denied". */
-  promptResult: 'none' | 'dismissed' | 'requested';
-};
 
 type NotificationPermission = {
   shouldPrompt: boolean;
@@ -21,20 +11,6 @@ type NotificationPermission = {
   requestPermission(): Promise<void>;
   dismissPrompt(): void;
 };
-
-export const usePermissionStore = create(
-  persist((): PermissionState => ({ isGranted: null, promptResult: 'none' }), {
-    name: 'cornerflag.notificationPermission',
-    storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ promptResult }) => ({ promptResult }),
-  }),
-);
-
-async function refreshPermission(localNotifications: LocalNotifications): Promise<void> {
-  const isGranted = await localNotifications.hasPermission();
-  // A permission that is withdrawn later can only be restored in the system's settings.
-  usePermissionStore.setState(isGranted ? { isGranted, promptResult: 'requested' } : { isGranted });
-}
 
 export function useNotificationPermission(): NotificationPermission {
   const { localNotifications } = usePlatform();

@@ -1,0 +1,25 @@
+import { createUser, getSeededUser } from '../support/api';
+import { captureScreen } from '../support/screenshots';
+import { getButton, test } from '../support/test';
+
+test('home of a new user', async ({ openApp }) => {
+  const page = await openApp(await createUser('Sam Okafor'));
+  await captureScreen(page, 'home/empty');
+  await getButton(page, 'Notifications').click();
+  await captureScreen(page, 'home/notifications-empty');
+});
+
+test('home of a player', async ({ openApp }) => {
+  const page = await openApp(await getSeededUser('player'));
+  await captureScreen(page, 'home/permission-prompt');
+  await getButton(page, 'Not now').click();
+  await captureScreen(page, 'home/permission-denied');
+  await getButton(page, 'Turn on').click();
+  await getButton(page, 'Allow').click();
+  await page.getByRole('radio', { name: 'Yes' }).click();
+  await captureScreen(page, 'home/ready');
+  await getButton(page, /^Notifications/).click();
+  await captureScreen(page, 'home/notifications');
+  await getButton(page, 'Notification settings').click();
+  await captureScreen(page, 'home/notification-settings');
+});

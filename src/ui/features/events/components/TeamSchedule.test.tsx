@@ -1,0 +1,57 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createFakeApi } from '@test/api/createFakeApi';
+import { buildEvent } from '@test/factories/events';
+import { buildTeam } from '@test/factories/teams';
+import { renderScreen } from '@test/renderScreen';
+
+const AVAILABILITY_PATH = '/v1/events/{event_id}/availability';
+
+function renderSchedule(events = [buildEvent()], api = createFakeApi()) {
+  api.tables.teams.push(buildTeam({ myRole: 'manager' }));
+  api.tables.events.push(...events);
+  return renderScreen('teams/team-1', { api });
+}
+
+test('offers a manager to add the first event', async () => {
+  await renderSchedule([]);
+
+  expect(await screen.findByRole('button', { name: 'Add an event' })).toBeOnTheScreen();
+});
+
+test('offers a retry after an error', async () => {
+  const api = createFakeApi();
+  api.setError('get', '/v1/teams/{team_id}/events', { status: 500, code: 'internal_error' });
+
+  await renderSchedule([], api);
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('applies an answer before the server responds', async () => {
+  const { api } = await renderSchedule([buildEvent({ myAnswer: 'no' })]);
+  api.setPending('put', AVAILABILITY_PATH);
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Yes 6' }));
+
+  expect(await screen.findByRole('radio', { name: 'Yes 7' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'No 1' })).not.toBeChecked();
+});
+
+test('reverts a refused answer and shows the reason', async () => {
+  const { api } = await renderSchedule();
+  api.setError('put', AVAILABILITY_PATH, { status: 409, code: 'availability_locked' });
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Yes 6' }));
+
+  expect(await screen.findByText(/^Answers are locked/)).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Yes 6' })).not.toBeChecked();
+});
+
+test('shows the attendance of past events', async () => {
+  const { api } = await renderSchedule();
+  api.tables.pastEvents.push(buildEvent({ isAvailabilityLocked: true }));
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Past' }));
+
+  expect(await screen.findByText(/^6 of 13 said yes/)).toBeOnTheScreen();
+});

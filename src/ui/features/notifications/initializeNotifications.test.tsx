@@ -1,0 +1,59 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { endSession } from '@data/auth/session';
+import { buildEvent } from '@test/factories/events';
+import { buildReminder } from '@test/factories/notifications';
+import { configureTestEnvironment, renderScreen } from '@test/renderScreen';
+import { initializeNotifications } from './initializeNotifications';
+
+const REMINDER = buildReminder({ answerEventId: 'event-1', sendAt: '2099-01-01T00:00:00Z' });
+
+async function initializeWithoutScreens() {
+  const { api, services } = await configureTestEnvironment();
+  api.tables.events.push(buildEvent());
+  api.tables.reminders.push(REMINDER);
+  await initializeNotifications(services, Promise.resolve());
+  return { api, services, device: services.localNotifications };
+}
+
+test('opens the event of a notification that launched the app', async () => {
+  const { api, services, device } = await initializeWithoutScreens();
+  device.setup?.onOpen(REMINDER);
+
+  await renderScreen('', { api, services });
+
+  expect(await screen.findByRole('heading', { name: 'Passing drills' })).toBeOnTheScreen();
+});
+
+test('sends the answer of a notification action', async () => {
+  const { api, device } = await initializeWithoutScreens();
+
+  await device.setup?.onAnswer(REMINDER, 'no');
+
+  expect(api.tables.events[0]?.myAnswer).toBe('no');
+});
+
+test('shows a notification when an answer is refused', async () => {
+  const { api, device } = await initializeWithoutScreens();
+  api.setError('put', '/v1/events/{event_id}/availability', { status: 409, code: 'availability_locked' });
+
+  await device.setup?.onAnswer(REMINDER, 'yes');
+
+  expect(device.shownNotifications[0]?.body).toMatch(/^Your answer wasn't sent. Answers are locked/);
+});
+
+test('schedules reminders in background refresh', async () => {
+  const { services, device } = await initializeWithoutScreens();
+
+  await services.backgroundRefresh.runTask();
+
+  expect([...device.triggers.keys()]).toEqual(['reminder-1']);
+});
+
+test('cancels scheduled reminders on sign-out', async () => {
+  const { services, device } = await initializeWithoutScreens();
+  await services.backgroundRefresh.runTask();
+
+  await endSession();
+
+  await waitFor(() => expect(device.triggers.size).toBe(0));
+});
