@@ -1,5 +1,5 @@
-import { advanceClock, createTeam, createUser, getSeededUser } from '../support/api';
-import { createEvent, HOUR_SECONDS } from '../support/events';
+import { createTeam, createUser, getSeededUser } from '../support/api';
+import { createEvent, getInstantInHours } from '../support/events';
 import { captureScreen } from '../support/screenshots';
 import { getButton, test } from '../support/test';
 
@@ -31,14 +31,18 @@ test('schedule of a new team with long names', async ({ openApp }) => {
   await page.getByRole('switch', { name: 'Repeat weekly' }).click();
   await captureScreen(page, 'events/create');
 
-  const event = await createEvent(manager, team.id, { title: LONG_NAME, location: LONG_NAME });
-  await advanceClock(31 * HOUR_SECONDS);
+  const event = await createEvent(manager, team.id, { title: LONG_NAME, location: LONG_NAME, startsAt: getInstantInHours(-1), endsAt: getInstantInHours(1) });
   await captureScreen(await openApp(manager, `events/${event.id}`), 'events/detail-locked');
 });
 
 test('agenda of a player', async ({ openApp }) => {
   const page = await openApp(await getSeededUser('player'), 'agenda');
   await captureScreen(page, 'events/agenda');
+  await page.getByRole('radio', { name: /^Maybe/ }).nth(1).click();
+  await captureScreen(page, 'events/agenda-answered');
+  await getButton(page, /^(vs|at) /).first().click();
+  await captureScreen(page, 'events/detail-fixture');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Add to your calendar').click();
   await captureScreen(page, 'events/calendar-sheet');
 });

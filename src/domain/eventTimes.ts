@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import type { Instant } from './dates';
+import { getCalendarDate, type Instant } from './dates';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -15,4 +15,8 @@ export function getDurationMinutes(startsAt: Instant, endsAt: Instant): number {
 export function getMinutesUntilLocalTime(startTime: string, endTime: string): number {
   const minuteCount = moment.duration(endTime).subtract(moment.duration(startTime)).asMinutes();
   return minuteCount > 0 ? minuteCount : minuteCount + MINUTES_PER_DAY;
+}
+
+export function countCalendarDays(from: Instant, to: Instant, timezone: string): number {
+  return moment.utc(getCalendarDate(to, timezone)).diff(moment.utc(getCalendarDate(from, timezone)), 'days');
 }

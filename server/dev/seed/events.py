@@ -12,6 +12,7 @@ from cornerflag.events.availability_requests import calculate_automatic_request_
 from cornerflag.events.recurrence import list_weekly_start_times
 from cornerflag.models.event import Availability, AvailabilityAnswer, EventType, TeamEvent
 from cornerflag.models.team import Team
+from cornerflag.models.user import User
 from cornerflag.models.venue import Venue
 from cornerflag.reminders.service import sync_reminders
 from cornerflag.schedule.columns import EVENT_TARGET_ID
@@ -20,7 +21,6 @@ from dev.seed.community import Community
 PAST_TRAINING_COUNT = 3
 UPCOMING_TRAINING_COUNT = 5
 ANSWER_HORIZON = timedelta(days=16)
-ANSWER_CHOICES = (AvailabilityAnswer.YES, AvailabilityAnswer.NO, AvailabilityAnswer.MAYBE, None)
 TUESDAY = 1
 FRIDAY = 4
 
@@ -59,12 +59,17 @@ async def seed_training(tx: Transaction, random: Random, *, team: Team, weekday:
     tx.session.add_all(build_event(tx, team, starts_at, minutes=90, **details) for starts_at in start_times)
 
 
-def choose_answer(random: Random, event: TeamEvent, now: datetime, *, is_login: bool) -> AvailabilityAnswer | None:
+def choose_answers(community: Community, event: TeamEvent, now: datetime) -> dict[User, AvailabilityAnswer]:
     """The logins took part in everything so far, and have yet to answer what is coming."""
+    random = community.random
+    squad = community.squads.get(event.team_id, [])
+    logins = [player for player in squad if player in community.logins.values()]
+    others = [player for player in random.sample(squad, len(squad)) if player not in logins]
+    answers = [AvailabilityAnswer.NO] * random.randint(1, 2) + [AvailabilityAnswer.MAYBE] * random.randint(0, 1)
     if event.starts_at <= now:
-        return AvailabilityAnswer.YES if is_login else random.choices(ANSWER_CHOICES, [85, 9, 3, 3])[0]
-    is_this_week = event.starts_at < now + timedelta(days=7)
-    return None if is_login else random.choices(ANSWER_CHOICES, [62, 14, 10, 14 if is_this_week else 150])[0]
+        return dict.fromkeys(squad, AvailabilityAnswer.YES) | dict(zip(others, answers, strict=False))
+    yes_count = random.randint(7, 9) if event.starts_at < now + timedelta(days=7) else random.randint(2, 4)
+    return dict(zip(others, answers + [AvailabilityAnswer.YES] * yes_count, strict=False))
 
 
 async def seed_answers(tx: Transaction, community: Community) -> None:
@@ -77,8 +82,7 @@ async def seed_answers(tx: Transaction, community: Community) -> None:
     rows = [
         {"event_id": event.id, "user_id": player.id, "answer": answer, "updated_at": min(event.starts_at, tx.now)}
         for event in events
-        for player in community.squads.get(event.team_id, [])
-        if (answer := choose_answer(community.random, event, tx.now, is_login=player in community.logins.values()))
+        for player, answer in choose_answers(community, event, tx.now).items()
     ]
     await tx.session.execute(insert(Availability), rows)
 

@@ -52,5 +52,3 @@ async def get_feed_url(user, **params):
 async def list_feed_entries(client, user, **params):
     response = await client.get(await get_feed_url(user, **params))
     return Calendar.from_ical(response.content).events
-
-

@@ -44,7 +44,10 @@ async def test_booking_reminder_links_to_the_receipt(player, own_booking, clock,
     await run_jobs()
 
     [notification] = await list_notifications(player, "reminder")
-    assert (notification["body"], notification["link"]) == ("Fri 5 Mar, 19:00 at Canalside Arena · Pitch 1.", f"bookings/{own_booking['id']}")
+    assert (notification["body"], notification["link"]) == (
+        "Fri 5 Mar, 19:00 at Canalside Arena · Pitch 1.",
+        f"bookings/{own_booking['id']}",
+    )
 
 
 async def test_team_booking_gives_each_member_one_pair_of_reminders(manager, player, team_booking):
@@ -62,7 +65,11 @@ async def test_team_booking_shows_once_on_home(manager, team_booking):
 async def test_refund_removes_the_event_and_all_reminders(manager, player, team, team_booking):
     get_json(await cancel_booking(manager, team_booking))
 
-    assert [await list_events(player, team), await list_reminders(player), await list_reminders(manager)] == [[], [], []]
+    assert [await list_events(player, team), await list_reminders(player), await list_reminders(manager)] == [
+        [],
+        [],
+        [],
+    ]
 
 
 async def test_cancelling_booking_event_returns_409(manager, team, team_booking):

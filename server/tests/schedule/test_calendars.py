@@ -1,6 +1,3 @@
-from icalendar import Calendar
-
-from tests.assertions import get_json
 from tests.factories.events import cancel_event, create_event, get_feed_url, list_feed_entries, update_event
 
 

@@ -2,7 +2,14 @@ import pytest
 
 from tests.assertions import get_error, get_json
 from tests.factories.events import (
-    SUNDAY_KICKOFF, list_events, list_feed_entries, list_notifications, list_reminder_times, list_reminders, set_availability, update_event,
+    SUNDAY_KICKOFF,
+    list_events,
+    list_feed_entries,
+    list_notifications,
+    list_reminder_times,
+    list_reminders,
+    set_availability,
+    update_event,
 )
 from tests.factories.leagues import create_league
 from tests.factories.teams import create_team
@@ -34,7 +41,9 @@ async def move_fixture(league, fixture, starts_at, **fields):
 async def test_reminders_target_the_fixture_and_name_the_opponent(player, fixture):
     reminders = await list_reminders(player)
 
-    assert [(item["targetType"], item["targetId"], item["title"]) for item in reminders] == [("fixture", fixture["id"], "Marsh Athletic vs Clapton Rovers")] * 2
+    assert [(item["targetType"], item["targetId"], item["title"]) for item in reminders] == [
+        ("fixture", fixture["id"], "Marsh Athletic vs Clapton Rovers")
+    ] * 2
 
 
 async def test_member_of_both_teams_gets_one_pair_of_reminders(league, player):
@@ -59,13 +68,20 @@ async def test_reminder_text_uses_the_venue_timezone(league, player, fixture):
     assert (await list_reminders(player))[0]["body"] == "Sun 7 Mar, 11:30 at Canalside Arena. Can you make it?"
 
 
-@pytest.mark.parametrize(("method", "suffix", "expected_prefix"), [("POST", "/postpone", "Postponed"), ("POST", "/cancel", "Cancelled"), ("DELETE", "", "Cancelled")])
-async def test_called_off_fixture_replaces_reminders_with_one_mail(league, player, fixture, run_jobs, mail_gateway, method, suffix, expected_prefix):
+@pytest.mark.parametrize(
+    ("method", "suffix", "expected_prefix"),
+    [("POST", "/postpone", "Postponed"), ("POST", "/cancel", "Cancelled"), ("DELETE", "", "Cancelled")],
+)
+async def test_called_off_fixture_replaces_reminders_with_one_mail(
+    league, player, fixture, run_jobs, mail_gateway, method, suffix, expected_prefix
+):
     get_json(await league.admin.request(method, f"/fixtures/{fixture['id']}{suffix}"))
     await run_jobs()
 
     assert await list_reminders(player) == []
-    assert [mail.subject for mail in mail_gateway.list_mails(player.email)] == [f"{expected_prefix}: Marsh Athletic vs Clapton Rovers"]
+    assert [mail.subject for mail in mail_gateway.list_mails(player.email)] == [
+        f"{expected_prefix}: Marsh Athletic vs Clapton Rovers"
+    ]
 
 
 async def test_rescheduled_fixture_restores_reminders(league, player, fixture):

@@ -14,12 +14,15 @@ SUMMARY_PREFIXES = {EventStatus.POSTPONED: "Postponed: ", EventStatus.CANCELLED:
 
 
 def build_calendar_event(entry: CalendarEntry, now: datetime) -> Event:
+    # A fixture that is played before its kick-off is a walkover.
+    is_walkover = entry.status == EventStatus.PLAYED and entry.starts_at > now
+    prefix = SUMMARY_PREFIXES.get(EventStatus.CANCELLED if is_walkover else entry.status, "")
     return Event.new(
         uid=f"{entry.target_id}@cornerflag",
         stamp=now,
         sequence=entry.revision,
-        summary=SUMMARY_PREFIXES.get(entry.status, "") + entry.title,
-        status=STATUS.CANCELLED if entry.status in SUMMARY_PREFIXES else STATUS.CONFIRMED,
+        summary=prefix + entry.title,
+        status=STATUS.CANCELLED if prefix else STATUS.CONFIRMED,
         start=entry.starts_at,
         end=entry.ends_at,
         location=entry.location_name,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Availability } from '@data/queries/availability';
 import { AVAILABILITY_ANSWERS } from '@domain/availability';
 import { Icon, Pressable, Row, Text } from '@ui/shared/components';
@@ -34,6 +34,8 @@ export function AvailabilityButtons({
 }: AvailabilityButtonsProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = usePlatform();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < eventSizes.narrowWindow;
   const { selected, unselected } = isOnHero ? HERO_COLORS : CARD_COLORS;
   return (
     <Row role="radiogroup" aria-label={t('events.availability.label')}>
@@ -61,7 +63,7 @@ export function AvailabilityButtons({
             style={[styles.button, { backgroundColor: colors[background] }]}
           >
             {isSelected && <Icon name="check-bold" size="xs" color={foreground} />}
-            <Text variant="bodyBold" color={foreground} isCompact>
+            <Text variant={isNarrow && !isOnHero ? 'captionStrong' : 'bodyBold'} color={foreground} isCompact>
               {label}
             </Text>
           </Pressable>
@@ -73,16 +75,12 @@ export function AvailabilityButtons({
 
 const styles = StyleSheet.create({
   button: {
-    // The widths are equal until a long label, such as a selected "Maybe 12", needs more.
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: eventSizes.minAnswerButtonWidth,
+    flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
     borderRadius: radius.tile,
   },
 });

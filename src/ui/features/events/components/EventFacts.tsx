@@ -45,6 +45,9 @@ export function EventFacts({ event }: { event: TeamEvent }): ReactNode {
             onPress={() => navigation.navigate('VenueDetail', { venueId: venue.id })}
           />
         )}
+        {fixture && (
+          <ListRow leading={<Crest team={fixture.opponent} />} title={fixture.opponent.name} subtitle={t('events.detail.opponent')} onPress={() => navigation.navigate('TeamProfile', { teamId: fixture.opponent.id })} />
+        )}
         {fixture ? (
           <ListRow
             icon="trophy-outline"

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { useEvent } from '@data/queries/events';
+import { getServerTime } from '@data/api/serverTime';
+import { type TeamEvent, useEvent } from '@data/queries/events';
+import { countCalendarDays } from '@domain/eventTimes';
 import { Header, QueryView, Screen, ScrollContent, SkeletonDetail } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
@@ -7,6 +9,14 @@ import { EventFacts } from '../components/EventFacts';
 import { EventHero } from '../components/EventHero';
 import { EventMenu } from '../components/EventMenu';
 import { EventReplies } from '../components/EventReplies';
+
+function formatRelativeDay({ startsAt, timezone }: TeamEvent): string {
+  const dayCount = countCalendarDays(getServerTime(), startsAt, timezone);
+  if (dayCount < 0) {
+    return t('common.daysAgo', { count: -dayCount });
+  }
+  return t('events.detail.inDays', { count: dayCount });
+}
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactNode {
   const eventQuery = useEvent(route.params.eventId);

@@ -38,6 +38,10 @@ export const events = {
   },
   detail: {
     title: 'Event',
+    inDays_zero: 'Today',
+    inDays_one: 'Tomorrow',
+    inDays_other: 'In {{count}} days',
+    opponent: 'Opponent',
     unavailable: 'It may have been removed. Only the team’s members can open its events.',
     cancelled: 'This is cancelled. Nobody will be reminded of it.',
     postponed: 'This game is postponed. We’ll tell you when it has a new date.',

@@ -1,5 +1,6 @@
 export const eventSizes = {
   dateBlock: 36,
   cardSkeleton: 168,
-  minAnswerButtonWidth: '27%',
-} as const;
+  /** Below this width, a selected "Maybe 12" does not fit its button at body size. */
+  narrowWindow: 375,
+};
