@@ -5,7 +5,7 @@ from datetime import timedelta
 from sqlalchemy import delete, select, update
 
 from cornerflag.core.database import Transaction
-from cornerflag.events.announcements import announce_new_events
+from cornerflag.events.propagation import propagate_new_events
 from cornerflag.events.availability_requests import notify_unanswered_members
 from cornerflag.events.schemas import UpdateEventRequest
 from cornerflag.events.service import update_event
@@ -32,7 +32,7 @@ async def seed_notifications(tx: Transaction, community: Community) -> None:
     training = await get_next_event(tx, community, EventType.TRAINING)
     dinner = await get_next_event(tx, community, EventType.OTHER)
     move_request = UpdateEventRequest(starts_at=training.starts_at + timedelta(minutes=30))
-    await announce_new_events(tx, event_ids=[dinner.id], actor_id=manager_id)
+    await propagate_new_events(tx, event_ids=[dinner.id], actor_id=manager_id)
     await update_event(tx, event=training, actor_id=manager_id, request=move_request)
     await notify_unanswered_members(tx, event_ids=[dinner.id], actor_id=None)
 

@@ -77,7 +77,13 @@ async def test_weekly_event_notifies_members_once(manager, player, team):
 
     notifications = await list_notifications(player, "schedule")
 
-    assert [item["body"] for item in notifications] == ["Sun 7 Mar, 10:30, then weekly. Can you make it?"]
+    assert [item["title"] for item in notifications] == ["New: Friendly · Marsh Athletic, and 9 more"]
+
+
+async def test_new_event_notification_asks_for_an_answer(player, event):
+    [notification] = await list_notifications(player, "schedule")
+
+    assert (notification["body"], notification["answerEventId"]) == ("Sun 7 Mar, 10:30 at Victoria Park. Can you make it?", event["id"])
 
 
 async def test_new_start_keeps_duration(manager, event):

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.core.database import Transaction
-from cornerflag.events.announcements import announce_new_events
+from cornerflag.events.propagation import propagate_new_events
 from cornerflag.events.availability_requests import calculate_automatic_request_time
 from cornerflag.events.locks import lock_teams
 from cornerflag.events.service import delete_events
@@ -36,7 +36,7 @@ async def create_booking_event(tx: Transaction, *, booking: Booking) -> None:
         .returning(TeamEvent.id)
     )
     if event_id:
-        await announce_new_events(tx, event_ids=[event_id], actor_id=booking.user_id)
+        await propagate_new_events(tx, event_ids=[event_id], actor_id=booking.user_id)
 
 
 async def sync_booking_event(tx: Transaction, *, booking_id: UUID) -> None:

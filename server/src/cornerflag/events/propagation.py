@@ -14,7 +14,8 @@ from cornerflag.models.team import Membership
 from cornerflag.notifications.service import create_notifications, enqueue_mail
 from cornerflag.reminders.service import sync_reminders
 from cornerflag.schedule.columns import match_ids
-from cornerflag.schedule.snapshots import EventSnapshot
+from cornerflag.schedule.snapshots import EventSnapshot, list_event_snapshots
+from cornerflag.models.event import TeamEvent
 
 
 async def group_members_by_teams(tx: Transaction, *, team_ids: Iterable[UUID]) -> dict[frozenset[UUID], list[UUID]]:
@@ -41,7 +42,7 @@ async def notify_members(
     actor_id: UUID | None,
     is_deletion: bool,
 ) -> None:
-    """Send each member one notification, and one mail unless only details were edited."""
+    """Send each member one notification, and one mail if an event was moved or called off."""
     for team_ids, user_ids in member_groups.items():
         changes_by_target = {change.after.target_id: change for change in changes if change.after.team_id in team_ids}
         own_changes = list(changes_by_target.values())
@@ -56,8 +57,9 @@ async def notify_members(
             title=notice.title,
             body=notice.body,
             link=f"teams/{event.team_id}" if is_deletion or len(own_changes) > 1 else f"events/{event.id}",
+            answer_event_id=notice.answer_event_id,
         )
-        if any(change.kind != ChangeKind.EDITED for change in own_changes):
+        if notice.mail_body:
             await enqueue_mail(tx, user_ids=user_ids, subject=notice.title, body=notice.mail_body)
 
 
@@ -75,17 +77,20 @@ async def propagate_event_changes(
     if not changed_events:
         return
 
-    changes = []
-    target_ids = {event.target_id for event in changed_events if event.is_upcoming(tx.now)}
-    for event in changed_events:
-        previous = previous_by_id.get(event.id)
-        if previous and (kind := classify_change(previous, event, tx.now)):
-            changes.append(EventChange(kind, previous, event))
-            target_ids.add(event.target_id)
-    await sync_reminders(tx, target_ids=target_ids)
+    changes = [
+        EventChange(kind, previous_by_id.get(event.id, event), event)
+        for event in changed_events
+        if (kind := classify_change(previous_by_id.get(event.id), event, tx.now))
+    ]
+    await sync_reminders(tx, target_ids={change.after.target_id for change in changes})
 
     member_groups = await group_members_by_teams(tx, team_ids={event.team_id for event in changed_events})
     member_ids = [user_id for user_ids in member_groups.values() for user_id in user_ids]
     # A reminder's text changes with its event, even when its row does not.
     tx.publish_user_change(member_ids, "events", "home", "reminders")
     await notify_members(tx, changes=changes, member_groups=member_groups, actor_id=actor_id, is_deletion=is_deletion)
+
+
+async def propagate_new_events(tx: Transaction, *, event_ids: list[UUID], actor_id: UUID) -> None:
+    events = await list_event_snapshots(tx, match_ids(TeamEvent.id, event_ids))
+    await propagate_event_changes(tx, before=[], after=events, actor_id=actor_id)

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, and_, delete, select, update
 
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError
-from cornerflag.events.announcements import announce_new_events
+from cornerflag.events.propagation import propagate_new_events
 from cornerflag.events.availability_requests import calculate_automatic_request_time
 from cornerflag.events.errors import EventCancelledError, LinkedEventError
 from cornerflag.events.locks import lock_event, lock_teams
@@ -61,7 +61,7 @@ async def create_event(tx: Transaction, *, team_id: UUID, actor_id: UUID, reques
     ]
     tx.session.add_all(events)
     await tx.session.flush()
-    await announce_new_events(tx, event_ids=[event.id for event in events], actor_id=actor_id)
+    await propagate_new_events(tx, event_ids=[event.id for event in events], actor_id=actor_id)
     return events[0]
 
 

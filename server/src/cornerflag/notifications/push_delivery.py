@@ -1,5 +1,7 @@
 """Hands queued notifications to the PushGateway."""
 
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_jsonable_python
 from sqlalchemy import select, update
 
 from cornerflag.core.database import Transaction
@@ -9,12 +11,13 @@ from cornerflag.notifications.preferences import is_kind_enabled
 from cornerflag.notifications.schemas import NotificationContent
 from cornerflag.schedule.columns import match_ids
 
-PUSH_BATCH_SIZE = 500
+PUSH_BATCH_SIZE = 2000
+PAYLOAD_KEYS = [to_camel(name) for name in NotificationContent.model_fields]
 
 UNDELIVERED_QUERY = (
     select(
         *Notification.__table__.c["user_id", *NotificationContent.model_fields],
-        is_kind_enabled(Notification.user_id, Notification.kind).label("is_enabled"),
+        is_kind_enabled(Notification.user_id, Notification.kind),
     )
     .where(Notification.delivered_at.is_(None))
     .order_by(Notification.created_at)
@@ -31,13 +34,14 @@ async def push_notification_batch(tx: Transaction, push_gateway: PushGateway) ->
     rows = (await tx.session.execute(UNDELIVERED_QUERY)).all()
     if not rows:
         return 0
-    for row in rows:
-        if row.is_enabled:
-            await push_gateway.send(
-                row.user_id, NotificationContent.model_validate(row).model_dump(mode="json", by_alias=True)
-            )
+    muted_user_ids = []
+    for user_id, *content, is_enabled in rows:
+        if is_enabled:
+            await push_gateway.send(user_id, to_jsonable_python(dict(zip(PAYLOAD_KEYS, content, strict=True))))
+        else:
+            muted_user_ids.append(user_id)
     # An app refetches these by itself when it receives a push.
-    tx.publish_user_change((row.user_id for row in rows if not row.is_enabled), "notifications", "home")
+    tx.publish_user_change(muted_user_ids, "notifications", "home")
     await tx.session.execute(
         update(Notification).where(match_ids(Notification.id, (row.id for row in rows))).values(delivered_at=tx.now),
         execution_options={"synchronize_session": False},

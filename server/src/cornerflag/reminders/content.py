@@ -2,21 +2,40 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import exists
+from sqlalchemy import exists, select
 
 from cornerflag.core.database import Transaction
 from cornerflag.models.booking import Booking
 from cornerflag.models.event import Availability, TeamEvent
 from cornerflag.models.notification import NotificationKind
-from cornerflag.models.reminder import Reminder
+from cornerflag.models.reminder import Reminder, ReminderTargetType
 from cornerflag.notifications.schemas import NotificationContent
 from cornerflag.schedule.columns import BOOKING_DETAILS_QUERY, match_ids
 from cornerflag.schedule.snapshots import EventSnapshot, list_event_snapshots
 from cornerflag.schedule.text import AVAILABILITY_QUESTION, BOOKING_TITLE, format_time_and_location
 
 HAS_ANSWER = exists().where(Availability.event_id == Reminder.event_id, Availability.user_id == Reminder.user_id)
+# Selects the fields of ReminderRow. Loading ORM objects is too slow for delivery in bulk.
+REMINDER_ROW_QUERY = select(
+    *Reminder.__table__.c["id", "user_id", "target_type", "target_id", "event_id", "starts_at", "send_at", "sent"],
+    HAS_ANSWER,
+)
+
+
+class ReminderRow(NamedTuple):
+    id: UUID
+    user_id: UUID
+    target_type: ReminderTargetType
+    target_id: UUID
+    event_id: UUID | None
+    starts_at: datetime
+    send_at: datetime
+    sent: bool
+    has_answer: bool
 
 
 @dataclass(frozen=True)
@@ -31,7 +50,7 @@ def build_event_text(event: EventSnapshot) -> TargetText:
     return TargetText(event.title, " ".join(filter(None, sentences)), f"events/{event.id}")
 
 
-async def get_target_texts(tx: Transaction, reminders: Sequence[Reminder]) -> dict[UUID, TargetText]:
+async def get_target_texts(tx: Transaction, reminders: Sequence[ReminderRow]) -> dict[UUID, TargetText]:
     """Return the texts by event id, and by booking id for reminders that have no event."""
     texts = {}
     if event_ids := {reminder.event_id for reminder in reminders if reminder.event_id}:
@@ -44,15 +63,13 @@ async def get_target_texts(tx: Transaction, reminders: Sequence[Reminder]) -> di
     return texts
 
 
-async def build_reminder_contents(
-    tx: Transaction, rows: Sequence[tuple[Reminder, bool]]
-) -> dict[UUID, NotificationContent]:
-    """Return the content of each (Reminder, HAS_ANSWER) row by reminder id, except where the event was just deleted."""
-    texts = await get_target_texts(tx, [reminder for reminder, _ in rows])
+async def build_reminder_contents(tx: Transaction, reminders: Sequence[ReminderRow]) -> dict[UUID, NotificationContent]:
+    """Return the contents by reminder id, except where the event was just deleted."""
+    texts = await get_target_texts(tx, reminders)
     contents = {}
-    for reminder, has_answer in rows:
+    for reminder in reminders:
         if text := texts.get(reminder.event_id or reminder.target_id):
-            answer_event_id = None if has_answer else reminder.event_id
+            answer_event_id = None if reminder.has_answer else reminder.event_id
             contents[reminder.id] = NotificationContent(
                 id=reminder.id,
                 kind=NotificationKind.REMINDER,

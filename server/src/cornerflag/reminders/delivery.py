@@ -2,19 +2,19 @@
 
 from datetime import datetime
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 
 from cornerflag.core.database import Transaction
 from cornerflag.models.reminder import Reminder
 from cornerflag.notifications.service import insert_notifications
-from cornerflag.reminders.content import HAS_ANSWER, build_reminder_contents
+from cornerflag.reminders.content import REMINDER_ROW_QUERY, ReminderRow, build_reminder_contents
 from cornerflag.reminders.service import REMINDER_LEAD_TIMES
 from cornerflag.schedule.columns import match_ids
 
-REMINDER_BATCH_SIZE = 1000
+REMINDER_BATCH_SIZE = 2000
 
 
-def is_obsolete(reminder: Reminder, now: datetime) -> bool:
+def is_obsolete(reminder: ReminderRow, now: datetime) -> bool:
     """Return whether the target has started, or a later reminder of it is also due."""
     send_times = (reminder.starts_at - lead_time for lead_time in REMINDER_LEAD_TIMES)
     return reminder.starts_at <= now or any(reminder.send_at < send_at <= now for send_at in send_times)
@@ -26,23 +26,22 @@ async def send_reminder_batch(tx: Transaction) -> int:
     A reminder is marked sent in the transaction that creates its notification, so a kill loses none.
     """
     result = await tx.session.execute(
-        select(Reminder, HAS_ANSWER)
-        .where(~Reminder.sent, Reminder.send_at <= tx.now)
+        REMINDER_ROW_QUERY.where(~Reminder.sent, Reminder.send_at <= tx.now)
         .order_by(Reminder.send_at)
         .limit(REMINDER_BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )
-    rows = [(reminder, has_answer) for reminder, has_answer in result]
-    current_rows = [(reminder, has_answer) for reminder, has_answer in rows if not is_obsolete(reminder, tx.now)]
-    contents = await build_reminder_contents(tx, current_rows)
+    reminders = [ReminderRow._make(row) for row in result]
+    current_reminders = [reminder for reminder in reminders if not is_obsolete(reminder, tx.now)]
+    contents = await build_reminder_contents(tx, current_reminders)
     if contents:
         await insert_notifications(
-            tx, [(reminder.user_id, contents[reminder.id]) for reminder, _ in rows if reminder.id in contents]
+            tx, [(reminder.user_id, contents[reminder.id]) for reminder in reminders if reminder.id in contents]
         )
         await tx.session.execute(
             update(Reminder).where(match_ids(Reminder.id, contents)).values(sent=True),
             execution_options={"synchronize_session": False},
         )
-    if obsolete_ids := [reminder.id for reminder, _ in rows if reminder.id not in contents]:
+    if obsolete_ids := [reminder.id for reminder in reminders if reminder.id not in contents]:
         await tx.session.execute(delete(Reminder).where(match_ids(Reminder.id, obsolete_ids)))
-    return len(rows)
+    return len(reminders)

@@ -10,7 +10,7 @@ from cornerflag.core.pagination import Page, PageRequest, fetch_page
 from cornerflag.models.notification import NotificationKind
 from cornerflag.models.reminder import Reminder
 from cornerflag.notifications.preferences import is_kind_enabled
-from cornerflag.reminders.content import HAS_ANSWER, build_reminder_contents
+from cornerflag.reminders.content import REMINDER_ROW_QUERY, ReminderRow, build_reminder_contents
 from cornerflag.reminders.schemas import ReminderResponse
 
 IS_REMINDER_ENABLED = is_kind_enabled(Reminder.user_id, NotificationKind.REMINDER)
@@ -30,11 +30,10 @@ def select_reminder_lead_hours(target_id: SQLColumnExpression[UUID], user_id: SQ
 
 async def list_reminders(tx: Transaction, *, user_id: UUID, page: PageRequest) -> Page[ReminderResponse]:
     """List the sent and unsent reminders of targets that have not started, earliest first."""
-    statement = select(Reminder, HAS_ANSWER).where(
-        Reminder.user_id == user_id, Reminder.starts_at > tx.now, IS_REMINDER_ENABLED
-    )
+    statement = REMINDER_ROW_QUERY.where(Reminder.user_id == user_id, Reminder.starts_at > tx.now, IS_REMINDER_ENABLED)
     rows, next_cursor = await fetch_page(tx.session, statement, order_by=[Reminder.send_at, Reminder.id], page=page)
-    contents = await build_reminder_contents(tx, rows)
+    reminders = [ReminderRow._make(row) for row in rows]
+    contents = await build_reminder_contents(tx, reminders)
     items = [
         ReminderResponse(
             **dict(contents[reminder.id]),
@@ -43,7 +42,7 @@ async def list_reminders(tx: Transaction, *, user_id: UUID, page: PageRequest) -
             send_at=reminder.send_at,
             sent=reminder.sent,
         )
-        for reminder, _ in rows
+        for reminder in reminders
         if reminder.id in contents
     ]
     return Page(items=items, next_cursor=next_cursor)

@@ -40,9 +40,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactN
           <ScrollContent onRefresh={eventQuery.refetch}>
             <EventHero
               event={event}
-              label={t(
-                event.type === 'other' ? 'events.detail.title' : `events.types.${event.type}`,
-              )}
+              label={formatRelativeDay(event)}
             />
             <EventFacts event={event} />
             {event.status !== 'cancelled' && <EventReplies event={event} />}
