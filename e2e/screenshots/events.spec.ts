@@ -12,9 +12,13 @@ test('schedule of a manager', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Past' }).click();
   await captureScreen(page, 'events/schedule-past');
   await page.getByRole('radio', { name: 'Upcoming' }).click();
-  await getButton(page, /^Training, /).first().click();
+  await getButton(page, /^Training, /)
+    .first()
+    .click();
   await captureScreen(page, 'events/detail');
-  await page.getByRole('heading', { name: /^Yes \d/ }).evaluate(heading => heading.scrollIntoView({ block: 'center' }));
+  await page
+    .getByRole('heading', { name: /^Yes \d/ })
+    .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'events/detail-replies');
   await getButton(page, 'More options').click();
   await captureScreen(page, 'events/menu');
@@ -31,16 +35,26 @@ test('schedule of a new team with long names', async ({ openApp }) => {
   await page.getByRole('switch', { name: 'Repeat weekly' }).click();
   await captureScreen(page, 'events/create');
 
-  const event = await createEvent(manager, team.id, { title: LONG_NAME, location: LONG_NAME, startsAt: getInstantInHours(-1), endsAt: getInstantInHours(1) });
+  const event = await createEvent(manager, team.id, {
+    title: LONG_NAME,
+    location: LONG_NAME,
+    startsAt: getInstantInHours(-1),
+    endsAt: getInstantInHours(1),
+  });
   await captureScreen(await openApp(manager, `events/${event.id}`), 'events/detail-locked');
 });
 
 test('agenda of a player', async ({ openApp }) => {
   const page = await openApp(await getSeededUser('player'), 'agenda');
   await captureScreen(page, 'events/agenda');
-  await page.getByRole('radio', { name: /^Maybe/ }).nth(1).click();
+  await page
+    .getByRole('radio', { name: /^Maybe/ })
+    .nth(1)
+    .click();
   await captureScreen(page, 'events/agenda-answered');
-  await getButton(page, /^(vs|at) /).first().click();
+  await getButton(page, /^(vs|at) /)
+    .first()
+    .click();
   await captureScreen(page, 'events/detail-fixture');
   await getButton(page, 'Back').click();
   await getButton(page, 'Add to your calendar').click();

@@ -10,11 +10,23 @@ export function getInstantInHours(hourCount: number): string {
 }
 
 /** Creates a game that starts in 30 hours. */
-export function createEvent(manager: TestUser, teamId: string, fields: Partial<Schemas['CreateEventRequest']> = {}): Promise<Schemas['EventDetailResponse']> {
+export function createEvent(
+  manager: TestUser,
+  teamId: string,
+  fields: Partial<Schemas['CreateEventRequest']> = {},
+): Promise<Schemas['EventDetailResponse']> {
   return getData(
     manager.api.POST('/v1/teams/{team_id}/events', {
       params: { path: { team_id: teamId } },
-      body: { title: 'Friendly', type: 'game', startsAt: getInstantInHours(30), endsAt: getInstantInHours(32), location: 'Parque Batlle', weekCount: 1, ...fields },
+      body: {
+        title: 'Friendly',
+        type: 'game',
+        startsAt: getInstantInHours(30),
+        endsAt: getInstantInHours(32),
+        location: 'Parque Batlle',
+        weekCount: 1,
+        ...fields,
+      },
     }),
   );
 }

@@ -44,5 +44,7 @@ test('answering No from a reminder removes the later reminder', async ({ openApp
 
   await expect(page.getByRole('radio', { name: 'No' })).toBeChecked();
   await expect(getText(page, /^2 h$/)).toBeHidden();
-  await expect.poll(async () => (await getData(user.api.GET('/v1/me/reminders'))).items).toEqual([]);
+  await expect
+    .poll(async () => (await getData(user.api.GET('/v1/me/reminders'))).items)
+    .toEqual([]);
 });

@@ -28,10 +28,15 @@ test('a manager creates weekly training and cancels its later weeks', async ({ o
   await getButton(page, 'Add an event').click();
   await page.getByRole('switch', { name: 'Repeat weekly' }).click();
   await getButton(page, 'Create event').click();
-  await getButton(page, /^Training, /).nth(1).click();
+  await getButton(page, /^Training, /)
+    .nth(1)
+    .click();
   await getButton(page, 'More options').click();
   await getButton(page, 'Cancel this and later ones').click();
-  await getButton(page.getByLabel('Cancel this and all later weeks?'), 'Cancel this and later ones').click();
+  await getButton(
+    page.getByLabel('Cancel this and all later weeks?'),
+    'Cancel this and later ones',
+  ).click();
 
   await expect(getText(page, 'This is cancelled')).toBeVisible();
   await expect

@@ -12,5 +12,7 @@ test.each([
   ['Europe/London', 1],
   ['America/Montevideo', 0],
 ])('counts calendar days in %s', (timezone, expected) => {
-  expect(countCalendarDays('2027-01-08T23:00:00Z', '2027-01-09T01:00:00Z', timezone)).toBe(expected);
+  expect(countCalendarDays('2027-01-08T23:00:00Z', '2027-01-09T01:00:00Z', timezone)).toBe(
+    expected,
+  );
 });

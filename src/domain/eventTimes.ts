@@ -18,5 +18,7 @@ export function getMinutesUntilLocalTime(startTime: string, endTime: string): nu
 }
 
 export function countCalendarDays(from: Instant, to: Instant, timezone: string): number {
-  return moment.utc(getCalendarDate(to, timezone)).diff(moment.utc(getCalendarDate(from, timezone)), 'days');
+  return moment
+    .utc(getCalendarDate(to, timezone))
+    .diff(moment.utc(getCalendarDate(from, timezone)), 'days');
 }

@@ -5,8 +5,8 @@ from datetime import timedelta
 from sqlalchemy import delete, select, update
 
 from cornerflag.core.database import Transaction
-from cornerflag.events.propagation import propagate_new_events
 from cornerflag.events.availability_requests import notify_unanswered_members
+from cornerflag.events.propagation import propagate_new_events
 from cornerflag.events.schemas import UpdateEventRequest
 from cornerflag.events.service import update_event
 from cornerflag.models.event import EventType, TeamEvent

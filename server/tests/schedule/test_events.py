@@ -83,7 +83,10 @@ async def test_weekly_event_notifies_members_once(manager, player, team):
 async def test_new_event_notification_asks_for_an_answer(player, event):
     [notification] = await list_notifications(player, "schedule")
 
-    assert (notification["body"], notification["answerEventId"]) == ("Sun 7 Mar, 10:30 at Victoria Park. Can you make it?", event["id"])
+    assert (notification["body"], notification["answerEventId"]) == (
+        "Sun 7 Mar, 10:30 at Victoria Park. Can you make it?",
+        event["id"],
+    )
 
 
 async def test_new_start_keeps_duration(manager, event):

@@ -14,7 +14,10 @@ async function createReconciledDevice(initialReminders = [buildReminder()]) {
 
 function buildRemindersOf66Events() {
   return Array.from({ length: 132 }, (_, index) =>
-    buildReminder({ id: `reminder-${index + 1}`, sendAt: new Date(Date.now() + (index + 1) * HOUR_MS).toISOString() }),
+    buildReminder({
+      id: `reminder-${index + 1}`,
+      sendAt: new Date(Date.now() + (index + 1) * HOUR_MS).toISOString(),
+    }),
   );
 }
 
@@ -44,7 +47,9 @@ test('keeps only the new times of a moved game', async () => {
 
   await reconcileReminders(device);
 
-  expect([...device.triggers.values()].map(trigger => new Date(trigger.timestampMs).toISOString())).toEqual(['2027-01-09T14:00:00.000Z', '2027-01-10T12:00:00.000Z']);
+  expect(
+    [...device.triggers.values()].map(trigger => new Date(trigger.timestampMs).toISOString()),
+  ).toEqual(['2027-01-09T14:00:00.000Z', '2027-01-10T12:00:00.000Z']);
 });
 
 test('updates the text of a scheduled reminder', async () => {
@@ -107,7 +112,10 @@ test('ignores a pushed reminder whose scheduled copy has fired', async () => {
 test('shows two concurrent pushes of one id once', async () => {
   const { device } = await createReconciledDevice([]);
 
-  await Promise.all([showNotificationOnce(device, buildReminder()), showNotificationOnce(device, buildReminder())]);
+  await Promise.all([
+    showNotificationOnce(device, buildReminder()),
+    showNotificationOnce(device, buildReminder()),
+  ]);
 
   expect(device.shownNotifications).toHaveLength(1);
 });

@@ -2,7 +2,11 @@ import BackgroundFetch from 'react-native-background-fetch';
 import { nativeBackgroundRefresh } from './backgroundRefresh';
 
 // The library ships no mock.
-jest.mock('react-native-background-fetch', () => ({ configure: jest.fn(), finish: jest.fn(), registerHeadlessTask: jest.fn() }));
+jest.mock('react-native-background-fetch', () => ({
+  configure: jest.fn(),
+  finish: jest.fn(),
+  registerHeadlessTask: jest.fn(),
+}));
 
 async function registerAndGetHeadlessTask(task: () => Promise<void>) {
   jest.clearAllMocks();
@@ -11,9 +15,13 @@ async function registerAndGetHeadlessTask(task: () => Promise<void>) {
 }
 
 test('finishes a headless task that throws', async () => {
-  const runHeadlessTask = await registerAndGetHeadlessTask(() => Promise.reject(new Error('task failed')));
+  const runHeadlessTask = await registerAndGetHeadlessTask(() =>
+    Promise.reject(new Error('task failed')),
+  );
 
-  await expect(runHeadlessTask({ taskId: 'task-1', timeout: false })).rejects.toThrow('task failed');
+  await expect(runHeadlessTask({ taskId: 'task-1', timeout: false })).rejects.toThrow(
+    'task failed',
+  );
 
   expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1');
 });

@@ -4,8 +4,20 @@ import { nativeLocalNotifications } from './localNotifications';
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 
-const CONTENT = { id: 'reminder-1', kind: 'reminder', title: 'Fish & <b>Chips', body: 'Sun 10 Jan, 10:30.', link: 'events/event-1', answerEventId: 'event-1' };
-const setup = { channels: [{ id: 'reminder', name: 'Reminders' }], answerLabels: { yes: 'Yes', no: 'No' }, onOpen: jest.fn(), onAnswer: jest.fn() };
+const CONTENT = {
+  id: 'reminder-1',
+  kind: 'reminder',
+  title: 'Fish & <b>Chips',
+  body: 'Sun 10 Jan, 10:30.',
+  link: 'events/event-1',
+  answerEventId: 'event-1',
+};
+const setup = {
+  channels: [{ id: 'reminder', name: 'Reminders' }],
+  answerLabels: { yes: 'Yes', no: 'No' },
+  onOpen: jest.fn(),
+  onAnswer: jest.fn(),
+};
 
 async function scheduleReminder() {
   await nativeLocalNotifications.scheduleNotification(CONTENT, 1000);
@@ -23,7 +35,10 @@ beforeEach(async () => {
 test('schedules with an alarm type that needs no extra permission', async () => {
   const { trigger } = await scheduleReminder();
 
-  expect(trigger).toMatchObject({ timestamp: 1000, alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE } });
+  expect(trigger).toMatchObject({
+    timestamp: 1000,
+    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  });
 });
 
 test('escapes HTML on Android', async () => {
@@ -42,14 +57,19 @@ test('reports an action that is pressed in the background', async () => {
   const { notification } = await scheduleReminder();
   const [handleEvent] = jest.mocked(notifee.onBackgroundEvent).mock.calls[0]!;
 
-  await handleEvent({ type: EventType.ACTION_PRESS, detail: { notification, pressAction: { id: 'no' } } });
+  await handleEvent({
+    type: EventType.ACTION_PRESS,
+    detail: { notification, pressAction: { id: 'no' } },
+  });
 
   expect(setup.onAnswer).toHaveBeenCalledWith(CONTENT, 'no');
 });
 
 test('reports the notification that launched the app', async () => {
   const { notification } = await scheduleReminder();
-  jest.mocked(notifee.getInitialNotification).mockResolvedValue({ notification, pressAction: { id: 'default' } });
+  jest
+    .mocked(notifee.getInitialNotification)
+    .mockResolvedValue({ notification, pressAction: { id: 'default' } });
 
   await nativeLocalNotifications.reportLaunchNotification();
 

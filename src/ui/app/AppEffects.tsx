@@ -30,7 +30,9 @@ export function AppEffects(): ReactNode {
   );
   useEffect(() => (token ? startForegroundSync(services) : undefined), [token, services]);
   useEffect(() => {
-    services.localNotifications.reportLaunchNotification().catch(services.crashReporter.reportError);
+    services.localNotifications
+      .reportLaunchNotification()
+      .catch(services.crashReporter.reportError);
   }, [services]);
   return null;
 }

@@ -5,9 +5,9 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.core.database import Transaction
-from cornerflag.events.propagation import propagate_new_events
 from cornerflag.events.availability_requests import calculate_automatic_request_time
 from cornerflag.events.locks import lock_teams
+from cornerflag.events.propagation import propagate_new_events
 from cornerflag.events.service import delete_events
 from cornerflag.models.booking import Booking, BookingStatus
 from cornerflag.models.event import EventType, TeamEvent

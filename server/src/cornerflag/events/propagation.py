@@ -8,14 +8,14 @@ from sqlalchemy import select
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
 from cornerflag.core.database import Transaction
-from cornerflag.events.change_text import ChangeKind, EventChange, build_change_notice, classify_change
+from cornerflag.events.change_text import EventChange, build_change_notice, classify_change
+from cornerflag.models.event import TeamEvent
 from cornerflag.models.notification import NotificationKind
 from cornerflag.models.team import Membership
 from cornerflag.notifications.service import create_notifications, enqueue_mail
 from cornerflag.reminders.service import sync_reminders
 from cornerflag.schedule.columns import match_ids
 from cornerflag.schedule.snapshots import EventSnapshot, list_event_snapshots
-from cornerflag.models.event import TeamEvent
 
 
 async def group_members_by_teams(tx: Transaction, *, team_ids: Iterable[UUID]) -> dict[frozenset[UUID], list[UUID]]:

@@ -8,11 +8,10 @@ from sqlalchemy import ColumnElement, and_, delete, select, update
 
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError
-from cornerflag.events.propagation import propagate_new_events
 from cornerflag.events.availability_requests import calculate_automatic_request_time
 from cornerflag.events.errors import EventCancelledError, LinkedEventError
 from cornerflag.events.locks import lock_event, lock_teams
-from cornerflag.events.propagation import propagate_event_changes
+from cornerflag.events.propagation import propagate_event_changes, propagate_new_events
 from cornerflag.events.recurrence import list_weekly_start_times, shift_start_time
 from cornerflag.events.schemas import CreateEventRequest, EventDetailsRequest, SeriesScope, UpdateEventRequest
 from cornerflag.models.city import City

@@ -34,11 +34,16 @@ test('sends the answer of a notification action', async () => {
 
 test('shows a notification when an answer is refused', async () => {
   const { api, device } = await initializeWithoutScreens();
-  api.setError('put', '/v1/events/{event_id}/availability', { status: 409, code: 'availability_locked' });
+  api.setError('put', '/v1/events/{event_id}/availability', {
+    status: 409,
+    code: 'availability_locked',
+  });
 
   await device.setup?.onAnswer(REMINDER, 'yes');
 
-  expect(device.shownNotifications[0]?.body).toMatch(/^Your answer wasn't sent. Answers are locked/);
+  expect(device.shownNotifications[0]?.body).toMatch(
+    /^Your answer wasn't sent. Answers are locked/,
+  );
 });
 
 test('schedules reminders in background refresh', async () => {

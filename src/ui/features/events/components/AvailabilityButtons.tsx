@@ -60,10 +60,18 @@ export function AvailabilityButtons({
             label={label}
             aria-checked={isSelected}
             onPress={selectAnswer}
-            style={[styles.button, { backgroundColor: colors[background] }]}
+            style={[
+              styles.button,
+              isNarrow && isSelected && styles.widened,
+              { backgroundColor: colors[background] },
+            ]}
           >
             {isSelected && <Icon name="check-bold" size="xs" color={foreground} />}
-            <Text variant={isNarrow && !isOnHero ? 'captionStrong' : 'bodyBold'} color={foreground} isCompact>
+            <Text
+              variant={isNarrow && !isOnHero ? 'captionStrong' : 'bodyBold'}
+              color={foreground}
+              isCompact
+            >
               {label}
             </Text>
           </Pressable>
@@ -83,4 +91,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     borderRadius: radius.tile,
   },
+  widened: { flex: eventSizes.selectedAnswerFlex },
 });

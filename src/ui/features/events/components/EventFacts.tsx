@@ -46,7 +46,12 @@ export function EventFacts({ event }: { event: TeamEvent }): ReactNode {
           />
         )}
         {fixture && (
-          <ListRow leading={<Crest team={fixture.opponent} />} title={fixture.opponent.name} subtitle={t('events.detail.opponent')} onPress={() => navigation.navigate('TeamProfile', { teamId: fixture.opponent.id })} />
+          <ListRow
+            leading={<Crest team={fixture.opponent} />}
+            title={fixture.opponent.name}
+            subtitle={t('events.detail.opponent')}
+            onPress={() => navigation.navigate('TeamProfile', { teamId: fixture.opponent.id })}
+          />
         )}
         {fixture ? (
           <ListRow

@@ -6,7 +6,8 @@ import { formatDate, formatTime } from '@domain/dates';
 import { joinDetails } from '@domain/names';
 import { Banner, Column, Crest, HeroCard, Icon, Pressable, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import { appendTimezone, formatZonedDateTime } from '@ui/shared/i18n/formatters';
+import { formatZonedDateTime } from '@ui/shared/i18n/formatters';
+import { formatTimezoneLabel } from '../formatTimezoneLabel';
 import { useIsAvailabilityLocked } from '../hooks/useIsAvailabilityLocked';
 import { AvailabilityButtons } from './AvailabilityButtons';
 import { EventBadge } from './EventBadge';
@@ -33,7 +34,7 @@ function FixtureHeadline({
   fixture: Schemas['EventFixture'];
 }): ReactNode {
   const { team, startsAt, timezone } = event;
-  const timezoneLabel = appendTimezone('', startsAt, timezone).trim();
+  const timezoneLabel = formatTimezoneLabel(startsAt, timezone);
   return (
     <Row align="flex-start">
       <TeamColumn team={fixture.isHome ? team : fixture.opponent} />

@@ -6,7 +6,7 @@ import { formatDate, formatTime, getCalendarDate } from '@domain/dates';
 import { getMinutesUntilLocalTime } from '@domain/eventTimes';
 import { Column, DateField, Row, TimeField } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import { appendTimezone } from '@ui/shared/i18n/formatters';
+import { formatTimezoneLabel } from '../formatTimezoneLabel';
 import { calculateEventTimes, type EventForm } from '../hooks/useEventForm';
 
 /** The form stores a duration, so the end follows a change of the start. */
@@ -42,7 +42,7 @@ export function EventTimeFields({
             value={start.value}
             onChange={start.onChange}
             error={startState.error?.message}
-            hint={appendTimezone('', startsAt, timezone).trim()}
+            hint={formatTimezoneLabel(startsAt, timezone)}
           />
         </Column>
         <Column flex>

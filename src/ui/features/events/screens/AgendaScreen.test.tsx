@@ -20,7 +20,10 @@ test('shows the empty state', async () => {
 
 test('lists events and bookings under one heading per month', async () => {
   const api = createFakeApi();
-  api.tables.agendaItems.push({ id: 'event-1', event: buildEvent(), booking: null }, { id: 'booking-1', event: null, booking: buildAgendaBooking() });
+  api.tables.agendaItems.push(
+    { id: 'event-1', event: buildEvent(), booking: null },
+    { id: 'booking-1', event: null, booking: buildAgendaBooking() },
+  );
 
   await renderScreen('agenda', { api });
 
@@ -34,7 +37,9 @@ test('opens the subscription in the calendar app', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Open in calendar app' }));
 
-  expect(Linking.openURL).toHaveBeenCalledWith('webcal://cornerflag.example/calendars/0/schedule.ics');
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    'webcal://cornerflag.example/calendars/0/schedule.ics',
+  );
 });
 
 test('shows a new link after a confirmed reset', async () => {
@@ -43,5 +48,7 @@ test('shows a new link after a confirmed reset', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Reset link' }));
   await userEvent.press(screen.getByRole('button', { name: 'Reset link' }));
 
-  expect(await screen.findByText('https://cornerflag.example/calendars/1/schedule.ics')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('https://cornerflag.example/calendars/1/schedule.ics'),
+  ).toBeOnTheScreen();
 });

@@ -16,12 +16,21 @@ testQueryStates({ screenPath: 'teams/team-1/new-event', apiPath: '/v1/teams/{tea
 test('creates a weekly event in the time zone of the team', async () => {
   const { api } = await renderForm();
 
-  await fireEvent(await screen.findByRole('switch', { name: 'Repeat weekly' }), 'valueChange', true);
+  await fireEvent(
+    await screen.findByRole('switch', { name: 'Repeat weekly' }),
+    'valueChange',
+    true,
+  );
   await userEvent.press(screen.getByRole('button', { name: 'Create event' }));
 
   await screen.findByText('Added. The team has been told.');
   expect(api.listRequestBodies('post', '/v1/teams/{team_id}/events')).toMatchObject([
-    { title: 'Training', startsAt: '2027-01-09T22:00:00.000Z', endsAt: '2027-01-09T23:30:00.000Z', weekCount: 10 },
+    {
+      title: 'Training',
+      startsAt: '2027-01-09T22:00:00.000Z',
+      endsAt: '2027-01-09T23:30:00.000Z',
+      weekCount: 10,
+    },
   ]);
 });
 

@@ -24,7 +24,9 @@ test('sends only the changed fields, with the chosen scope', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   await screen.findByText('Changes saved');
-  expect(api.listRequestBodies('patch', '/v1/events/{event_id}')).toEqual([{ note: 'Red kit', scope: 'thisAndLater' }]);
+  expect(api.listRequestBodies('patch', '/v1/events/{event_id}')).toEqual([
+    { note: 'Red kit', scope: 'thisAndLater' },
+  ]);
 });
 
 test('explains why the event of a booking cannot be moved', async () => {

@@ -37,7 +37,10 @@ test('sends an availability request', async () => {
 });
 
 test('says when the next availability request is allowed', async () => {
-  await renderEvent({ canRequestAvailability: true, nextAvailabilityRequestAt: '2027-01-08T23:00:00Z' });
+  await renderEvent({
+    canRequestAvailability: true,
+    nextAvailabilityRequestAt: '2027-01-08T23:00:00Z',
+  });
 
   expect(await screen.findByText(/another from Fri 8 Jan · 23:00/)).toBeOnTheScreen();
 });

@@ -38,10 +38,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactN
       >
         {event => (
           <ScrollContent onRefresh={eventQuery.refetch}>
-            <EventHero
-              event={event}
-              label={formatRelativeDay(event)}
-            />
+            <EventHero event={event} label={formatRelativeDay(event)} />
             <EventFacts event={event} />
             {event.status !== 'cancelled' && <EventReplies event={event} />}
           </ScrollContent>

@@ -37,7 +37,11 @@ test('shows the reminders of the next game', async () => {
 test('shows a paid booking', async () => {
   await renderHomeWithGame();
 
-  expect(await screen.findByRole('button', { name: 'Canalside Arena · Pitch 1, Thu 14 Jan · 19:00–20:00' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {
+      name: 'Canalside Arena · Pitch 1, Thu 14 Jan · 19:00–20:00',
+    }),
+  ).toBeOnTheScreen();
 });
 
 test('shows the unread count', async () => {

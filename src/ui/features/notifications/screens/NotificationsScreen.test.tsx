@@ -23,7 +23,11 @@ test('shows the empty state', async () => {
 test('marks the listed notifications as read', async () => {
   const { api } = await renderWithNotification();
 
-  await waitFor(() => expect(api.listRequestBodies('post', '/v1/me/notifications/read')).toEqual([{ createdUntil: '2027-01-08T11:00:00Z' }]));
+  await waitFor(() =>
+    expect(api.listRequestBodies('post', '/v1/me/notifications/read')).toEqual([
+      { createdUntil: '2027-01-08T11:00:00Z' },
+    ]),
+  );
 });
 
 test('opens the link of a notification', async () => {

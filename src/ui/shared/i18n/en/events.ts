@@ -6,6 +6,7 @@ export const events = {
   outcomes: { win: 'Won {{score}}', draw: 'Drew {{score}}', loss: 'Lost {{score}}' },
   badges: { league: 'League', weekly: 'Weekly', booked: 'Booked', paid: 'Paid' },
   round: 'Round {{round}}',
+  timezone: '{{city}} time',
   leadTime: '{{hours}} h',
   leadTimePair: '{{first}} and {{second}}',
   availability: {

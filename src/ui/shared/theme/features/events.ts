@@ -3,4 +3,5 @@ export const eventSizes = {
   cardSkeleton: 168,
   /** Below this width, a selected "Maybe 12" does not fit its button at body size. */
   narrowWindow: 375,
+  selectedAnswerFlex: 1.25,
 };
