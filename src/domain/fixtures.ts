@@ -15,14 +15,21 @@ export function formatSignedNumber(value: number): string {
   return value > 0 ? `+${value}` : String(value).replace('-', '−');
 }
 
-/** Returns the outcome of a played fixture for one of its teams. */
-export function getOutcome(fixture: Score & { homeTeamId: string }, teamId: string): Outcome {
-  const homeMargin = (fixture.homeGoals ?? 0) - (fixture.awayGoals ?? 0);
-  if (homeMargin === 0) {
+type Result = Score & { homeTeamId: string };
+
+/** Returns a played fixture's score from the side of one of its teams. */
+export function getTeamScore(result: Result, teamId: string): [goalsFor: number, goalsAgainst: number] {
+  const homeGoals = result.homeGoals ?? 0;
+  const awayGoals = result.awayGoals ?? 0;
+  return teamId === result.homeTeamId ? [homeGoals, awayGoals] : [awayGoals, homeGoals];
+}
+
+export function getOutcome(result: Result, teamId: string): Outcome {
+  const [goalsFor, goalsAgainst] = getTeamScore(result, teamId);
+  if (goalsFor === goalsAgainst) {
     return 'draw';
   }
-  const margin = teamId === fixture.homeTeamId ? homeMargin : -homeMargin;
-  return margin > 0 ? 'win' : 'loss';
+  return goalsFor > goalsAgainst ? 'win' : 'loss';
 }
 
 export function hasAnyTeam(

@@ -20,15 +20,15 @@ from cornerflag.leagues.service import create_league
 from cornerflag.models.fixture import Fixture, FixtureStatus
 from cornerflag.models.league import League, LeagueTeam, LeagueTeamStatus
 from cornerflag.models.team import Team
-from cornerflag.models.user import Position, User
+from cornerflag.models.user import Position, User, Visibility
 from cornerflag.models.venue import Venue
 from cornerflag.standings.schemas import PointsAdjustmentRequest
 from cornerflag.standings.service import create_adjustment
-from dev.seed.community import SQUAD_POSITIONS, Community
+from dev.seed.community import Community
 
 DAYS_SINCE_LAST_ROUND = 4
 SHOT_COUNT = 7
-SCORER_WEIGHTS = {Position.FORWARD: 8, Position.MIDFIELDER: 3, Position.DEFENDER: 1, Position.GOALKEEPER: 0}
+SCORER_WEIGHTS: dict[Position | None, int] = {Position.FORWARD: 8, Position.MIDFIELDER: 3, Position.DEFENDER: 1}
 
 
 async def seed_league(tx: Transaction, *, name: str, admin: User, teams: list[Team]) -> League:
@@ -68,11 +68,11 @@ async def seed_fixtures(
 
 
 def generate_scorers(community: Community, *, team_id: UUID, goal_probability: float) -> list[ScorerRequest]:
-    """Return one entry per goal. Forwards and the first members of the squad score most."""
-    squad = community.squads[team_id]
+    """Return one entry per goal, among public players. Forwards and the first members of the squad score most."""
+    squad = [player for player in community.squads[team_id] if player.visibility == Visibility.PUBLIC]
     goal_count = sum(community.random.random() < goal_probability for _ in range(SHOT_COUNT))
-    weights = [SCORER_WEIGHTS[position] / (index + 2) for index, position in enumerate(SQUAD_POSITIONS)]
-    players = community.random.choices(squad[: len(weights)], weights, k=goal_count)
+    weights = [SCORER_WEIGHTS.get(player.position, 0) / (index + 2) for index, player in enumerate(squad)]
+    players = community.random.choices(squad, weights, k=goal_count)
     return [ScorerRequest(team_id=team_id, user_id=player.id) for player in players]
 
 

@@ -155,3 +155,13 @@ async def test_stranger_reads_team_profile_with_form_and_fixtures(league, manage
 
     assert (profile["results"], profile["upcomingFixtures"]) == ([result], [fixture])
     assert profile["leagues"][0]["standing"]["form"] == ["win"]
+
+
+async def test_search_cursor_continues_into_other_cities(admin):
+    await create_league(admin, name="Away Cup", cityId=MONTEVIDEO_ID)
+    await create_league(admin, name="Home Cup")
+    cursor = get_json(await admin.get("/leagues", params={"query": "cup", "limit": 1}))["nextCursor"]
+
+    leagues = get_items(await admin.get("/leagues", params={"query": "cup", "cursor": cursor}))
+
+    assert [league["name"] for league in leagues] == ["Away Cup"]

@@ -5,7 +5,7 @@ import pytest
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
-from cornerflag.fixtures.round_robin import generate_round_robin
+from cornerflag.fixtures.round_robin import assign_kickoff_slots, generate_round_robin
 
 all_team_counts = pytest.mark.parametrize("team_count", range(2, 33))
 
@@ -54,3 +54,12 @@ def test_no_team_has_three_consecutive_home_or_away_fixtures(rounds):
     for sides in list_side_sequences(rounds):
         assert "HHH" not in sides
         assert "AAA" not in sides
+
+
+def test_late_kickoffs_are_shared_between_teams():
+    rounds = assign_kickoff_slots(generate_round_robin(range(14), 2), 2)
+
+    late_counts = Counter(team for slots in rounds for pair, slot in slots.items() if slot == 1 for team in pair)
+
+    assert len(late_counts) == 14
+    assert set(late_counts.values()) <= {10, 11, 12}

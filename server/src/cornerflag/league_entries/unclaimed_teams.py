@@ -59,16 +59,23 @@ async def rename_unclaimed_team(tx: Transaction, *, league_id: UUID, team_id: UU
 async def claim_team(tx: Transaction, *, user_id: UUID, claim_code: str) -> Team:
     """Make user_id the team's manager. A code works once. Raises RateLimitError or ClaimCodeNotFoundError."""
     await enforce_rate_limit(tx, CLAIM_RATE_LIMIT, subject=user_id)
+    # The league is locked before its entries and teams, as in every admin action.
+    league = await tx.session.scalar(
+        select(League)
+        .join(LeagueTeam, LeagueTeam.league_id == League.id)
+        .where(LeagueTeam.claim_code == claim_code)
+        .with_for_update(of=League, key_share=True)
+    )
     entry = await tx.session.scalar(
         update(LeagueTeam).where(LeagueTeam.claim_code == claim_code).values(claim_code=None).returning(LeagueTeam)
     )
-    if entry is None:
+    if league is None or entry is None:
         raise ClaimCodeNotFoundError("claimCode does not match an unclaimed team")
     await activate_membership(tx, team_id=entry.team_id, user_id=user_id, role=TeamRole.MANAGER)
     team = await tx.session.get_one(Team, entry.team_id)
     await create_league_notifications(
         tx,
-        league=await tx.session.get_one(League, entry.league_id),
+        league=league,
         user_ids=await tx.session.scalars(select_admin_ids(entry.league_id)),
         body=f"{team.name} now has a manager on Cornerflag.",
         link_suffix="/teams",

@@ -11,6 +11,7 @@ import { FixtureList, formatGroupTitle, MatchupRow, TimezoneNote } from '@ui/fea
 import {
   Button,
   ConfirmSheet,
+  DiscardChangesGuard,
   Header,
   Row,
   Screen,
@@ -123,6 +124,7 @@ export function FixturePreview({
         isOpen={replaceSheet.isOpen}
         onClose={replaceSheet.close}
       />
+      <DiscardChangesGuard hasUnsavedChanges={generateFixtures.isIdle || generateFixtures.isError} />
     </Screen>
   );
 }

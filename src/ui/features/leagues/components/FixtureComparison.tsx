@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { TeamSummary } from '@data/api/types';
 import type { Fixture, FixtureDetail } from '@data/queries/fixtures';
 import { useStandings } from '@data/queries/standings';
-import { formatScore, getOutcome, hasAnyTeam } from '@domain/fixtures';
+import { getOutcome, getTeamScore, hasAnyTeam } from '@domain/fixtures';
 import { Column, Crest, ListGroup, Pressable, Row, Section, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -28,7 +28,7 @@ function FormResult({ result, teamId }: { result: Fixture; teamId: string }): Re
         <Crest team={result.homeTeamId === teamId ? result.awayTeam : result.homeTeam} size="xs" />
       </Row>
       <Text variant="captionStrong" isTabular isCompact>
-        {formatScore(result)}
+        {getTeamScore(result, teamId).join('–')}
       </Text>
     </Pressable>
   );

@@ -21,7 +21,7 @@ function HeroTeam({ team }: { team: TeamSummary }): ReactNode {
       style={styles.team}
     >
       <Crest team={team} size="lg" hasOutline />
-      <Text variant="bodyBold" color="heroText" align="center" numberOfLines={3} isCompact>
+      <Text variant="bodyBold" color="heroText" align="center" numberOfLines={4} isCompact>
         {team.name}
       </Text>
     </Pressable>

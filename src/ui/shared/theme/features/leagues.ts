@@ -2,7 +2,7 @@ export const leagueSizes = {
   tableHeaderRow: 36,
   tableRow: 48,
   positionColumn: 22,
-  teamColumn: 140,
+  teamColumn: 134,
   narrowStatColumn: 22,
   statColumn: 28,
   wideStatColumn: 34,
