@@ -18,7 +18,10 @@ export function formatSignedNumber(value: number): string {
 type Result = Score & { homeTeamId: string };
 
 /** Returns a played fixture's score from the side of one of its teams. */
-export function getTeamScore(result: Result, teamId: string): [goalsFor: number, goalsAgainst: number] {
+export function getTeamScore(
+  result: Result,
+  teamId: string,
+): [goalsFor: number, goalsAgainst: number] {
   const homeGoals = result.homeGoals ?? 0;
   const awayGoals = result.awayGoals ?? 0;
   return teamId === result.homeTeamId ? [homeGoals, awayGoals] : [awayGoals, homeGoals];

@@ -134,6 +134,7 @@ export function buildTeamProfile(overrides: Partial<TeamProfile> = {}): TeamProf
     cityName: LONDON.name,
     memberCount: 16,
     isMember: false,
+    hasRequested: false,
     isRecruiting: false,
     isClosed: false,
     leagues: [],

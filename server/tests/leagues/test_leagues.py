@@ -5,6 +5,7 @@ import pytest
 
 from tests.assertions import get_error, get_items, get_json
 from tests.factories.leagues import FUTURE_KICKOFF, create_league
+from tests.factories.teams import create_team
 from tests.factories.users import LONDON_ID, MONTEVIDEO_ID
 
 LEAGUE_BODY = {"name": "Hackney League", "season": "2027", "cityId": LONDON_ID}
@@ -165,3 +166,12 @@ async def test_search_cursor_continues_into_other_cities(admin):
     leagues = get_items(await admin.get("/leagues", params={"query": "cup", "cursor": cursor}))
 
     assert [league["name"] for league in leagues] == ["Away Cup"]
+
+
+async def test_team_profile_shows_own_join_request(admin, manager):
+    team = await create_team(manager, isRecruiting=True)
+
+    get_json(await admin.put(f"/me/join-requests/{team['id']}"))
+
+    profile = get_json(await admin.get(f"/teams/{team['id']}/profile"))
+    assert (profile["hasRequested"], profile["isMember"]) == (True, False)

@@ -30,6 +30,8 @@ class TeamProfileResponse(TeamSummary):
     city_name: str
     member_count: int
     is_member: bool
+    # Whether the caller has a pending join request.
+    has_requested: bool
     is_recruiting: bool
     is_closed: bool
     leagues: list[TeamLeagueResponse]

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import select, union_all
 
-from cornerflag.access.team_roles import select_team_ids
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.fixtures.details import select_latest_result_ids
@@ -14,7 +13,7 @@ from cornerflag.leagues.schemas import LeagueSummary
 from cornerflag.models.city import City
 from cornerflag.models.fixture import Fixture, FixtureStatus
 from cornerflag.models.league import League, LeagueTeam
-from cornerflag.models.team import Team
+from cornerflag.models.team import Membership, MembershipStatus, Team
 from cornerflag.standings.queries import get_team_standings
 from cornerflag.teams.queries import MEMBER_COUNT
 
@@ -40,15 +39,16 @@ async def list_team_leagues(tx: Transaction, *, team_id: UUID) -> list[TeamLeagu
 
 async def get_team_profile(tx: Transaction, *, team_id: UUID, viewer_id: UUID) -> TeamProfileResponse:
     """A closed team keeps its page, because league tables link to it. Raises NotFoundError."""
+    own_status = select(Membership.status).where(Membership.team_id == team_id, Membership.user_id == viewer_id)
     result = await tx.session.execute(
-        select(Team, City.name, MEMBER_COUNT, Team.id.in_(select_team_ids(viewer_id)))
+        select(Team, City.name, MEMBER_COUNT, own_status.scalar_subquery())
         .join(City, City.id == Team.city_id)
         .where(Team.id == team_id)
     )
     row = result.one_or_none()
     if row is None:
         raise NotFoundError(f"team {team_id} does not exist")
-    team, city_name, member_count, is_member = row
+    team, city_name, member_count, membership_status = row
     has_team = build_team_filter(team_id)
     upcoming_ids = (
         select(Fixture.id)
@@ -65,7 +65,8 @@ async def get_team_profile(tx: Transaction, *, team_id: UUID, viewer_id: UUID) -
         crest_url=team.crest_url,
         city_name=city_name,
         member_count=member_count,
-        is_member=is_member,
+        is_member=membership_status == MembershipStatus.ACTIVE,
+        has_requested=membership_status == MembershipStatus.REQUESTED,
         is_recruiting=team.is_recruiting,
         is_closed=team.closed_at is not None,
         leagues=await list_team_leagues(tx, team_id=team_id),

@@ -124,7 +124,9 @@ export function FixturePreview({
         isOpen={replaceSheet.isOpen}
         onClose={replaceSheet.close}
       />
-      <DiscardChangesGuard hasUnsavedChanges={generateFixtures.isIdle || generateFixtures.isError} />
+      <DiscardChangesGuard
+        hasUnsavedChanges={generateFixtures.isIdle || generateFixtures.isError}
+      />
     </Screen>
   );
 }

@@ -103,7 +103,10 @@ function StatColumn({
     <TableColumn
       {...rows}
       header={<ColumnTitle name={stat} />}
-      style={[{ minWidth: STAT_WIDTHS[stat] + (isSmall || isPoints ? 0 : spacing.sm) }, isSmall && styles.grow]}
+      style={[
+        { minWidth: STAT_WIDTHS[stat] + (isSmall || isPoints ? 0 : spacing.sm) },
+        isSmall && styles.grow,
+      ]}
       renderCell={standing => (
         <Text
           variant={isPoints ? 'bodyBold' : variant}
@@ -179,7 +182,11 @@ const useStyles = createThemedStyles(colors => ({
   table: { flexDirection: 'row' },
   flexibleColumn: { flex: 1 },
   fixedTeamColumn: { width: leagueSizes.teamColumn },
-  scrollingColumns: { borderLeftWidth: sizes.border, borderRightWidth: sizes.border, borderColor: colors.border },
+  scrollingColumns: {
+    borderLeftWidth: sizes.border,
+    borderRightWidth: sizes.border,
+    borderColor: colors.border,
+  },
   grow: { flexGrow: 1 },
   headerCell: { height: leagueSizes.tableHeaderRow },
   cell: { height: leagueSizes.tableRow, borderTopWidth: sizes.border, borderColor: colors.border },

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '@test/api/createFakeApi';
 import { buildPlayedFixture, buildTeamProfile } from '@test/factories/leagues';
+import { pressButton } from '@test/leagueScreens';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
@@ -26,4 +27,18 @@ test('shows form oldest first', async () => {
   await renderScreen('team-profiles/team-1', { api });
 
   expect(await screen.findByLabelText('Form: Loss, Win')).toBeOnTheScreen();
+});
+
+test('asks to join a team that is looking for players', async () => {
+  const api = createFakeApi();
+  const profile = buildTeamProfile({ isRecruiting: true });
+  api.tables.teamProfiles.push(profile);
+  api.setHandler('put', '/v1/me/join-requests/{team_id}', () => {
+    profile.hasRequested = true;
+  });
+  await renderScreen('team-profiles/team-1', { api });
+
+  await pressButton('Ask to join');
+
+  expect(await screen.findByRole('button', { name: 'Withdraw request' })).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useCancelPendingMembership, useCreateJoinRequest } from '@data/queries/invites';
 import { type TeamProfile, useTeamProfile } from '@data/queries/standings';
 import { useTopicSubscription } from '@data/realtime/useTopicSubscription';
 import { getOutcome } from '@domain/fixtures';
@@ -11,6 +12,7 @@ import {
   EmptyState,
   Header,
   HeroCard,
+  IconButton,
   ListGroup,
   ListRow,
   QueryView,
@@ -93,18 +95,57 @@ function LeagueRecord({ league, standing }: TeamProfile['leagues'][number]): Rea
   );
 }
 
+function JoinRequestButton({
+  team,
+  onChanged,
+}: {
+  team: TeamProfile;
+  onChanged(): void;
+}): ReactNode {
+  const createRequest = useCreateJoinRequest();
+  const withdrawRequest = useCancelPendingMembership();
+  const mutation = team.hasRequested ? withdrawRequest : createRequest;
+  return (
+    <Button
+      label={t(team.hasRequested ? 'leagues.profile.withdrawRequest' : 'invites.askToJoin')}
+      variant={team.hasRequested ? 'secondary' : 'primary'}
+      isBusy={mutation.isPending}
+      onPress={() => mutation.mutate(team.id, { onSuccess: () => onChanged() })}
+    />
+  );
+}
+
 export function TeamProfileScreen({ navigation, route }: ScreenProps<'TeamProfile'>): ReactNode {
   const { teamId } = route.params;
   const profileQuery = useTeamProfile(teamId);
+  const profile = profileQuery.data;
   return (
     <Screen
-      header={<Header title={t('leagues.profile.title')} />}
+      header={
+        <Header
+          title={t('leagues.profile.title')}
+          actions={
+            profile && (
+              <IconButton
+                icon="flag-outline"
+                label={t('safety.report.titles.team')}
+                onPress={() =>
+                  navigation.navigate('Report', { targetType: 'team', targetId: teamId })
+                }
+              />
+            )
+          }
+        />
+      }
       footer={
-        profileQuery.data?.isMember && (
+        profile?.isMember ? (
           <Button
             label={t('leagues.profile.open')}
             onPress={() => navigation.navigate('TeamDetail', { teamId })}
           />
+        ) : (
+          profile?.isRecruiting &&
+          !profile.isClosed && <JoinRequestButton team={profile} onChanged={profileQuery.refetch} />
         )
       }
     >

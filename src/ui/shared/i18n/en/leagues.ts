@@ -142,6 +142,7 @@ export const leagues = {
   profile: {
     title: 'Team',
     open: 'Open my team',
+    withdrawRequest: 'Withdraw request',
     recruiting: 'Looking for players',
     closed: 'Team closed',
     played: 'Played',
