@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createTeam, createUser, generateEmail, listMail } from '../support/api';
+import { createTeam, createUser, generateEmail, getData, listMail } from '../support/api';
 import { completeProfile, fillField, signUp } from '../support/onboarding';
 import { expect, getButton, getText, test } from '../support/test';
 
@@ -99,4 +99,21 @@ test('a picked photo replaces the default avatar', async ({ openApp }) => {
   ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot() });
 
   await expect(page.locator('img[src*="/v1/photos/"]')).toHaveJSProperty('naturalHeight', 512);
+});
+
+test('a manager hands the team over and deletes their account', async ({ openApp }) => {
+  const manager = await createUser('Priya Shah');
+  const successor = await createUser('Tom Reid');
+  await createTeam(manager, 'Dalston City', [await createUser('Leah Novak'), successor]);
+  const page = await openApp(manager, 'settings');
+
+  await getButton(page, 'Delete account').click();
+  await getButton(page, /^Dalston City/).click();
+  await getButton(page, /^Tom Reid/).click();
+  await expect(getText(page, 'Only you run these')).toBeHidden();
+  await getButton(page, 'Delete my account').click();
+  await getButton(page, 'Delete for good').click();
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  expect((await getData(successor.api.GET('/v1/me/teams'))).items).toMatchObject([{ myRole: 'manager', memberCount: 2 }]);
 });

@@ -8,6 +8,7 @@ import socketio
 from fastapi import FastAPI
 
 from cornerflag import health
+from cornerflag.core.body_limit import BodyLimitMiddleware
 from cornerflag.core.database import Database
 from cornerflag.core.error_handlers import ErrorResponse, register_error_handlers
 from cornerflag.core.logging import RequestContextMiddleware
@@ -36,12 +37,12 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         lifespan=lifespan,
         docs_url=None,
         redoc_url=None,
-        max_body_size=MAX_UPLOAD_BYTES + 1024 * 1024,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     runtime = Runtime(settings, gateways, Database(settings, gateways.clock, gateways.socket_server))
     app.state.runtime = runtime
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestContextMiddleware, clock=gateways.clock)
     register_error_handlers(app)
 

@@ -3,6 +3,13 @@
 import asyncio
 import json
 import secrets
+from collections.abc import Awaitable, Callable
+from uuid import UUID
+from cornerflag.core.clock import SystemClock
+from cornerflag.core.database import Database, Transaction
+from cornerflag.core.errors import ApiError
+from cornerflag.core.sockets import create_socket_server
+from cornerflag.moderation import service as moderation
 from pathlib import Path
 from typing import TypeVar
 
@@ -16,6 +23,7 @@ from cornerflag.main import create_production_gateways
 from cornerflag.migration import migrate_database
 from cornerflag.openapi import build_openapi_document
 
+ResultT = TypeVar("ResultT")
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
 
@@ -25,6 +33,18 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     except ValidationError as error:
         problems = "; ".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
         raise click.ClickException(f"invalid environment variables: {problems}") from None
+
+
+async def run_in_transaction(operation: Callable[[Transaction], Awaitable[ResultT]]) -> ResultT:
+    settings = load_settings(Settings)
+    database = Database(settings, SystemClock(), create_socket_server(settings.redis_url))
+    try:
+        async with database.begin() as tx:
+            return await operation(tx)
+    except ApiError as error:
+        raise click.ClickException(error.detail) from None
+    finally:
+        await database.engine.dispose()
 
 
 @click.group()
@@ -64,3 +84,32 @@ def export_openapi(output_path: Path) -> None:
     settings = Settings(database_url="postgresql://", secret_key=secrets.token_hex(32), redis_url=None)
     app = create_app(settings, create_production_gateways(settings))
     output_path.write_text(json.dumps(build_openapi_document(app), indent=2) + "\n")
+
+
+@cli.command("list-reports")
+def list_reports() -> None:
+    """Print the open reports, oldest first, as one JSON object per line."""
+    for report in asyncio.run(run_in_transaction(moderation.list_open_reports)):
+        click.echo(json.dumps(report, default=str, ensure_ascii=False))
+
+
+@cli.command("dismiss-report")
+@click.argument("report_id", type=click.UUID)
+def dismiss_report(report_id: UUID) -> None:
+    """Resolve a report without acting on it."""
+    asyncio.run(run_in_transaction(lambda tx: moderation.dismiss_report(tx, report_id=report_id)))
+
+
+@cli.command("remove-content")
+@click.argument("report_id", type=click.UUID)
+def remove_content(report_id: UUID) -> None:
+    """Delete a reported message, clear a player's or team's name and picture, or close a venue."""
+    asyncio.run(run_in_transaction(lambda tx: moderation.remove_reported_content(tx, report_id=report_id)))
+
+
+@cli.command("suspend-user")
+@click.argument("user_id", type=click.UUID)
+@click.option("--undo", is_flag=True, help="End the suspension.")
+def suspend_user(user_id: UUID, undo: bool) -> None:
+    """Sign a user out, refuse their sign-ins and hide their profile."""
+    asyncio.run(run_in_transaction(lambda tx: moderation.set_user_suspended(tx, user_id=user_id, is_suspended=not undo)))

@@ -62,3 +62,11 @@ export function useRemoveMember(teamId: string): Mutation<string> {
     meta: { invalidates: MEMBERSHIP_RESOURCES },
   });
 }
+
+export function useCloseTeam(teamId: string): Mutation {
+  const params = { path: { team_id: teamId } };
+  return useMutation({
+    mutationFn: () => unwrapResponse(api.DELETE('/v1/teams/{team_id}', { params })),
+    meta: { invalidates: MEMBERSHIP_RESOURCES },
+  });
+}

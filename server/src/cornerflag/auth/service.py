@@ -13,6 +13,7 @@ from cornerflag.core.database import Transaction
 from cornerflag.core.errors import UnauthorizedError
 from cornerflag.core.settings import Settings
 from cornerflag.models.auth import AuthSession, EmailCode, PasswordReset
+from cornerflag.models.calendar_subscription import CalendarSubscription
 from cornerflag.models.user import User
 
 DEFAULT_DISPLAY_NAME = "New player"
@@ -95,6 +96,7 @@ async def revoke_credentials(tx: Transaction, *, user: User) -> None:
     user.password_hash = None
     await revoke_sessions(tx, AuthSession.user_id == user.id)
     await tx.session.execute(delete(PasswordReset).where(PasswordReset.user_id == user.id))
+    await tx.session.execute(delete(CalendarSubscription).where(CalendarSubscription.user_id == user.id))
     await tx.session.execute(delete(EmailCode).where(EmailCode.email == user.email))
 
 

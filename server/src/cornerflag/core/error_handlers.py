@@ -50,9 +50,12 @@ def register_error_handlers(app: FastAPI) -> None:
         return build_error_response(422, body)
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
         code = ERROR_CODE_BY_STATUS.get(error.status_code, InvalidInputError.code)
         body = ErrorResponse(code=code, detail=error.detail)
+        if error.status_code == 400:
+            # FastAPI's status for a body that it cannot parse, such as too deeply nested JSON.
+            return await handle_api_error(request, InvalidInputError("body", error.detail))
         return build_error_response(error.status_code, body, error.headers)
 
     @app.exception_handler(OSError)

@@ -15,6 +15,9 @@ class Settings(DatabaseSettings):
     redis_url: str | None = None
     password_hash_rounds: int = Field(default=12, ge=4, le=20)
 
+    apple_team_id: str = ""
+    android_certificate_fingerprint: str = ""
+
     smtp_host: str = "localhost"
     smtp_port: int = 587
     smtp_username: str | None = None

@@ -7,6 +7,8 @@ import socketio
 
 SocketServer: TypeAlias = socketio.AsyncServer
 
+AUTHENTICATED_ROOM = "authenticated"
+
 # The app refetches the open queries of each resource named in a `change` event.
 Resource = Literal[
     "activities",

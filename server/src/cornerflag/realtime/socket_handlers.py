@@ -9,7 +9,7 @@ from sqlalchemy import delete
 from cornerflag.access.tokens import authenticate_token
 from cornerflag.core.errors import InvalidInputError, UnauthorizedError
 from cornerflag.core.schemas import RequestModel
-from cornerflag.core.sockets import TopicKind, get_topic_room, get_user_room
+from cornerflag.core.sockets import AUTHENTICATED_ROOM, TopicKind, get_topic_room, get_user_room
 from cornerflag.models.auth import SocketConnection
 from cornerflag.runtime import Runtime
 
@@ -42,6 +42,7 @@ def register_socket_handlers(runtime: Runtime) -> None:
         except (ValidationError, UnauthorizedError) as error:
             raise socketio.exceptions.ConnectionRefusedError(UnauthorizedError.code) from error
         await server.save_session(socket_id, {"user_id": user_id, "topic_rooms": set()})
+        await server.enter_room(socket_id, AUTHENTICATED_ROOM)
         await server.enter_room(socket_id, get_user_room(user_id))
         await runtime.gateways.push.register(user_id, socket_id)
 

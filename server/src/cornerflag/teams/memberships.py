@@ -3,7 +3,10 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
+from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
+from cornerflag.models.notification import NotificationKind
+from cornerflag.notifications.service import create_notifications
 
 from cornerflag.access.rate_limits import RateLimit, enforce_rate_limit
 from cornerflag.access.team_roles import select_manager_ids, select_member_ids
@@ -108,3 +111,17 @@ async def end_membership(tx: Transaction, *, team_id: UUID, user_id: UUID, actor
     membership.requires_invite = membership.status == MembershipStatus.REMOVED
     membership.status_changed_at = tx.now
     await propagate_membership_change(tx, team_id=team_id, user_id=user_id)
+
+
+async def end_all_memberships(tx: Transaction, *, team: Team) -> None:
+    """End the memberships of a team that closes, and tell the members. The caller holds the team's row lock."""
+    result = await tx.session.scalars(
+        update(Membership)
+        .where(Membership.team_id == team.id, IS_ACTIVE_MEMBERSHIP)
+        .values(status=MembershipStatus.LEFT, status_changed_at=tx.now)
+        .returning(Membership.user_id)
+    )
+    user_ids = result.all()
+    for user_id in user_ids:
+        await propagate_membership_change(tx, team_id=team.id, user_id=user_id)
+    await create_notifications(tx, user_ids=user_ids, kind=NotificationKind.TEAM, title=team.name, body="This team has closed.", link="teams")

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useExportData } from '@data/queries/account';
 import { useMe } from '@data/queries/me';
 import { ConfirmEmailBanner } from '@ui/features/auth';
 import {
@@ -12,6 +13,7 @@ import {
   Section,
 } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
+import { usePlatform } from '@ui/shared/hooks/usePlatform';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { type ThemePreference, useThemePreferenceStore } from '@ui/shared/theme';
@@ -28,6 +30,7 @@ const THEME_OPTIONS = THEME_PREFERENCES.map(value => ({
 export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settings'>): ReactNode {
   const meQuery = useMe();
   const themePreference = useThemePreferenceStore(state => state.preference);
+  const exportData = useExportData(usePlatform().shareSheet);
   const signOutSheet = useDisclosure();
   return (
     <Screen header={<Header title={t('account.settings.title')} />}>
@@ -72,7 +75,7 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
                   icon="account-cancel-outline"
                   title={t('safety.block.title')}
                   onPress={() => navigate('BlockedPlayers')}
-                />
+                /><ListRow icon="tray-arrow-down" title={t('account.exportData')} subtitle={exportData.isPending ? t('common.loading') : null} onPress={exportData.isPending ? undefined : exportData.mutate} />
               </ListGroup>
             </Section>
             <Section title={t('account.settings.about')} isMinor>
@@ -95,7 +98,7 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
                 title={t('account.signOut.action')}
                 trailing={false}
                 onPress={signOutSheet.open}
-              />
+              /><ListRow icon="delete-outline" title={t('account.deletion.title')} titleColor="danger" onPress={() => navigate('DeleteAccount')} />
             </ListGroup>
           </ScrollContent>
         )}

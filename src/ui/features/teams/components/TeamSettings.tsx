@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useCurrentUserId } from '@data/auth/session';
 import { type Team, useTeam } from '@data/queries/teams';
-import { useRegenerateInviteCode, useRemoveMember } from '@data/queries/teamSettings';
+import { useCloseTeam, useRegenerateInviteCode, useRemoveMember } from '@data/queries/teamSettings';
 import { PendingMembers } from '@ui/features/invites';
 import {
   ConfirmRow,
@@ -58,7 +58,9 @@ function ManagerSettings({ team }: { team: Team }): ReactNode {
   );
 }
 
-function MembershipSettings({ team, onLeave }: { team: Team; onLeave(): void }): ReactNode {
+type MembershipSettingsProps = { team: Team; onLeave(): void; onCloseTeam(): void };
+
+function MembershipSettings({ team, onLeave, onCloseTeam }: MembershipSettingsProps): ReactNode {
   const navigation = useAppNavigation();
   const { id: teamId, name } = team;
   return (
@@ -78,8 +80,8 @@ function MembershipSettings({ team, onLeave }: { team: Team; onLeave(): void }):
         label={t('teams.settings.leave')}
         title={t('teams.settings.leaveTitle', { name })}
         message={t('teams.settings.leaveMessage')}
-        onConfirm={onLeave}
-      />
+        onConfirm={onLeave} />
+{team.myRole === 'manager' && <ConfirmRow icon="shield-remove-outline" label={t('teams.settings.close')} title={t('teams.settings.closeTitle', { name })} message={t('teams.settings.closeMessage')} onConfirm={onCloseTeam} />}
     </ListGroup>
   );
 }
@@ -88,6 +90,7 @@ export function TeamSettings({ teamId }: { teamId: string }): ReactNode {
   const goBack = useGoBack();
   const userId = useCurrentUserId() ?? '';
   const teamQuery = useTeam(teamId);
+  const closeTeam = useCloseTeam(teamId);
   const removeMember = useRemoveMember(teamId);
 
   const exitScreen = (toastText: string): void => {
@@ -106,7 +109,7 @@ export function TeamSettings({ teamId }: { teamId: string }): ReactNode {
           {team.myRole === 'manager' && <ManagerSettings team={team} />}
           <MembershipSettings
             team={team}
-            onLeave={() =>
+onCloseTeam={() => closeTeam.mutate(undefined, { onSuccess: () => exitScreen(t('teams.settings.closed')) })} onLeave={() =>
               removeMember.mutate(userId, { onSuccess: () => exitScreen(t('teams.settings.left')) })
             }
           />

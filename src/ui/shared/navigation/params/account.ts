@@ -2,4 +2,5 @@ export type AccountRouteParams = {
   Settings: undefined;
   EditProfile: undefined;
   DataCredits: undefined;
+  DeleteAccount: undefined;
 };
