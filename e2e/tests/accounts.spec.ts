@@ -115,5 +115,7 @@ test('a manager hands the team over and deletes their account', async ({ openApp
   await getButton(page, 'Delete for good').click();
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
-  expect((await getData(successor.api.GET('/v1/me/teams'))).items).toMatchObject([{ myRole: 'manager', memberCount: 2 }]);
+  expect((await getData(successor.api.GET('/v1/me/teams'))).items).toMatchObject([
+    { myRole: 'manager', memberCount: 2 },
+  ]);
 });

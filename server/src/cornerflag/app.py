@@ -14,7 +14,6 @@ from cornerflag.core.error_handlers import ErrorResponse, register_error_handler
 from cornerflag.core.logging import RequestContextMiddleware
 from cornerflag.core.settings import Settings
 from cornerflag.gateways import Gateways
-from cornerflag.photos.service import MAX_UPLOAD_BYTES
 from cornerflag.routers import API_ROUTERS, PAGE_ROUTERS, SOCKET_HANDLER_REGISTRATIONS
 from cornerflag.runtime import Runtime
 from cornerflag.scheduler import create_scheduler

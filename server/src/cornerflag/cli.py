@@ -4,23 +4,23 @@ import asyncio
 import json
 import secrets
 from collections.abc import Awaitable, Callable
-from uuid import UUID
-from cornerflag.core.clock import SystemClock
-from cornerflag.core.database import Database, Transaction
-from cornerflag.core.errors import ApiError
-from cornerflag.core.sockets import create_socket_server
-from cornerflag.moderation import service as moderation
 from pathlib import Path
 from typing import TypeVar
+from uuid import UUID
 
 import click
 import uvicorn
 from pydantic import ValidationError
 
 from cornerflag.app import create_app
+from cornerflag.core.clock import SystemClock
+from cornerflag.core.database import Database, Transaction
+from cornerflag.core.errors import ApiError
 from cornerflag.core.settings import DatabaseSettings, Settings
+from cornerflag.core.sockets import create_socket_server
 from cornerflag.main import create_production_gateways
 from cornerflag.migration import migrate_database
+from cornerflag.moderation import service as moderation
 from cornerflag.openapi import build_openapi_document
 
 ResultT = TypeVar("ResultT")
@@ -112,4 +112,6 @@ def remove_content(report_id: UUID) -> None:
 @click.option("--undo", is_flag=True, help="End the suspension.")
 def suspend_user(user_id: UUID, undo: bool) -> None:
     """Sign a user out, refuse their sign-ins and hide their profile."""
-    asyncio.run(run_in_transaction(lambda tx: moderation.set_user_suspended(tx, user_id=user_id, is_suspended=not undo)))
+    asyncio.run(
+        run_in_transaction(lambda tx: moderation.set_user_suspended(tx, user_id=user_id, is_suspended=not undo))
+    )

@@ -2,6 +2,8 @@
 
 from fastapi import APIRouter
 
+from cornerflag.accounts.router import router as accounts_router
+from cornerflag.app_links.pages import router as app_links_page_router
 from cornerflag.auth.pages import router as auth_page_router
 from cornerflag.auth.router import router as auth_router
 from cornerflag.blocks.router import router as blocks_router
@@ -26,12 +28,14 @@ from cornerflag.realtime.socket_handlers import register_socket_handlers as regi
 from cornerflag.reminders.router import router as reminders_router
 from cornerflag.reports.router import router as reports_router
 from cornerflag.standings.router import router as standings_router
+from cornerflag.team_closure.router import router as team_closure_router
 from cornerflag.teams.router import router as teams_router
 from cornerflag.venue_admin.router import router as venue_admin_router
 from cornerflag.venue_search.router import router as venue_search_router
 from cornerflag.venues.router import router as venues_router
 
 API_ROUTERS: list[APIRouter] = [
+    accounts_router,
     auth_router,
     blocks_router,
     bookings_router,
@@ -52,10 +56,11 @@ API_ROUTERS: list[APIRouter] = [
     reminders_router,
     reports_router,
     standings_router,
+    team_closure_router,
     teams_router,
     venue_admin_router,
     venue_search_router,
     venues_router,
 ]
-PAGE_ROUTERS: list[APIRouter] = [auth_page_router, calendars_page_router, invites_page_router]
+PAGE_ROUTERS: list[APIRouter] = [app_links_page_router, auth_page_router, calendars_page_router, invites_page_router]
 SOCKET_HANDLER_REGISTRATIONS = [register_realtime_handlers]

@@ -8,6 +8,7 @@ from cornerflag.auth import jobs as auth_jobs
 from cornerflag.bookings import jobs as bookings_jobs
 from cornerflag.events import jobs as events_jobs
 from cornerflag.notifications import jobs as notifications_jobs
+from cornerflag.realtime import jobs as realtime_jobs
 from cornerflag.reminders import jobs as reminders_jobs
 from cornerflag.runtime import Job, Runtime
 
@@ -16,6 +17,7 @@ JOBS: list[Job] = [
     *auth_jobs.JOBS,
     *bookings_jobs.JOBS,
     *events_jobs.JOBS,
+    *realtime_jobs.JOBS,
     *reminders_jobs.JOBS,
     *notifications_jobs.JOBS,
 ]

@@ -22,11 +22,20 @@ function grantRole({ kind, id }: SoleRole, userId: string): Promise<unknown> {
   const body = { userId };
   switch (kind) {
     case 'team':
-      return unwrapResponse(api.PUT('/v1/teams/{team_id}/members/{user_id}/role', { params: { path: { team_id: id, user_id: userId } }, body: { role: 'manager' } }));
+      return unwrapResponse(
+        api.PUT('/v1/teams/{team_id}/members/{user_id}/role', {
+          params: { path: { team_id: id, user_id: userId } },
+          body: { role: 'manager' },
+        }),
+      );
     case 'league':
-      return unwrapResponse(api.POST('/v1/leagues/{league_id}/admins', { params: { path: { league_id: id } }, body }));
+      return unwrapResponse(
+        api.POST('/v1/leagues/{league_id}/admins', { params: { path: { league_id: id } }, body }),
+      );
     case 'venue':
-      return unwrapResponse(api.POST('/v1/venues/{venue_id}/operators', { params: { path: { venue_id: id } }, body }));
+      return unwrapResponse(
+        api.POST('/v1/venues/{venue_id}/operators', { params: { path: { venue_id: id } }, body }),
+      );
   }
 }
 

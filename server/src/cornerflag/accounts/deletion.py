@@ -25,7 +25,15 @@ from cornerflag.teams.memberships import end_membership, set_member_role
 from cornerflag.venue_admin.service import close_venue
 
 DELETED_DISPLAY_NAME = "Former player"
-PERSONAL_MODELS = (Availability, DisabledNotificationKind, LeagueAdmin, Notification, OutboundMail, Reminder, VenueOperator)
+PERSONAL_MODELS = (
+    Availability,
+    DisabledNotificationKind,
+    LeagueAdmin,
+    Notification,
+    OutboundMail,
+    Reminder,
+    VenueOperator,
+)
 
 
 async def release_sole_roles(tx: Transaction, *, user_id: UUID) -> None:

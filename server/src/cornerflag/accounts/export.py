@@ -18,8 +18,17 @@ from cornerflag.profiles.service import get_own_profile
 
 # A row belongs to the user whose id is in one of these columns.
 OWNER_COLUMNS = (
-    Appearance.user_id, Availability.user_id, Block.blocker_id, Booking.user_id, Friendship.user_a_id, Friendship.user_b_id,
-    LeagueAdmin.user_id, Membership.user_id, Notification.user_id, Report.reporter_id, VenueOperator.user_id,
+    Appearance.user_id,
+    Availability.user_id,
+    Block.blocker_id,
+    Booking.user_id,
+    Friendship.user_a_id,
+    Friendship.user_b_id,
+    LeagueAdmin.user_id,
+    Membership.user_id,
+    Notification.user_id,
+    Report.reporter_id,
+    VenueOperator.user_id,
 )
 
 

@@ -1,8 +1,6 @@
 from typing import Literal
 from uuid import UUID
 
-from pydantic import JsonValue
-
 from cornerflag.core.schemas import ResponseModel
 from cornerflag.profiles.schemas import MeResponse
 from cornerflag.summaries import PlayerSummary

@@ -51,7 +51,9 @@ async def list_sole_roles(tx: Transaction, *, user_id: UUID) -> list[SoleRoleRes
         .having(func.every(VenueOperator.user_id == user_id))
     )
     team_roles = [
-        SoleRoleResponse(kind="team", id=team_id, name=name, successor=await find_successor(tx, team_id=team_id, user_id=user_id))
+        SoleRoleResponse(
+            kind="team", id=team_id, name=name, successor=await find_successor(tx, team_id=team_id, user_id=user_id)
+        )
         for team_id, name in teams
     ]
     return [

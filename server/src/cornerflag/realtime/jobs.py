@@ -11,7 +11,9 @@ async def close_revoked_sockets(runtime: Runtime) -> None:
     socket_ids = [socket_id for socket_id, _ in server.manager.get_participants("/", AUTHENTICATED_ROOM)]
     async with runtime.database.begin() as tx:
         valid_ids = await tx.session.scalars(
-            select(SocketConnection.socket_id).where(SocketConnection.socket_id == any_(literal(socket_ids, ARRAY(Text))))
+            select(SocketConnection.socket_id).where(
+                SocketConnection.socket_id == any_(literal(socket_ids, ARRAY(Text)))
+            )
         )
     for socket_id in set(socket_ids) - set(valid_ids):
         await server.disconnect(socket_id)

@@ -4,16 +4,15 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select, update
-from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
-from cornerflag.models.notification import NotificationKind
-from cornerflag.notifications.service import create_notifications
 
 from cornerflag.access.rate_limits import RateLimit, enforce_rate_limit
-from cornerflag.access.team_roles import select_manager_ids, select_member_ids
+from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP, select_manager_ids, select_member_ids
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.core.sockets import Resource
+from cornerflag.models.notification import NotificationKind
 from cornerflag.models.team import Membership, MembershipStatus, Team, TeamRole
+from cornerflag.notifications.service import create_notifications
 from cornerflag.reminders.service import sync_team_reminders
 from cornerflag.teams.errors import (
     DuplicateMembershipError,
@@ -124,4 +123,6 @@ async def end_all_memberships(tx: Transaction, *, team: Team) -> None:
     user_ids = result.all()
     for user_id in user_ids:
         await propagate_membership_change(tx, team_id=team.id, user_id=user_id)
-    await create_notifications(tx, user_ids=user_ids, kind=NotificationKind.TEAM, title=team.name, body="This team has closed.", link="teams")
+    await create_notifications(
+        tx, user_ids=user_ids, kind=NotificationKind.TEAM, title=team.name, body="This team has closed.", link="teams"
+    )

@@ -9,7 +9,9 @@ testQueryStates({ screenPath: 'settings/delete-account', apiPath: '/v1/me/sole-r
 
 test('names what will close in the confirmation', async () => {
   const api = createFakeApi();
-  api.setHandler('get', '/v1/me/sole-roles', () => buildPage([{ kind: 'venue', id: 'venue-1', name: 'Canalside Arena', successor: null }]));
+  api.setHandler('get', '/v1/me/sole-roles', () =>
+    buildPage([{ kind: 'venue', id: 'venue-1', name: 'Canalside Arena', successor: null }]),
+  );
   await renderScreen('settings/delete-account', { api });
 
   await pressButton('Delete my account');

@@ -75,7 +75,13 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
                   icon="account-cancel-outline"
                   title={t('safety.block.title')}
                   onPress={() => navigate('BlockedPlayers')}
-                /><ListRow icon="tray-arrow-down" title={t('account.exportData')} subtitle={exportData.isPending ? t('common.loading') : null} onPress={exportData.isPending ? undefined : exportData.mutate} />
+                />
+                <ListRow
+                  icon="tray-arrow-down"
+                  title={t('account.exportData')}
+                  subtitle={exportData.isPending ? t('common.loading') : null}
+                  onPress={exportData.isPending ? undefined : exportData.mutate}
+                />
               </ListGroup>
             </Section>
             <Section title={t('account.settings.about')} isMinor>
@@ -98,7 +104,13 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
                 title={t('account.signOut.action')}
                 trailing={false}
                 onPress={signOutSheet.open}
-              /><ListRow icon="delete-outline" title={t('account.deletion.title')} titleColor="danger" onPress={() => navigate('DeleteAccount')} />
+              />
+              <ListRow
+                icon="delete-outline"
+                title={t('account.deletion.title')}
+                titleColor="danger"
+                onPress={() => navigate('DeleteAccount')}
+              />
             </ListGroup>
           </ScrollContent>
         )}

@@ -80,8 +80,17 @@ function MembershipSettings({ team, onLeave, onCloseTeam }: MembershipSettingsPr
         label={t('teams.settings.leave')}
         title={t('teams.settings.leaveTitle', { name })}
         message={t('teams.settings.leaveMessage')}
-        onConfirm={onLeave} />
-{team.myRole === 'manager' && <ConfirmRow icon="shield-remove-outline" label={t('teams.settings.close')} title={t('teams.settings.closeTitle', { name })} message={t('teams.settings.closeMessage')} onConfirm={onCloseTeam} />}
+        onConfirm={onLeave}
+      />
+      {team.myRole === 'manager' && (
+        <ConfirmRow
+          icon="shield-remove-outline"
+          label={t('teams.settings.close')}
+          title={t('teams.settings.closeTitle', { name })}
+          message={t('teams.settings.closeMessage')}
+          onConfirm={onCloseTeam}
+        />
+      )}
     </ListGroup>
   );
 }
@@ -109,7 +118,12 @@ export function TeamSettings({ teamId }: { teamId: string }): ReactNode {
           {team.myRole === 'manager' && <ManagerSettings team={team} />}
           <MembershipSettings
             team={team}
-onCloseTeam={() => closeTeam.mutate(undefined, { onSuccess: () => exitScreen(t('teams.settings.closed')) })} onLeave={() =>
+            onCloseTeam={() =>
+              closeTeam.mutate(undefined, {
+                onSuccess: () => exitScreen(t('teams.settings.closed')),
+              })
+            }
+            onLeave={() =>
               removeMember.mutate(userId, { onSuccess: () => exitScreen(t('teams.settings.left')) })
             }
           />

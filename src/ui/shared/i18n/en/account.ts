@@ -30,7 +30,8 @@ export const account = {
     erasedTitle: 'Erased for good',
     erasedText: 'Your email, name, photo, city, activities, messages and friends.',
     keptTitle: 'Kept without your name',
-    keptText: 'Ratings, the games you played in, and payment records. Cancel any upcoming bookings first if you want a refund.',
+    keptText:
+      'Ratings, the games you played in, and payment records. Cancel any upcoming bookings first if you want a refund.',
     rolesTitle: 'Only you run these',
     rolesMessage: 'Tap one to choose who takes over. Otherwise, this is what happens.',
     transferTitle: 'Who takes over?',
