@@ -33,7 +33,7 @@ async def prepare_database(database_url: str, *, is_throwaway: bool) -> None:
     await migrate_database(database_url)
 
 
-async def run_dev_server(port: int, *, is_throwaway: bool, has_seed: bool) -> None:
+async def run_dev_server(host: str, port: int, *, is_throwaway: bool, has_seed: bool) -> None:
     database_url = get_database_url(f"_throwaway_{port}" if is_throwaway else "")
     await prepare_database(database_url, is_throwaway=is_throwaway)
     clock, smtp_sink = AdjustableClock(), SmtpSink()
@@ -50,17 +50,18 @@ async def run_dev_server(port: int, *, is_throwaway: bool, has_seed: bool) -> No
         await seed_empty_database(app.state.runtime)
         click.echo(f"Test logins (password {LOGIN_PASSWORD}): {', '.join(LOGIN_EMAILS.values())}")
     click.echo(f"API: {settings.public_url}  Mail: {settings.public_url}/dev/mail")
-    config = uvicorn.Config(app, host="127.0.0.1", port=port, log_level="warning", timeout_graceful_shutdown=2)
+    config = uvicorn.Config(app, host=host, port=port, log_level="warning", timeout_graceful_shutdown=2)
     await uvicorn.Server(config).serve()
 
 
 @click.command()
+@click.option("--host", default="127.0.0.1")
 @click.option("--port", default=8000, envvar="PORT")
 @click.option("--throwaway", "is_throwaway", is_flag=True, help="Use a separate database, recreated on each start.")
 @click.option("--seed/--no-seed", "has_seed", default=True, help="Seed an empty database.")
-def main(port: int, is_throwaway: bool, has_seed: bool) -> None:
+def main(host: str, port: int, is_throwaway: bool, has_seed: bool) -> None:
     structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
-    asyncio.run(run_dev_server(port, is_throwaway=is_throwaway, has_seed=has_seed))
+    asyncio.run(run_dev_server(host, port, is_throwaway=is_throwaway, has_seed=has_seed))
 
 
 main()

@@ -46,4 +46,4 @@ async def test_only_listed_resource_routes_accept_user_without_role(resources, c
         if response.status_code not in (403, 404):
             open_routes.add(f"{method} {path}")
 
-    assert open_routes == ROUTES_WITHOUT_ROLE
+    assert sorted(open_routes) == sorted(ROUTES_WITHOUT_ROLE)
