@@ -6,6 +6,7 @@ import os
 import sys
 
 import pytest
+from pydantic.alias_generators import to_camel
 
 pytestmark = pytest.mark.fuzz
 
@@ -21,6 +22,8 @@ EXCLUDE_SESSION_OPERATIONS = [f"--exclude-operation-id={operation_id}" for opera
 def run_schemathesis(server_url, resources, tmp_path):
     async def run_with_filters(path_parameters, *filters):
         overrides = [f'"path.{name}" = {json.dumps(value)}' for name, value in path_parameters.items()]
+        # Generated ids never exist, so without these most bodies would be refused before reaching a service.
+        overrides += [f'"body.{to_camel(name)}" = {json.dumps(value)}' for name, value in path_parameters.items()]
         (tmp_path / "schemathesis.toml").write_text("\n".join(["[parameters]", *overrides]))
         process = await asyncio.create_subprocess_exec(
             *[sys.executable, "-m", "schemathesis.cli", "run", f"{server_url}/openapi.json", *filters],

@@ -19,7 +19,23 @@ ROUTES_WITHOUT_TOKEN = {
     "POST /v1/auth/sign-up",
 }
 
-ROUTES_WITHOUT_ROLE = set()
+ROUTES_WITHOUT_ROLE = {
+    # Lists only the caller's own reminders.
+    "GET /v1/bookings/{booking_id}/reminders",
+    # Pages that any signed-in user may read.
+    "GET /v1/cities/{city_id}/venues",
+    "GET /v1/fixtures/{fixture_id}",
+    "GET /v1/leagues/{league_id}",
+    "GET /v1/leagues/{league_id}/admins",
+    "GET /v1/leagues/{league_id}/fixtures",
+    "GET /v1/leagues/{league_id}/rounds/{round_number}/fixtures",
+    "GET /v1/leagues/{league_id}/standings",
+    "GET /v1/leagues/{league_id}/top-scorers",
+    "GET /v1/pitches/{pitch_id}/alternatives",
+    "GET /v1/pitches/{pitch_id}/slots",
+    "GET /v1/teams/{team_id}/profile",
+    "GET /v1/venues/{venue_id}",
+}
 
 
 async def test_only_listed_routes_work_without_token(client):
@@ -42,7 +58,8 @@ async def test_only_listed_resource_routes_accept_user_without_role(resources, c
 
     open_routes = set()
     for method, path in resource_routes:
-        response = await unrelated_user.request(method, path.removeprefix("/v1").format(**resources.path_parameters))
+        url = path.removeprefix("/v1").format(**resources.path_parameters)
+        response = await unrelated_user.request(method, url, json={"teamId": resources.path_parameters["team_id"]})
         if response.status_code not in (403, 404):
             open_routes.add(f"{method} {path}")
 
