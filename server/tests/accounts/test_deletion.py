@@ -26,7 +26,9 @@ async def list_tables_containing(runtime, pattern):
         return [
             name
             for name in Base.metadata.tables.keys() - {"cities", "city_names"}
-            if await tx.session.scalar(text(f"SELECT 1 FROM {name} AS record WHERE record::text ~* :pattern"), {"pattern": pattern})
+            if await tx.session.scalar(
+                text(f"SELECT 1 FROM {name} AS record WHERE record::text ~* :pattern"), {"pattern": pattern}
+            )
         ]
 
 

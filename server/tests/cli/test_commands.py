@@ -14,7 +14,9 @@ from tests.factories.users import sign_in
 @pytest.fixture
 def run_command(app, database_url):
     environment = {"DATABASE_URL": database_url, "SECRET_KEY": "s" * 32, "REDIS_URL": None}
-    return lambda *arguments, **overrides: asyncio.to_thread(CliRunner().invoke, cli, arguments, env=environment | overrides)
+    return lambda *arguments, **overrides: asyncio.to_thread(
+        CliRunner().invoke, cli, arguments, env=environment | overrides
+    )
 
 
 async def report_target(user, target_type, target_id):

@@ -19,16 +19,28 @@ class OwnedResources:
 
 
 async def create_league_resources(owner, team_id):
-    league = get_json(await owner.post("/leagues", json={"name": "Sunday League", "season": "2027", "cityId": LONDON_ID}))
+    league = get_json(
+        await owner.post("/leagues", json={"name": "Sunday League", "season": "2027", "cityId": LONDON_ID})
+    )
     league_path = f"/leagues/{league['id']}"
     get_json(await owner.post(f"{league_path}/teams", json={"teamId": team_id}))
     opponent = get_json(await owner.post(f"{league_path}/teams", json={"name": "Bow United"}))
-    fixture_request = {"round": 1, "homeTeamId": team_id, "awayTeamId": opponent["teamId"], "startsAt": "2027-02-28T10:00:00Z"}
+    fixture_request = {
+        "round": 1,
+        "homeTeamId": team_id,
+        "awayTeamId": opponent["teamId"],
+        "startsAt": "2027-02-28T10:00:00Z",
+    }
     fixture = get_json(await owner.post(f"{league_path}/fixtures", json=fixture_request))
     get_json(await owner.put(f"/fixtures/{fixture['id']}/result", json={"homeGoals": 2, "awayGoals": 1}))
     adjustment_request = {"teamId": team_id, "points": -1, "reason": "Late fee"}
     adjustment = get_json(await owner.post(f"{league_path}/points-adjustments", json=adjustment_request))
-    return {"league_id": league["id"], "fixture_id": fixture["id"], "adjustment_id": adjustment["id"], "round_number": 1}
+    return {
+        "league_id": league["id"],
+        "fixture_id": fixture["id"],
+        "adjustment_id": adjustment["id"],
+        "round_number": 1,
+    }
 
 
 @pytest.fixture

@@ -35,4 +35,7 @@ async def test_oversized_chunked_body_is_refused_without_buffering_it(client):
     ids=["deep", "truncated", "binary", "surrogate"],
 )
 async def test_unusable_json_returns_422(client, content):
-    assert get_error(await client.post("/auth/sign-up", content=content, headers=JSON_HEADERS)) == (422, "invalid_input")
+    assert get_error(await client.post("/auth/sign-up", content=content, headers=JSON_HEADERS)) == (
+        422,
+        "invalid_input",
+    )
