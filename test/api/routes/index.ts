@@ -1,5 +1,6 @@
 import type { FakeRouter } from '../FakeRouter';
 import { registerAccountRoutes } from './account';
+import { registerBookingsRoutes } from './bookings';
 import { registerEventsRoutes } from './events';
 import { registerFixturesRoutes } from './fixtures';
 import { registerFriendsRoutes } from './friends';
@@ -9,11 +10,13 @@ import { registerLeaguesRoutes } from './leagues';
 import { registerNotificationsRoutes } from './notifications';
 import { registerPlayerSearchRoutes } from './playerSearch';
 import { registerTeamsRoutes } from './teams';
+import { registerVenuesRoutes } from './venues';
 
 /** Registers every feature's routes and returns their in-memory tables. */
 export function registerRoutes(router: FakeRouter) {
   return {
     ...registerAccountRoutes(router),
+    ...registerBookingsRoutes(router),
     ...registerEventsRoutes(router),
     ...registerFixturesRoutes(router),
     ...registerFriendsRoutes(router),
@@ -23,5 +26,6 @@ export function registerRoutes(router: FakeRouter) {
     ...registerNotificationsRoutes(router),
     ...registerPlayerSearchRoutes(router),
     ...registerTeamsRoutes(router),
+    ...registerVenuesRoutes(router),
   };
 }

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from babel.numbers import get_territory_currencies
-from sqlalchemy import Select, select
+from sqlalchemy import Select, func, select
 
 from cornerflag.access.venue_roles import IS_LISTED_PITCH, IS_LISTED_VENUE, build_is_operator
 from cornerflag.core.database import Transaction
@@ -20,7 +20,9 @@ FALLBACK_CURRENCY = "USD"
 
 
 def select_pitches(*venue_ids: UUID) -> Select[Pitch]:
-    return select(Pitch).where(Pitch.venue_id.in_(venue_ids), IS_LISTED_PITCH).order_by(Pitch.name, Pitch.id)
+    # Sorting by length first puts "Pitch 2" before "Pitch 10".
+    ordering = [func.length(Pitch.name), Pitch.name, Pitch.id]
+    return select(Pitch).where(Pitch.venue_id.in_(venue_ids), IS_LISTED_PITCH).order_by(*ordering)
 
 
 async def get_venue(tx: Transaction, runtime: Runtime, *, venue_id: UUID, viewer_id: UUID) -> VenueResponse:

@@ -27,9 +27,13 @@ export function formatSurface({ surface }: VenueListing): string | null {
   return surface && t(`fields.surfaces.${surface}`);
 }
 
+export function formatDistance(distanceMeters: number): string {
+  return t('fields.kilometers', { distance: (distanceMeters / 1000).toFixed(1) });
+}
+
 export function formatVenueDetails(venue: VenueSearchResult): string {
   return joinDetails(
-    t('fields.kilometers', { distance: (venue.distanceMeters / 1000).toFixed(1) }),
+    formatDistance(venue.distanceMeters),
     formatPitchSizes(venue.pitchSizes),
     formatSurface(venue),
   );

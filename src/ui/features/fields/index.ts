@@ -1,7 +1,8 @@
 export { DateStrip } from './components/DateStrip';
 export { MapCard, MapPin } from './components/MapCard';
 export { ProgressBar } from './components/ProgressBar';
-export { VenuePhoto, VenueThumbnail } from './components/VenuePhoto';
+export { VenueHero } from './components/VenueHero';
+export { VenueThumbnail } from './components/VenuePhoto';
 export { formatOpeningHours, formatPitchSize, PITCH_SIZE_OPTIONS } from './formatVenue';
 export { useMapPack } from './hooks/useMapPack';
 export { fieldsRoutes } from './routes';

@@ -13,24 +13,23 @@ import { VenueThumbnail } from './VenuePhoto';
 function BookingCardView({ booking }: { booking: Booking }): ReactNode {
   const navigation = useAppNavigation();
   const { venue } = booking;
-  const title = joinDetails(
-    formatDate(booking.startsAt, venue.timezone),
-    formatBookingTime(booking),
-  );
+  const date = formatDate(booking.startsAt, venue.timezone, 'long');
+  const time = formatBookingTime(booking);
   const status = t(`bookings.statuses.${booking.status}`);
   return (
     <Pressable
       role="button"
-      label={`${venue.name}, ${title}, ${status}`}
+      label={`${venue.name}, ${date}, ${time}, ${status}`}
       onPress={() => navigation.navigate('BookingReceipt', { bookingId: booking.id })}
     >
       <Card>
         <Row gap="md">
           <VenueThumbnail venue={venue} />
           <Column flex>
-            <Text variant="bodyBold">{title}</Text>
+            <Text variant="bodyBold">{date}</Text>
+<Text>{joinDetails(time, booking.pitch.name)}</Text>
             <Text variant="caption" color="secondaryText">
-              {joinDetails(venue.name, booking.pitch.name, booking.team?.name)}
+              {joinDetails(venue.name, booking.team?.name)}
             </Text>
           </Column>
           <Icon name="chevron-right" color="secondaryText" />

@@ -53,7 +53,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.raised,
   },
   expandedCard: { height: fieldsSizes.expandedMap },
-  expandButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  expandButton: { position: 'absolute', bottom: spacing.sm, left: spacing.sm },
   credit: {
     position: 'absolute',
     right: 0,

@@ -27,7 +27,7 @@ export function ReceiptCard({ booking }: { booking: Booking }): ReactNode {
           {joinDetails(
             formatDate(booking.startsAt, timezone, 'long'),
             !hasDeviceUtcOffset(booking.startsAt, timezone) &&
-              t('bookings.receipt.timezone', { city: getTimezoneCity(timezone) }),
+              t('fields.timezone', { city: getTimezoneCity(timezone) }),
           )}
         </Text>
       </HeroCard>

@@ -4,9 +4,11 @@ import { findMapPack, type MapPack } from '@domain/mapPacks';
 import { formatShortAmount } from '@domain/money';
 import { MapCard, MapPin } from './MapCard';
 
-const CITY_ZOOM = 12;
+const DISTRICT_ZOOM = 12;
+// Venues that are further apart than this do not fit on the map at DISTRICT_ZOOM.
+const DISTRICT_SPAN_DEGREES = { lat: 0.05, lng: 0.08 };
 // The map opens on this many of the nearest venues.
-const CENTERED_VENUE_COUNT = 5;
+const CENTERED_VENUE_COUNT = 6;
 
 type VenueMapProps = {
   pack: MapPack;
@@ -16,17 +18,18 @@ type VenueMapProps = {
   onSelect(venueId: string): void;
 };
 
-function calculateMidpoint(values: number[]): number {
-  return (Math.min(...values) + Math.max(...values)) / 2;
+function measureRange(values: number[]): { midpoint: number; span: number } {
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  return { midpoint: (min + max) / 2, span: max - min };
 }
 
 export function VenueMap({ pack, venues, selectedId, onSelect }: VenueMapProps): ReactNode {
   const mappedVenues = venues.filter(venue => findMapPack(venue) === pack);
   const nearestVenues = mappedVenues.slice(0, CENTERED_VENUE_COUNT);
-  const center = {
-    lat: calculateMidpoint(nearestVenues.map(venue => venue.lat)),
-    lng: calculateMidpoint(nearestVenues.map(venue => venue.lng)),
-  };
+  const lat = measureRange(nearestVenues.map(venue => venue.lat));
+  const lng = measureRange(nearestVenues.map(venue => venue.lng));
+  const fitsDistrict = lat.span <= DISTRICT_SPAN_DEGREES.lat && lng.span <= DISTRICT_SPAN_DEGREES.lng;
   const markers = mappedVenues.map(venue => {
     const price = formatShortAmount(venue.minPrice, venue.currency);
     const isSelected = venue.id === selectedId;
@@ -39,5 +42,5 @@ export function VenueMap({ pack, venues, selectedId, onSelect }: VenueMapProps):
       onPress: () => onSelect(venue.id),
     };
   });
-  return <MapCard pack={pack} center={center} zoom={CITY_ZOOM} markers={markers} />;
+  return <MapCard pack={pack} center={{ lat: lat.midpoint, lng: lng.midpoint }} zoom={fitsDistrict ? DISTRICT_ZOOM : pack.minZoom} markers={markers} />;
 }

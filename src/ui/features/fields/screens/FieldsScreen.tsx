@@ -61,9 +61,10 @@ export function FieldsScreen(): ReactNode {
     : searchQuery;
   const mapPack = useMapPack(searchQuery.data?.[0]);
 
-  const openVenue = (venueId: string): void =>
+  const openVenue = (venue: VenueSearchResult): void =>
     navigation.navigate('VenueDetail', {
-      venueId,
+      venueId: venue.id,
+ distanceMeters: String(venue.distanceMeters),
       date: filter.date ?? undefined,
       size: filter.size?.toString(),
     });
@@ -104,7 +105,7 @@ export function FieldsScreen(): ReactNode {
         }
         getKey={venue => venue.id}
         renderItem={venue => (
-          <VenueCard venue={venue} slotHold={slotHold} onPress={() => openVenue(venue.id)} />
+          <VenueCard venue={venue} slotHold={slotHold} onPress={() => openVenue(venue)} />
         )}
         empty={
           filter.size ? (

@@ -22,7 +22,7 @@ import { HoldBar } from '../components/HoldBar';
 import { SlotConflictSheet } from '../components/SlotConflictSheet';
 import { SlotGrid } from '../components/SlotGrid';
 import { VenueHero } from '../components/VenueHero';
-import { formatPitchSize } from '../formatVenue';
+import { formatDistance, formatPitchSize } from '../formatVenue';
 import { useActiveHold } from '../hooks/useActiveHold';
 import { useReleaseHoldOnExit } from '../hooks/useReleaseHoldOnExit';
 import { useSlotHold } from '../hooks/useSlotHold';
@@ -39,7 +39,7 @@ function selectPitch(
 }
 
 export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetail'>): ReactNode {
-  const { venueId } = route.params;
+  const { venueId, distanceMeters } = route.params;
   const venueQuery = useVenue(venueId);
   const slotHold = useSlotHold();
   const activeHold = useActiveHold();
@@ -100,7 +100,7 @@ export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetai
       header={
         <Header
           title={venueQuery.data?.name}
-          subtitle={venueQuery.data?.address}
+          subtitle={joinDetails(venueQuery.data?.address, distanceMeters && formatDistance(Number(distanceMeters)))}
           actions={
             venueQuery.data?.isOperator && (
               <IconButton

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   useCloseVenue,
   useRemovePitch,
@@ -8,7 +9,7 @@ import {
 import type { Pitch, Venue } from '@data/queries/venues';
 import { formatShortAmount } from '@domain/money';
 import { joinDetails } from '@domain/names';
-import { formatPitchSize, VenuePhoto } from '@ui/features/fields';
+import { formatPitchSize, VenueHero } from '@ui/features/fields';
 import {
   ConfirmRow,
   ListGroup,
@@ -69,7 +70,7 @@ export function SettingsTab({ venue }: { venue: Venue }): ReactNode {
             hasPhoto={venue.photoUrl !== null}
             setPhoto={setPhoto}
           >
-            <VenuePhoto venue={venue} />
+            <View style={styles.preview}><VenueHero venue={venue} date={venue.firstBookableDate} /></View>
           </PhotoField>
           <ListGroup>
             <ListRow
@@ -114,3 +115,7 @@ export function SettingsTab({ venue }: { venue: Venue }): ReactNode {
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { alignSelf: 'stretch' },
+});

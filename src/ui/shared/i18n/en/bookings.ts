@@ -53,7 +53,6 @@ export const bookings = {
     emailed: "We've emailed you the receipt.",
     refunded: '{{amount}} has been refunded to your card.',
     refundPending: 'Your refund of {{amount}} is on its way.',
-    timezone: '{{city}} time',
     reference: 'Reference',
     address: 'Address',
     team: 'Team',

@@ -1,5 +1,5 @@
 export const fieldsSizes = {
-  map: 200,
+  map: 232,
   expandedMap: 400,
   venuePhoto: 160,
   dateCellWidth: 46,

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeApi } from '@test/api/createFakeApi';
+import { buildBooking } from '@test/factories/bookings';
+import { pressButton } from '@test/interactions';
+import { testQueryStates } from '@test/queryStates';
+import { renderScreen } from '@test/renderScreen';
+
+function renderReceipt(booking = buildBooking()) {
+  const api = createFakeApi();
+  api.tables.bookings.push(booking);
+  return renderScreen('bookings/booking-1', { api });
+}
+
+testQueryStates({ screenPath: 'bookings/booking-1', apiPath: '/v1/bookings/{booking_id}' });
+
+test('shares the receipt as text', async () => {
+  const { services } = await renderReceipt();
+
+  await pressButton('Share receipt');
+
+  expect(services.shareSheet.shareText.mock.lastCall?.[0].split('\n')).toEqual([
+    'Cornerflag · Booking receipt · Paid',
+    'Canalside Arena · Pitch 1',
+    'Thursday 14 January · 19:00–20:00',
+    'Reference: K7M2-9QXD',
+    'Address: 12 Towpath Road',
+    'Card: Visa ···· 4242',
+    'Total: £54.00',
+    '£5.40 each with 10 players',
+  ]);
+});
+
+test('cancels with a refund after a confirmation', async () => {
+  await renderReceipt();
+
+  await pressButton('Cancel booking');
+  await pressButton('Cancel and refund');
+
+  expect(await screen.findByText('£54.00 has been refunded to your card.')).toBeOnTheScreen();
+});
+
+test('explains why a booking cannot be cancelled', async () => {
+  await renderReceipt(buildBooking({ canCancel: false, cancelDeadline: '2027-01-08T11:00:00Z' }));
+
+  expect(await screen.findByText(/within 24 hours/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Cancel booking' })).not.toBeOnTheScreen();
+});

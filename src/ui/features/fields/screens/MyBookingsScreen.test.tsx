@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeApi } from '@test/api/createFakeApi';
+import { buildBooking } from '@test/factories/bookings';
+import { pressButton } from '@test/interactions';
+import { testQueryStates } from '@test/queryStates';
+import { renderScreen } from '@test/renderScreen';
+
+testQueryStates({ screenPath: 'bookings', apiPath: '/v1/me/bookings' });
+
+test('shows the empty state without bookings', async () => {
+  await renderScreen('bookings');
+
+  expect(await screen.findByText('No games booked')).toBeOnTheScreen();
+});
+
+test('opens the receipt of a booking', async () => {
+  const api = createFakeApi();
+  api.tables.bookings.push(buildBooking());
+  await renderScreen('bookings', { api });
+
+  await pressButton('Canalside Arena, Thursday 14 January, 19:00–20:00, Paid');
+
+  expect(await screen.findByText('K7M2-9QXD')).toBeOnTheScreen();
+});
