@@ -12,5 +12,8 @@ test.each([
 test('lists local hours in a time zone with a half-hour offset', () => {
   const range = { startsAt: '2027-01-14T13:00:00Z', endsAt: '2027-01-14T14:00:00Z' };
 
-  expect(listHourStarts([range], 'Asia/Kolkata')).toEqual([Date.parse('2027-01-14T12:30:00Z'), Date.parse('2027-01-14T13:30:00Z')]);
+  expect(listHourStarts([range], 'Asia/Kolkata')).toEqual([
+    Date.parse('2027-01-14T12:30:00Z'),
+    Date.parse('2027-01-14T13:30:00Z'),
+  ]);
 });

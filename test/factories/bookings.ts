@@ -33,5 +33,12 @@ export function buildHold(overrides: Partial<Booking> = {}): Booking {
 }
 
 export function buildVenueBooking(overrides: Partial<VenueBooking> = {}): VenueBooking {
-  return { ...buildBooking(), player: buildPlayerSummary(), teamName: null, note: '', isWeekly: false, ...overrides };
+  return {
+    ...buildBooking(),
+    player: buildPlayerSummary(),
+    teamName: null,
+    note: '',
+    isWeekly: false,
+    ...overrides,
+  };
 }

@@ -5,7 +5,16 @@ import { LONDON } from './users';
 export const SLOT_RANGE = { startsAt: '2027-01-14T19:00:00Z', endsAt: '2027-01-14T20:00:00Z' };
 
 export function buildPitch(overrides: Partial<Pitch> = {}): Pitch {
-  return { id: 'pitch-1', name: 'Pitch 1', size: 5, slotMinutes: 60, pricePerSlot: '54.00', currency: 'GBP', peakPrices: [], ...overrides };
+  return {
+    id: 'pitch-1',
+    name: 'Pitch 1',
+    size: 5,
+    slotMinutes: 60,
+    pricePerSlot: '54.00',
+    currency: 'GBP',
+    peakPrices: [],
+    ...overrides,
+  };
 }
 
 export function buildVenue(overrides: Partial<Venue> = {}): Venue {
@@ -32,13 +41,30 @@ export function buildVenue(overrides: Partial<Venue> = {}): Venue {
 }
 
 export function buildSlot(overrides: Partial<Slot> = {}): Slot {
-  return { ...SLOT_RANGE, price: '54.00', currency: 'GBP', status: 'free', timeOfDay: 'evening', ...overrides };
+  return {
+    ...SLOT_RANGE,
+    price: '54.00',
+    currency: 'GBP',
+    status: 'free',
+    timeOfDay: 'evening',
+    ...overrides,
+  };
 }
 
 export function buildFreeSlot(overrides: Partial<FreeSlot> = {}): FreeSlot {
   return { ...SLOT_RANGE, price: '54.00', currency: 'GBP', pitch: buildPitch(), ...overrides };
 }
 
-export function buildVenueSearchResult(overrides: Partial<VenueSearchResult> = {}): VenueSearchResult {
-  return { ...buildVenue(), distanceMeters: 1200, pitchSizes: [5, 7], minPrice: '54.00', currency: 'GBP', freeSlots: [buildFreeSlot()], ...overrides };
+export function buildVenueSearchResult(
+  overrides: Partial<VenueSearchResult> = {},
+): VenueSearchResult {
+  return {
+    ...buildVenue(),
+    distanceMeters: 1200,
+    pitchSizes: [5, 7],
+    minPrice: '54.00',
+    currency: 'GBP',
+    freeSlots: [buildFreeSlot()],
+    ...overrides,
+  };
 }

@@ -1,5 +1,11 @@
 from tests.assertions import get_items, get_json
-from tests.factories.bookings import authorize_payment, cancel_booking, confirm_payment, create_hold, create_paid_booking
+from tests.factories.bookings import (
+    authorize_payment,
+    cancel_booking,
+    confirm_payment,
+    create_hold,
+    create_paid_booking,
+)
 from tests.factories.teams import create_team
 
 

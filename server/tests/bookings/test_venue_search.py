@@ -49,3 +49,9 @@ async def test_search_without_a_date_offers_the_next_open_day(operator):
 
 async def test_search_returns_422_for_lat_without_lng(player):
     assert get_error(await player.get("/venues", params={"lat": 51.5})) == (422, "invalid_input")
+
+
+async def test_search_accepts_a_coordinate_too_small_to_square(operator):
+    await create_pitch(operator, await create_venue(operator, lat=0, lng=0))
+
+    assert [venue["distanceMeters"] for venue in await search_venues(operator, lat=1e-200, lng=0)] == [0]

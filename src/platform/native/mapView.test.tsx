@@ -3,7 +3,9 @@ import { findMapPack } from '@domain/mapPacks';
 import { nativeMapView } from './mapView';
 
 jest.mock('react-native-config', () => ({}));
-jest.mock('react-native/Libraries/Settings/Settings', () => ({ default: { get: () => '/Cornerflag.app' } }));
+jest.mock('react-native/Libraries/Settings/Settings', () => ({
+  default: { get: () => '/Cornerflag.app' },
+}));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: jest.fn(({ children }) => children),
@@ -14,7 +16,15 @@ jest.mock('react-native-maps', () => ({
 const MONTEVIDEO = { lat: -34.9, lng: -56.19 };
 
 test('reads tiles from the app bundle by absolute path on iOS', async () => {
-  await render(<nativeMapView.TileMap pack={findMapPack(MONTEVIDEO)!} isDark center={MONTEVIDEO} zoom={12} markers={[]} />);
+  await render(
+    <nativeMapView.TileMap
+      pack={findMapPack(MONTEVIDEO)!}
+      isDark
+      center={MONTEVIDEO}
+      zoom={12}
+      markers={[]}
+    />,
+  );
 
   expect(jest.requireMock('react-native-maps').LocalTile.mock.lastCall[0]).toEqual({
     pathTemplate: '/Cornerflag.app/map-tiles/montevideo/dark/{z}/{x}-{y}.png',

@@ -3,7 +3,13 @@ import { nativePaymentSheet } from './paymentSheet';
 jest.mock('@stripe/stripe-react-native', () => require('@stripe/stripe-react-native/jest/mock.js'));
 
 const stripe = jest.requireMock('@stripe/stripe-react-native');
-const OPTIONS = { publicKey: 'pk_test', clientSecret: 'pi_secret', merchantName: 'Cornerflag', buttonLabel: 'Pay £54.00', isDark: false };
+const OPTIONS = {
+  publicKey: 'pk_test',
+  clientSecret: 'pi_secret',
+  merchantName: 'Cornerflag',
+  buttonLabel: 'Pay £54.00',
+  isDark: false,
+};
 
 beforeEach(() => stripe.initPaymentSheet.mockResolvedValue({}));
 
@@ -11,7 +17,9 @@ test("opens the sheet for the server's intent", async () => {
   await nativePaymentSheet.authorizePayment(OPTIONS);
 
   expect(stripe.initStripe).toHaveBeenCalledWith({ publishableKey: 'pk_test' });
-  expect(stripe.initPaymentSheet).toHaveBeenCalledWith(expect.objectContaining({ paymentIntentClientSecret: 'pi_secret' }));
+  expect(stripe.initPaymentSheet).toHaveBeenCalledWith(
+    expect.objectContaining({ paymentIntentClientSecret: 'pi_secret' }),
+  );
 });
 
 test.each([

@@ -10,8 +10,12 @@ export function registerBookingsRoutes(router: FakeRouter) {
   }
 
   router.setHandler('get', '/v1/me/bookings', () => buildPage(bookings));
-  router.setHandler('get', '/v1/me/hold', () => ({ booking: bookings.find(({ status }) => status === 'held') ?? null }));
-  router.setHandler('get', '/v1/bookings/{booking_id}', ({ path }) => getRowById(bookings, path.booking_id));
+  router.setHandler('get', '/v1/me/hold', () => ({
+    booking: bookings.find(({ status }) => status === 'held') ?? null,
+  }));
+  router.setHandler('get', '/v1/bookings/{booking_id}', ({ path }) =>
+    getRowById(bookings, path.booking_id),
+  );
   router.setHandler('get', '/v1/bookings/{booking_id}/reminders', () => buildPage([]));
   router.setHandler('post', '/v1/bookings', ({ body }) => {
     const hold = buildHold({ id: `booking-${bookings.length + 1}`, startsAt: body.startsAt });
@@ -24,7 +28,11 @@ export function registerBookingsRoutes(router: FakeRouter) {
     clientSecret: 'client-secret',
     requiresAuthorization: !getRowById(bookings, path.booking_id).isCapturePending,
   }));
-  router.setHandler('post', '/v1/bookings/{booking_id}/confirm', ({ path }) => setStatus(path.booking_id, 'paid'));
-  router.setHandler('post', '/v1/bookings/{booking_id}/cancel', ({ path }) => setStatus(path.booking_id, 'refunded'));
+  router.setHandler('post', '/v1/bookings/{booking_id}/confirm', ({ path }) =>
+    setStatus(path.booking_id, 'paid'),
+  );
+  router.setHandler('post', '/v1/bookings/{booking_id}/cancel', ({ path }) =>
+    setStatus(path.booking_id, 'refunded'),
+  );
   return { bookings };
 }

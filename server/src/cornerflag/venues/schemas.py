@@ -25,8 +25,10 @@ def validate_timezone(name: str) -> str:
 Weekday = Annotated[int, Field(ge=1, le=7)]
 StartTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 EndTime = Annotated[str, Field(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")]
-Latitude = Annotated[float, Field(ge=-90, le=90)]
-Longitude = Annotated[float, Field(ge=-180, le=180)]
+# About 10 cm. Squaring a far smaller difference makes PostgreSQL raise an underflow error.
+RoundedCoordinate = AfterValidator(lambda degrees: round(degrees, 6))
+Latitude = Annotated[float, Field(ge=-90, le=90), RoundedCoordinate]
+Longitude = Annotated[float, Field(ge=-180, le=180), RoundedCoordinate]
 
 
 class OpeningPeriod(RequestModel):

@@ -27,7 +27,7 @@ function BookingCardView({ booking }: { booking: Booking }): ReactNode {
           <VenueThumbnail venue={venue} />
           <Column flex>
             <Text variant="bodyBold">{date}</Text>
-<Text>{joinDetails(time, booking.pitch.name)}</Text>
+            <Text>{joinDetails(time, booking.pitch.name)}</Text>
             <Text variant="caption" color="secondaryText">
               {joinDetails(venue.name, booking.team?.name)}
             </Text>

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { getServerTime } from '@data/api/serverTime';
 import type { FreeSlot, VenueSearchResult } from '@data/queries/venues';
-import { addDays, formatCalendarDate, getCalendarDate, getTimezoneCity, hasDeviceUtcOffset } from '@domain/dates';
+import {
+  addDays,
+  formatCalendarDate,
+  getCalendarDate,
+  getTimezoneCity,
+  hasDeviceUtcOffset,
+} from '@domain/dates';
 import { formatShortAmount } from '@domain/money';
 import { formatSlotTime } from '@domain/slotTimes';
 import { Card, ChipRow, Column, Pressable, Row, Text } from '@ui/shared/components';
@@ -86,11 +92,16 @@ export function VenueCard({
       {firstSlot ? (
         // The key resets the scroll position when the list recycles this card.
         <ChipRow key={venue.id}>
-          <Column justify="center"><Text variant="captionStrong" color="secondaryText" isCompact>
+          <Column justify="center">
+            <Text variant="captionStrong" color="secondaryText" isCompact>
               {formatSlotDay(firstSlot.startsAt, venue.timezone)}
             </Text>
-{!hasDeviceUtcOffset(firstSlot.startsAt, venue.timezone) && (<Text variant="small" color="secondaryText" isCompact>{t('fields.timezone', { city: getTimezoneCity(venue.timezone) })}</Text>)}
-</Column>
+            {!hasDeviceUtcOffset(firstSlot.startsAt, venue.timezone) && (
+              <Text variant="small" color="secondaryText" isCompact>
+                {t('fields.timezone', { city: getTimezoneCity(venue.timezone) })}
+              </Text>
+            )}
+          </Column>
           {venue.freeSlots.map(slot => (
             <FreeSlotChip key={slot.startsAt} venue={venue} slot={slot} slotHold={slotHold} />
           ))}

@@ -8,7 +8,7 @@ const DISTRICT_ZOOM = 12;
 // Venues that are further apart than this do not fit on the map at DISTRICT_ZOOM.
 const DISTRICT_SPAN_DEGREES = { lat: 0.05, lng: 0.08 };
 // The map opens on this many of the nearest venues.
-const CENTERED_VENUE_COUNT = 6;
+const CENTERED_VENUE_COUNT = 5;
 
 type VenueMapProps = {
   pack: MapPack;
@@ -29,7 +29,8 @@ export function VenueMap({ pack, venues, selectedId, onSelect }: VenueMapProps):
   const nearestVenues = mappedVenues.slice(0, CENTERED_VENUE_COUNT);
   const lat = measureRange(nearestVenues.map(venue => venue.lat));
   const lng = measureRange(nearestVenues.map(venue => venue.lng));
-  const fitsDistrict = lat.span <= DISTRICT_SPAN_DEGREES.lat && lng.span <= DISTRICT_SPAN_DEGREES.lng;
+  const fitsDistrict =
+    lat.span <= DISTRICT_SPAN_DEGREES.lat && lng.span <= DISTRICT_SPAN_DEGREES.lng;
   const markers = mappedVenues.map(venue => {
     const price = formatShortAmount(venue.minPrice, venue.currency);
     const isSelected = venue.id === selectedId;
@@ -42,5 +43,12 @@ export function VenueMap({ pack, venues, selectedId, onSelect }: VenueMapProps):
       onPress: () => onSelect(venue.id),
     };
   });
-  return <MapCard pack={pack} center={{ lat: lat.midpoint, lng: lng.midpoint }} zoom={fitsDistrict ? DISTRICT_ZOOM : pack.minZoom} markers={markers} />;
+  return (
+    <MapCard
+      pack={pack}
+      center={{ lat: lat.midpoint, lng: lng.midpoint }}
+      zoom={fitsDistrict ? DISTRICT_ZOOM : pack.minZoom}
+      markers={markers}
+    />
+  );
 }

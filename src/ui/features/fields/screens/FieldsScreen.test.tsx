@@ -36,7 +36,10 @@ test('searches around the rounded device position if location is permitted', asy
   });
   const services = createFakePlatformServices();
   services.location.hasPermission.mockResolvedValue(true);
-  services.location.getPosition.mockResolvedValue({ status: 'found', coordinates: { lat: 51.53621, lng: -0.08912 } });
+  services.location.getPosition.mockResolvedValue({
+    status: 'found',
+    coordinates: { lat: 51.53621, lng: -0.08912 },
+  });
 
   await renderScreen('fields', { api, services });
 
@@ -54,7 +57,10 @@ test("keeps the user's city when location is denied", async () => {
 
 test("moves a pin's venue to the top of the list", async () => {
   const api = createFakeApi();
-  api.tables.venueSearchResults.push(buildVenueSearchResult(MONTEVIDEO), buildVenueSearchResult({ ...MONTEVIDEO, id: 'venue-2', name: 'La Farola' }));
+  api.tables.venueSearchResults.push(
+    buildVenueSearchResult(MONTEVIDEO),
+    buildVenueSearchResult({ ...MONTEVIDEO, id: 'venue-2', name: 'La Farola' }),
+  );
   await renderScreen('fields', { api });
 
   await pressButton('£54, La Farola');

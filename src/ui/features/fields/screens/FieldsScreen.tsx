@@ -64,7 +64,7 @@ export function FieldsScreen(): ReactNode {
   const openVenue = (venue: VenueSearchResult): void =>
     navigation.navigate('VenueDetail', {
       venueId: venue.id,
- distanceMeters: String(venue.distanceMeters),
+      distanceMeters: String(venue.distanceMeters),
       date: filter.date ?? undefined,
       size: filter.size?.toString(),
     });

@@ -27,7 +27,9 @@ test('holds a tapped slot', async () => {
   await pressButton('19:00, £54');
 
   expect(await screen.findByText('Thu 14 Jan · 19:00 · £54')).toBeOnTheScreen();
-  expect(api.listRequestBodies('post', '/v1/bookings')).toEqual([{ pitchId: 'pitch-1', startsAt: '2027-01-14T19:00:00Z' }]);
+  expect(api.listRequestBodies('post', '/v1/bookings')).toEqual([
+    { pitchId: 'pitch-1', startsAt: '2027-01-14T19:00:00Z' },
+  ]);
 });
 
 test('offers alternatives after a lost race', async () => {

@@ -100,7 +100,10 @@ export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetai
       header={
         <Header
           title={venueQuery.data?.name}
-          subtitle={joinDetails(venueQuery.data?.address, distanceMeters && formatDistance(Number(distanceMeters)))}
+          subtitle={joinDetails(
+            venueQuery.data?.address,
+            distanceMeters && formatDistance(Number(distanceMeters)),
+          )}
           actions={
             venueQuery.data?.isOperator && (
               <IconButton

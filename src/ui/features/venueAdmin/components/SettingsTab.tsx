@@ -70,7 +70,9 @@ export function SettingsTab({ venue }: { venue: Venue }): ReactNode {
             hasPhoto={venue.photoUrl !== null}
             setPhoto={setPhoto}
           >
-            <View style={styles.preview}><VenueHero venue={venue} date={venue.firstBookableDate} /></View>
+            <View style={styles.preview}>
+              <VenueHero venue={venue} date={venue.firstBookableDate} />
+            </View>
           </PhotoField>
           <ListGroup>
             <ListRow

@@ -8,19 +8,27 @@ import { renderScreen } from '@test/renderScreen';
 testQueryStates({ screenPath: 'venue-admin/venue-1/edit', apiPath: '/v1/venues/{venue_id}' });
 
 test.each([
-  [{ status: 'found', coordinates: { lat: 51.54, lng: -0.08 } }, { lat: 51.54, lng: -0.08 }],
+  [
+    { status: 'found', coordinates: { lat: 51.54, lng: -0.08 } },
+    { lat: 51.54, lng: -0.08 },
+  ],
   [{ status: 'denied' }, { lat: 51.5, lng: -0.13 }],
-] as const)('with the location result %j, lists the venue at %j', async (position, expectedCoordinates) => {
-  const { api, services } = await renderScreen('new-venue');
-  services.location.getPosition.mockResolvedValue(position);
+] as const)(
+  'with the location result %j, lists the venue at %j',
+  async (position, expectedCoordinates) => {
+    const { api, services } = await renderScreen('new-venue');
+    services.location.getPosition.mockResolvedValue(position);
 
-  await pressButton('Use my location');
-  await fillField('Venue name', 'Lea Meadow');
-  await pressButton('List venue');
+    await pressButton('Use my location');
+    await fillField('Venue name', 'Lea Meadow');
+    await pressButton('List venue');
 
-  await screen.findByText('Add your first pitch');
-  expect(api.listRequestBodies('post', '/v1/venues')).toMatchObject([{ name: 'Lea Meadow', timezone: 'Europe/London', ...expectedCoordinates }]);
-});
+    await screen.findByText('Add your first pitch');
+    expect(api.listRequestBodies('post', '/v1/venues')).toMatchObject([
+      { name: 'Lea Meadow', timezone: 'Europe/London', ...expectedCoordinates },
+    ]);
+  },
+);
 
 test("copies one day's hours to every day", async () => {
   const api = createFakeApi();
@@ -35,7 +43,11 @@ test("copies one day's hours to every day", async () => {
 
 test('explains overlapping hours', async () => {
   const { api } = await renderScreen('new-venue');
-  api.setError('post', '/v1/venues', { status: 422, code: 'overlapping_periods', fields: { openHours: 'overlap' } });
+  api.setError('post', '/v1/venues', {
+    status: 422,
+    code: 'overlapping_periods',
+    fields: { openHours: 'overlap' },
+  });
 
   await fillField('Venue name', 'Lea Meadow');
   await pressButton('List venue');

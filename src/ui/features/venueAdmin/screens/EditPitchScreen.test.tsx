@@ -37,7 +37,9 @@ test('saves a pitch with a peak price', async () => {
         slotMinutes: 60,
         pricePerSlot: '54,50',
         currency: 'GBP',
-        peakPrices: [{ weekdays: [1, 2, 3, 4, 5], startsAt: '18:00', endsAt: '22:00', price: '60' }],
+        peakPrices: [
+          { weekdays: [1, 2, 3, 4, 5], startsAt: '18:00', endsAt: '22:00', price: '60' },
+        ],
       },
     ]),
   );

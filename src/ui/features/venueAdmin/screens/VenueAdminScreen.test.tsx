@@ -35,12 +35,23 @@ test('enters a phone booking in a free slot', async () => {
 
   await screen.findByText('Added to the diary');
   expect(api.listRequestBodies('post', '/v1/pitches/{pitch_id}/manual-bookings')).toEqual([
-    { kind: 'phone', note: 'Tom Reid', date: '2027-01-14', startTime: '19:00', endTime: '20:00', weekCount: 1, amount: null },
+    {
+      kind: 'phone',
+      note: 'Tom Reid',
+      date: '2027-01-14',
+      startTime: '19:00',
+      endTime: '20:00',
+      weekCount: 1,
+      amount: null,
+    },
   ]);
 });
 
 test('names the conflicting dates of a weekly booking', async () => {
-  api.setHandler('post', '/v1/pitches/{pitch_id}/manual-bookings', () => ({ bookingIds: ['booking-1'], conflictDates: ['2027-01-15'] }));
+  api.setHandler('post', '/v1/pitches/{pitch_id}/manual-bookings', () => ({
+    bookingIds: ['booking-1'],
+    conflictDates: ['2027-01-15'],
+  }));
   await renderScreen('venue-admin/venue-1', { api });
 
   await pressButton('Add to diary');
@@ -50,18 +61,26 @@ test('names the conflicting dates of a weekly booking', async () => {
 });
 
 test('frees the later dates of a series after a confirmation', async () => {
-  api.tables.venueBookings.push(buildVenueBooking({ kind: 'phone', player: null, note: 'Tom Reid', isWeekly: true }));
+  api.tables.venueBookings.push(
+    buildVenueBooking({ kind: 'phone', player: null, note: 'Tom Reid', isWeekly: true }),
+  );
   await renderScreen('venue-admin/venue-1', { api });
 
   await pressButton('Tom Reid, By phone, 19:00, Pitch 1');
   await pressButton('Free this and later dates');
   await pressButton('Yes, take it out');
 
-  await waitFor(() => expect(api.listRequestBodies('post', '/v1/venues/{venue_id}/bookings/{booking_id}/cancel')).toEqual([{ includesLaterDates: true }]));
+  await waitFor(() =>
+    expect(
+      api.listRequestBodies('post', '/v1/venues/{venue_id}/bookings/{booking_id}/cancel'),
+    ).toEqual([{ includesLaterDates: true }]),
+  );
 });
 
 test('warns of bookings outside the opening hours', async () => {
-  api.setHandler('get', '/v1/venues/{venue_id}/bookings-outside-hours', () => buildPage([buildVenueBooking()]));
+  api.setHandler('get', '/v1/venues/{venue_id}/bookings-outside-hours', () =>
+    buildPage([buildVenueBooking()]),
+  );
 
   await renderScreen('venue-admin/venue-1', { api });
 
@@ -69,12 +88,23 @@ test('warns of bookings outside the opening hours', async () => {
 });
 
 test('shows revenue by day', async () => {
-  const total = { currency: 'GBP', amount: '135.00', onlineAmount: '54.00', phoneAmount: '81.00', bookingCount: 2 };
-  api.setHandler('get', '/v1/venues/{venue_id}/revenue', () => ({ totals: [total], days: [{ ...total, date: '2027-01-14' }] }));
+  const total = {
+    currency: 'GBP',
+    amount: '135.00',
+    onlineAmount: '54.00',
+    phoneAmount: '81.00',
+    bookingCount: 2,
+  };
+  api.setHandler('get', '/v1/venues/{venue_id}/revenue', () => ({
+    totals: [total],
+    days: [{ ...total, date: '2027-01-14' }],
+  }));
 
   await renderScreen('venue-admin/venue-1?tab=revenue', { api });
 
-  expect(await screen.findByRole('button', { name: 'Thu 14 Jan, 2 bookings, £135' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Thu 14 Jan, 2 bookings, £135' }),
+  ).toBeOnTheScreen();
 });
 
 test('removes a co-operator after a confirmation', async () => {
