@@ -1,4 +1,5 @@
 import { createUser, getSeededUser } from '../support/api';
+import { createBookableVenue, createHold, payWithTestCard } from '../support/bookings';
 import { captureScreen } from '../support/screenshots';
 import { getButton, test } from '../support/test';
 
@@ -22,4 +23,11 @@ test('home of a player', async ({ openApp }) => {
   await captureScreen(page, 'home/notifications');
   await getButton(page, 'Notification settings').click();
   await captureScreen(page, 'home/notification-settings');
+});
+
+test('home of a user with only a booking', async ({ openApp }) => {
+  const user = await createUser('Sam Okafor');
+  const hold = await createHold(user, await createBookableVenue());
+  await payWithTestCard(await openApp(user, `checkout/${hold.id}`));
+  await captureScreen(await openApp(user), 'home/booking');
 });

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { advanceClock, createTeam, createUser, getData } from '../support/api';
+import { createBookableVenue, createHold, payWithTestCard } from '../support/bookings';
 import { allowNotifications, createEvent, HOUR_SECONDS } from '../support/events';
 import { expect, getButton, getText, type OpenApp, test } from '../support/test';
 
@@ -47,4 +48,17 @@ test('answering No from a reminder removes the later reminder', async ({ openApp
   await expect
     .poll(async () => (await getData(user.api.GET('/v1/me/reminders'))).items)
     .toEqual([]);
+});
+
+test('a paid booking shows on Home, and its reminder appears', async ({ openApp }) => {
+  const user = await createUser('Leah Novak');
+  const hold = await createHold(user, await createBookableVenue());
+  const homePage = await openApp(user);
+
+  await payWithTestCard(await openApp(user, `checkout/${hold.id}`));
+  await allowNotifications(homePage);
+  await advanceClock((Date.parse(hold.startsAt) - Date.now()) / 1000 - 23 * HOUR_SECONDS);
+
+  await expect(getButton(homePage, /^Canalside Arena · Pitch 1, .*19:00–20:00/)).toBeVisible();
+  await expect(getSystemNotification(homePage)).toContainText('19:00 at Canalside Arena · Pitch 1');
 });
