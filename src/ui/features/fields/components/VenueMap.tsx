@@ -8,7 +8,7 @@ const DISTRICT_ZOOM = 12;
 // Venues that are further apart than this do not fit on the map at DISTRICT_ZOOM.
 const DISTRICT_SPAN_DEGREES = { lat: 0.05, lng: 0.08 };
 // The map opens on this many of the nearest venues.
-const CENTERED_VENUE_COUNT = 5;
+const CENTERED_VENUE_COUNT = 4;
 
 type VenueMapProps = {
   pack: MapPack;
