@@ -65,6 +65,7 @@ async def delete_account(tx: Transaction, *, user: User) -> None:
     await delete_user_blocks(tx, user_id=user.id)
     for model in PERSONAL_MODELS:
         await tx.session.execute(delete(model).where(model.user_id == user.id))
+    await tx.session.execute(delete(Notification).where(Notification.actor_id == user.id))
     await delete_photo(tx, photo_id=user.photo_id)
     await revoke_credentials(tx, user=user)
     anonymize_user(tx, user)

@@ -73,7 +73,13 @@ async def add_friend(tx: Transaction, *, user: User, player_id: UUID) -> None:
         return
     body = "Accepted your friend request." if new_status == FriendshipStatus.ACCEPTED else "Sent you a friend request."
     await create_notifications(
-        tx, user_ids=[player_id], kind=NotificationKind.FRIEND, title=user.display_name, body=body, link="friends"
+        tx,
+        user_ids=[player_id],
+        kind=NotificationKind.FRIEND,
+        title=user.display_name,
+        body=body,
+        link="friends",
+        actor_id=user.id,
     )
     tx.publish_user_change([user.id, player_id], "friends", "players", "home")
 

@@ -43,11 +43,17 @@ async def save_pending_membership(tx: Transaction, *, team_id: UUID, user_id: UU
     await publish_pending_change(tx, team_id=team_id, user_id=user_id)
 
 
-async def notify_managers(tx: Transaction, *, team: Team, body: str, tab: str) -> None:
+async def notify_managers(tx: Transaction, *, team: Team, actor: User, action_text: str, tab: str) -> None:
     manager_ids = await tx.session.scalars(select_manager_ids(team.id))
     link = f"teams/{team.id}?tab={tab}"
     await create_notifications(
-        tx, user_ids=manager_ids, kind=NotificationKind.TEAM, title=team.name, body=body, link=link
+        tx,
+        user_ids=manager_ids,
+        kind=NotificationKind.TEAM,
+        title=team.name,
+        body=f"{actor.display_name} {action_text}",
+        link=link,
+        actor_id=actor.id,
     )
 
 
@@ -66,7 +72,13 @@ async def invite_player(tx: Transaction, *, team: Team, inviter: User, user_id: 
     await save_pending_membership(tx, team_id=team.id, user_id=user_id, inviter_id=inviter.id)
     body = f"{inviter.display_name} invited you to join."
     await create_notifications(
-        tx, user_ids=[user_id], kind=NotificationKind.TEAM, title=team.name, body=body, link="teams"
+        tx,
+        user_ids=[user_id],
+        kind=NotificationKind.TEAM,
+        title=team.name,
+        body=body,
+        link="teams",
+        actor_id=inviter.id,
     )
     return InviteOutcome.INVITED
 
@@ -93,7 +105,7 @@ async def accept_invite(tx: Transaction, *, team_id: UUID, user: User) -> None:
     """Raises InviteNotFoundError or DuplicateMembershipError."""
     await accept_pending_membership(tx, team_id=team_id, user_id=user.id, expected_status=MembershipStatus.INVITED)
     team = await tx.session.get_one(Team, team_id)
-    await notify_managers(tx, team=team, body=f"{user.display_name} accepted the invite.", tab="members")
+    await notify_managers(tx, team=team, actor=user, action_text="accepted the invite.", tab="members")
 
 
 async def accept_join_request(tx: Transaction, *, team: Team, user_id: UUID) -> None:
@@ -125,7 +137,7 @@ async def create_join_request(tx: Transaction, *, team_id: UUID, user: User) -> 
         raise InviteRequiredError(f"user {user.id} was removed from team {team_id} and needs a new invite")
     elif status != MembershipStatus.REQUESTED:
         await save_pending_membership(tx, team_id=team_id, user_id=user.id, inviter_id=None)
-        await notify_managers(tx, team=team, body=f"{user.display_name} asked to join.", tab="settings")
+        await notify_managers(tx, team=team, actor=user, action_text="asked to join.", tab="settings")
 
 
 async def cancel_pending_memberships(tx: Transaction, *conditions: ColumnElement[bool]) -> None:

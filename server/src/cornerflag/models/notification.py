@@ -27,6 +27,7 @@ class Notification(Base):
     __table_args__ = (
         Index(None, "user_id", "created_at"),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(None, "actor_id", postgresql_where=text("actor_id IS NOT NULL")),
         Index("ix_notifications_undelivered", "created_at", postgresql_where=text("delivered_at IS NULL")),
     )
 
@@ -39,6 +40,8 @@ class Notification(Base):
     link: Mapped[str]
     # The event that the notification's Yes and No actions answer. The notification can outlive it.
     answer_event_id: Mapped[UUID | None]
+    # The user whose name or words the text holds. Deleting their account deletes the notification.
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime]
     delivered_at: Mapped[datetime | None]
     read_at: Mapped[datetime | None]

@@ -11,7 +11,9 @@ from cornerflag.models.notification import Notification, NotificationKind, Outbo
 from cornerflag.notifications.schemas import NotificationContent
 
 
-async def insert_notifications(tx: Transaction, notifications: Sequence[tuple[UUID, NotificationContent]]) -> None:
+async def insert_notifications(
+    tx: Transaction, notifications: Sequence[tuple[UUID, NotificationContent]], *, actor_id: UUID | None = None
+) -> None:
     """Insert (user_id, content) pairs in one statement. A content id that already exists is skipped."""
     user_ids, contents = zip(*notifications, strict=True)
     arrays = {
@@ -23,8 +25,10 @@ async def insert_notifications(tx: Transaction, notifications: Sequence[tuple[UU
         "link": literal([content.link for content in contents], ARRAY(Text)),
         "answer_event_id": literal([content.answer_event_id for content in contents], ARRAY(Uuid)),
     }
-    rows = select(*map(func.unnest, arrays.values()), literal(tx.now))
-    await tx.session.execute(insert(Notification).from_select([*arrays, "created_at"], rows).on_conflict_do_nothing())
+    rows = select(*map(func.unnest, arrays.values()), literal(tx.now), literal(actor_id, Uuid))
+    await tx.session.execute(
+        insert(Notification).from_select([*arrays, "created_at", "actor_id"], rows).on_conflict_do_nothing()
+    )
 
 
 async def create_notifications(
@@ -36,8 +40,12 @@ async def create_notifications(
     body: str,
     link: str,
     answer_event_id: UUID | None = None,
+    actor_id: UUID | None = None,
 ) -> None:
-    """Create one notification per user. link is the deep-link path to open, such as "teams/<id>"."""
+    """Create one notification per user. link is the deep-link path to open, such as "teams/<id>".
+
+    actor_id is the user whose name or words the text holds.
+    """
     notifications = [
         (
             user_id,
@@ -48,7 +56,7 @@ async def create_notifications(
         for user_id in set(user_ids)
     ]
     if notifications:
-        await insert_notifications(tx, notifications)
+        await insert_notifications(tx, notifications, actor_id=actor_id)
 
 
 async def enqueue_mail(tx: Transaction, *, user_ids: Iterable[UUID], subject: str, body: str) -> None:
