@@ -6,12 +6,18 @@ import { AppEffects } from './AppEffects';
 import { AppProviders } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
 
-export function App({ services }: { services: PlatformServices }): ReactNode {
+type AppProps = {
+  services: PlatformServices;
+  /** The link that opened the app on iOS, from SceneDelegate. */
+  launchUrl?: string;
+};
+
+export function App({ services, launchUrl }: AppProps): ReactNode {
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <AppProviders services={services}>
         <AppEffects />
-        <RootNavigator />
+        <RootNavigator launchUrl={launchUrl} />
       </AppProviders>
     </PersistQueryClientProvider>
   );

@@ -17,5 +17,7 @@ export function registerApp(services: PlatformServices): void {
   const { reportError } = services.crashReporter;
   const sessionRestoration = restoreSession(services.tokenStorage).catch(reportError);
   initializeNotifications(services, sessionRestoration).catch(reportError);
-  AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+  AppRegistry.registerComponent(appName, () => ({ launchUrl }: { launchUrl?: string }) => (
+    <App services={services} launchUrl={launchUrl} />
+  ));
 }

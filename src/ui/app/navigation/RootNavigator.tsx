@@ -33,13 +33,16 @@ function TabsScreen(): ReactNode {
   return <TabNavigator />;
 }
 
-export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactNode {
+type RootNavigatorProps = { initialState?: InitialState; launchUrl?: string };
+
+export function RootNavigator({ initialState, launchUrl }: RootNavigatorProps): ReactNode {
   const { apiUrl } = usePlatform().buildSettings;
-  const linking = useMemo(() => buildLinkingOptions(apiUrl), [apiUrl]);
+  const linking = useMemo(() => buildLinkingOptions(apiUrl, launchUrl), [apiUrl, launchUrl]);
   const theme = useNavigationTheme();
   const { isRestored, credentials } = useSessionStore();
   const isRestoringCache = useIsRestoring();
-  const isProfileComplete = useMe().data?.isProfileComplete;
+  const me = useMe().data;
+  const isAccountReady = me?.isProfileComplete && !me.needsNewPassword;
 
   if (!isRestored || isRestoringCache) {
     return null;
@@ -52,10 +55,10 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
         {!credentials && renderRoutes('signedOut')}
-        {credentials && !isProfileComplete && (
+        {credentials && !isAccountReady && (
           <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
         )}
-        {credentials && isProfileComplete && (
+        {credentials && isAccountReady && (
           <>
             <Stack.Screen name="Tabs" component={TabsScreen} />
             {renderRoutes('signedIn')}

@@ -3,9 +3,13 @@ import type { RouteParams } from '@ui/shared/navigation/types';
 import { featureRoutes } from './featureRoutes';
 import { featureRouteNames } from './stack';
 
-export function buildLinkingOptions(apiUrl: string): LinkingOptions<RouteParams> {
+export function buildLinkingOptions(
+  apiUrl: string,
+  launchUrl?: string,
+): LinkingOptions<RouteParams> {
   return {
     prefixes: ['cornerflag://', apiUrl],
+    ...(launchUrl && { getInitialURL: () => launchUrl }),
     config: {
       initialRouteName: 'Tabs',
       screens: {
