@@ -11,6 +11,7 @@ from dev.seed.friends import seed_friends
 from dev.seed.invites import seed_invites
 from dev.seed.leagues import seed_leagues
 from dev.seed.notifications import seed_notifications
+from dev.seed.ratings import seed_ratings
 from dev.seed.venues import seed_venues
 
 
@@ -25,4 +26,5 @@ async def seed_empty_database(runtime: Runtime) -> None:
         await seed_leagues(tx, community)
         await seed_bookings(tx, community)
         await seed_events(tx, community)
+        await seed_ratings(tx, community)
         await seed_notifications(tx, community)

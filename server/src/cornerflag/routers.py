@@ -3,7 +3,9 @@
 from fastapi import APIRouter
 
 from cornerflag.accounts.router import router as accounts_router
+from cornerflag.activities.router import router as activities_router
 from cornerflag.app_links.pages import router as app_links_page_router
+from cornerflag.appearances.router import router as appearances_router
 from cornerflag.auth.pages import router as auth_page_router
 from cornerflag.auth.router import router as auth_router
 from cornerflag.blocks.router import router as blocks_router
@@ -23,7 +25,10 @@ from cornerflag.leagues.router import router as leagues_router
 from cornerflag.notifications.router import router as notifications_router
 from cornerflag.photos.router import router as photos_router
 from cornerflag.player_search.router import router as player_search_router
+from cornerflag.players.router import router as players_router
 from cornerflag.profiles.router import router as profiles_router
+from cornerflag.rankings.router import router as rankings_router
+from cornerflag.ratings.router import router as ratings_router
 from cornerflag.realtime.socket_handlers import register_socket_handlers as register_realtime_handlers
 from cornerflag.reminders.router import router as reminders_router
 from cornerflag.reports.router import router as reports_router
@@ -36,6 +41,8 @@ from cornerflag.venues.router import router as venues_router
 
 API_ROUTERS: list[APIRouter] = [
     accounts_router,
+    activities_router,
+    appearances_router,
     auth_router,
     blocks_router,
     bookings_router,
@@ -52,7 +59,10 @@ API_ROUTERS: list[APIRouter] = [
     notifications_router,
     photos_router,
     player_search_router,
+    players_router,
     profiles_router,
+    rankings_router,
+    ratings_router,
     reminders_router,
     reports_router,
     standings_router,

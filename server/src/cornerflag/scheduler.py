@@ -8,6 +8,7 @@ from cornerflag.auth import jobs as auth_jobs
 from cornerflag.bookings import jobs as bookings_jobs
 from cornerflag.events import jobs as events_jobs
 from cornerflag.notifications import jobs as notifications_jobs
+from cornerflag.rankings import jobs as rankings_jobs
 from cornerflag.realtime import jobs as realtime_jobs
 from cornerflag.reminders import jobs as reminders_jobs
 from cornerflag.runtime import Job, Runtime
@@ -17,6 +18,7 @@ JOBS: list[Job] = [
     *auth_jobs.JOBS,
     *bookings_jobs.JOBS,
     *events_jobs.JOBS,
+    *rankings_jobs.JOBS,
     *realtime_jobs.JOBS,
     *reminders_jobs.JOBS,
     *notifications_jobs.JOBS,

@@ -1,6 +1,7 @@
 """Imports every table, so that Base.metadata is complete."""
 
 from cornerflag.models import (
+    activity,
     appearance,
     auth,
     booking,
@@ -13,6 +14,8 @@ from cornerflag.models import (
     notification,
     payment,
     photo,
+    ranking,
+    rating,
     reminder,
     report,
     team,
@@ -21,6 +24,7 @@ from cornerflag.models import (
 )
 
 __all__ = [
+    "activity",
     "appearance",
     "auth",
     "booking",
@@ -33,6 +37,8 @@ __all__ = [
     "notification",
     "payment",
     "photo",
+    "ranking",
+    "rating",
     "reminder",
     "report",
     "team",

@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, false
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, and_, false
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cornerflag.models.base import Base, UuidPrimaryKey
@@ -44,6 +45,20 @@ class Fixture(Base):
     home_goals: Mapped[int | None]
     away_goals: Mapped[int | None]
     is_walkover: Mapped[bool] = mapped_column(default=False, server_default=false())
+
+    @property
+    def team_ids(self) -> tuple[UUID, UUID]:
+        return self.home_team_id, self.away_team_id
+
+    @hybrid_property
+    def is_rateable(self) -> bool:
+        """Whether the fixture has a result that was decided on the pitch."""
+        return self.status == FixtureStatus.PLAYED and not self.is_walkover
+
+    @is_rateable.inplace.expression
+    @classmethod
+    def _build_is_rateable(cls) -> ColumnElement[bool]:
+        return and_(cls.status == FixtureStatus.PLAYED, ~cls.is_walkover)
 
 
 class FixtureScorer(Base):

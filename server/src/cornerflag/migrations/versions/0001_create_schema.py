@@ -37,6 +37,61 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
     )
     op.create_table(
+        "ranking_entries",
+        sa.Column("snapshot_id", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "position",
+            sa.Enum("GK", "DEF", "MID", "FWD", name="position", native_enum=False, create_constraint=True, length=32),
+            nullable=False,
+        ),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("score_sum", sa.Integer(), nullable=False),
+        sa.Column("score", sa.Double(), nullable=False),
+        sa.Column("global_rank", sa.Integer(), nullable=False),
+        sa.Column("position_rank", sa.Integer(), nullable=False),
+        sa.Column("city_rank", sa.Integer(), nullable=False),
+        sa.Column("city_position_rank", sa.Integer(), nullable=False),
+        sa.Column("previous_global_rank", sa.Integer(), nullable=True),
+        sa.Column("previous_position_rank", sa.Integer(), nullable=True),
+        sa.Column("previous_city_rank", sa.Integer(), nullable=True),
+        sa.Column("previous_city_position_rank", sa.Integer(), nullable=True),
+        sa.PrimaryKeyConstraint("snapshot_id", "user_id", name=op.f("pk_ranking_entries")),
+    )
+    op.create_index(
+        op.f("ix_ranking_entries_snapshot_id_city_id_global_rank"),
+        "ranking_entries",
+        ["snapshot_id", "city_id", "global_rank"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ranking_entries_snapshot_id_global_rank"),
+        "ranking_entries",
+        ["snapshot_id", "global_rank"],
+        unique=False,
+    )
+    op.create_table(
+        "ranking_snapshots",
+        sa.Column("id", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum(
+                "allTime",
+                "last12Months",
+                "last90Days",
+                "last30Days",
+                name="rankingperiod",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("computed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ranking_snapshots")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -322,6 +377,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pitches")),
     )
     op.create_index(op.f("ix_pitches_venue_id"), "pitches", ["venue_id"], unique=False)
+    op.create_table(
+        "rating_totals",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column("score_sum", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column(
+            "rating_avg",
+            sa.Double(),
+            sa.Computed("CASE WHEN rating_count >= 3 THEN score_sum::float8 / rating_count END", persisted=True),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_rating_totals_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_rating_totals")),
+    )
+    op.create_index(op.f("ix_rating_totals_rating_avg"), "rating_totals", ["rating_avg"], unique=False)
     op.create_table(
         "reminders",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -613,6 +683,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False)
     op.create_table(
+        "activities",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("match", "training", name="activitytype", native_enum=False, create_constraint=True, length=32),
+            nullable=False,
+        ),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("goals", sa.Integer(), nullable=False),
+        sa.Column("assists", sa.Integer(), nullable=False),
+        sa.Column("saves", sa.Integer(), nullable=False),
+        sa.Column("fixture_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("goals >= 0 AND assists >= 0 AND saves >= 0", name=op.f("ck_activities_nonnegative_counts")),
+        sa.CheckConstraint("minutes BETWEEN 1 AND 180", name=op.f("ck_activities_minute_range")),
+        sa.ForeignKeyConstraint(
+            ["fixture_id"], ["fixtures.id"], name=op.f("fk_activities_fixture_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_activities_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
+        sa.UniqueConstraint("fixture_id", "user_id", name=op.f("uq_activities_fixture_id_user_id")),
+    )
+    op.create_index(op.f("ix_activities_user_id_date"), "activities", ["user_id", "date"], unique=False)
+    op.create_table(
         "appearances",
         sa.Column("fixture_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -699,6 +796,35 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_points_adjustments_league_id_team_id"), "points_adjustments", ["league_id", "team_id"], unique=False
     )
+    op.create_table(
+        "ratings",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("fixture_id", sa.Uuid(), nullable=False),
+        sa.Column("rater_id", sa.Uuid(), nullable=False),
+        sa.Column("ratee_id", sa.Uuid(), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fixture_starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_counted", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.CheckConstraint("rater_id <> ratee_id", name=op.f("ck_ratings_distinct_players")),
+        sa.CheckConstraint("score BETWEEN 1 AND 10", name=op.f("ck_ratings_score_range")),
+        sa.ForeignKeyConstraint(
+            ["fixture_id"], ["fixtures.id"], name=op.f("fk_ratings_fixture_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["ratee_id"], ["users.id"], name=op.f("fk_ratings_ratee_id")),
+        sa.ForeignKeyConstraint(["rater_id"], ["users.id"], name=op.f("fk_ratings_rater_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ratings")),
+        sa.UniqueConstraint("fixture_id", "rater_id", "ratee_id", name=op.f("uq_ratings_fixture_id_rater_id_ratee_id")),
+    )
+    op.create_index(
+        "ix_ratings_counted",
+        "ratings",
+        ["ratee_id"],
+        unique=False,
+        postgresql_include=["score", "fixture_starts_at", "created_at"],
+        postgresql_where=sa.text("is_counted"),
+    )
+    op.create_index(op.f("ix_ratings_rater_id"), "ratings", ["rater_id"], unique=False)
     op.create_table(
         "team_events",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),

@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@data/api/types';
 import { account, accountErrors } from './account';
+import { activities, activitiesErrors } from './activities';
 import { auth, authErrors } from './auth';
 import { bookings, bookingsErrors } from './bookings';
 import { common, commonErrors } from './common';
@@ -12,24 +13,28 @@ import { leagueAdmin } from './leagueAdmin';
 import { leagues, leaguesErrors } from './leagues';
 import { me } from './me';
 import { notifications } from './notifications';
+import { ratings, ratingsErrors } from './ratings';
 import { safety } from './safety';
 import { teams, teamsErrors } from './teams';
 import { venueAdmin, venueAdminErrors } from './venueAdmin';
 
 const errors = {
   ...accountErrors,
+  ...activitiesErrors,
   ...authErrors,
   ...bookingsErrors,
   ...commonErrors,
   ...eventsErrors,
   ...fieldsErrors,
   ...leaguesErrors,
+  ...ratingsErrors,
   ...teamsErrors,
   ...venueAdminErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {
   account,
+  activities,
   auth,
   bookings,
   common,
@@ -42,6 +47,7 @@ export const en = {
   leagues,
   me,
   notifications,
+  ratings,
   safety,
   teams,
   venueAdmin,

@@ -1,0 +1,5 @@
+from cornerflag.core.errors import ConflictError
+
+
+class DuplicateActivityError(ConflictError):
+    code = "duplicate_activity"

@@ -1,0 +1,71 @@
+"""Saves and lists a player's activities."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from cornerflag.activities.errors import DuplicateActivityError
+from cornerflag.activities.schemas import ActivityRequest, ActivityResponse
+from cornerflag.appearances.service import ensure_own_appearance
+from cornerflag.core.database import Transaction
+from cornerflag.core.errors import InvalidInputError, NotFoundError
+from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.models.activity import Activity, ActivityType
+from cornerflag.models.fixture import Fixture
+
+# The phone's date can be this far ahead of UTC.
+MAX_UTC_OFFSET = timedelta(hours=14)
+
+
+async def link_fixture(tx: Transaction, *, activity_id: UUID, fixture_id: UUID, user_id: UUID) -> None:
+    """Give the user an appearance, unless the activity is already linked to this fixture."""
+    # The lock serialises two activities that link the same fixture.
+    if await tx.session.get(Fixture, fixture_id, with_for_update={"key_share": True}) is None:
+        raise InvalidInputError("fixtureId", f"fixture {fixture_id} does not exist")
+    linked_activity_id = await tx.session.scalar(
+        select(Activity.id).where(Activity.fixture_id == fixture_id, Activity.user_id == user_id)
+    )
+    if linked_activity_id is None:
+        await ensure_own_appearance(tx, fixture_id=fixture_id, user_id=user_id)
+    elif linked_activity_id != activity_id:
+        raise DuplicateActivityError(f"activity {linked_activity_id} is already linked to fixture {fixture_id}")
+
+
+async def save_activity(tx: Transaction, *, activity_id: UUID, user_id: UUID, request: ActivityRequest) -> Activity:
+    """Create or replace an activity.
+
+    Raises InvalidInputError, DuplicateActivityError, NotFoundError for another user's activity_id,
+    or an error of ensure_own_appearance.
+    """
+    latest_date = (tx.now + MAX_UTC_OFFSET).date()
+    if request.date > latest_date:
+        raise InvalidInputError("date", f"date must not be after {latest_date}, got {request.date}")
+    if request.fixture_id:
+        if request.type != ActivityType.MATCH:
+            raise InvalidInputError("fixtureId", f"fixtureId requires type match, got {request.type}")
+        await link_fixture(tx, activity_id=activity_id, fixture_id=request.fixture_id, user_id=user_id)
+    values = {**request.model_dump(), "note": request.note or None}
+    activity = await tx.session.scalar(
+        insert(Activity)
+        .values(id=activity_id, user_id=user_id, created_at=tx.now, **values)
+        .on_conflict_do_update(index_elements=[Activity.id], set_=values, where=Activity.user_id == user_id)
+        .returning(Activity)
+    )
+    if activity is None:
+        raise NotFoundError(f"caller has no activity {activity_id}")
+    tx.publish_user_change([user_id], "activities", "stats", "players")
+    return activity
+
+
+async def list_activities(tx: Transaction, *, user_id: UUID, page: PageRequest) -> Page[ActivityResponse]:
+    """List the user's activities, newest first."""
+    rows, next_cursor = await fetch_page(
+        tx.session,
+        select(Activity).where(Activity.user_id == user_id),
+        order_by=[Activity.date, Activity.created_at, Activity.id],
+        page=page,
+        descending=True,
+    )
+    return Page(items=[ActivityResponse.model_validate(activity) for (activity,) in rows], next_cursor=next_cursor)

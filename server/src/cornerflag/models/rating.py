@@ -1,0 +1,53 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, text, true
+from sqlalchemy.orm import Mapped, mapped_column
+
+from cornerflag.models.base import Base, UuidPrimaryKey
+
+MIN_SCORE = 1
+MAX_SCORE = 10
+# Below this count, no average, ranking score or rank is sent.
+MIN_RATING_COUNT = 3
+# Measured from kick-off.
+RATING_WINDOW = timedelta(days=14)
+
+
+class Rating(Base):
+    __tablename__ = "ratings"
+    __table_args__ = (
+        UniqueConstraint("fixture_id", "rater_id", "ratee_id"),
+        CheckConstraint(f"score BETWEEN {MIN_SCORE} AND {MAX_SCORE}", name="score_range"),
+        CheckConstraint("rater_id <> ratee_id", name="distinct_players"),
+        Index(
+            "ix_ratings_counted",
+            "ratee_id",
+            postgresql_include=["score", "fixture_starts_at", "created_at"],
+            postgresql_where=text("is_counted"),
+        ),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    fixture_id: Mapped[UUID] = mapped_column(ForeignKey("fixtures.id", ondelete="CASCADE"))
+    rater_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    ratee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    score: Mapped[int]
+    created_at: Mapped[datetime]
+    # These two are derived by sync_counted_ratings, so that the ranking aggregates a single index.
+    fixture_starts_at: Mapped[datetime]
+    is_counted: Mapped[bool] = mapped_column(server_default=true())
+
+
+class RatingTotal(Base):
+    """The sum of a player's counted ratings. A player who was never rated has no row."""
+
+    __tablename__ = "rating_totals"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    rating_count: Mapped[int] = mapped_column(server_default=text("0"))
+    score_sum: Mapped[int] = mapped_column(server_default=text("0"))
+    rating_avg: Mapped[float | None] = mapped_column(
+        Computed(f"CASE WHEN rating_count >= {MIN_RATING_COUNT} THEN score_sum::float8 / rating_count END", True),
+        index=True,
+    )

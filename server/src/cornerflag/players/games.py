@@ -1,0 +1,65 @@
+"""A player's totals and recent games."""
+
+from uuid import UUID
+
+from sqlalchemy import and_, func, select
+
+from cornerflag.core.database import Transaction
+from cornerflag.fixtures.queries import list_fixtures
+from cornerflag.models.activity import Activity, ActivityType
+from cornerflag.models.appearance import Appearance
+from cornerflag.models.fixture import Fixture
+from cornerflag.players.schemas import PlayerGame, PlayerTotals
+from cornerflag.ratings.averages import FixtureAverage, get_fixture_averages
+
+RECENT_GAME_COUNT = 10
+COUNT_COLUMNS = (Activity.goals, Activity.assists, Activity.saves)
+
+
+async def get_player_totals(tx: Transaction, *, player_id: UUID) -> PlayerTotals:
+    sums = [func.coalesce(func.sum(column), 0).label(column.key) for column in (*COUNT_COLUMNS, Activity.minutes)]
+    result = await tx.session.execute(
+        select(func.count().label("games"), *sums).where(
+            Activity.user_id == player_id, Activity.type == ActivityType.MATCH
+        )
+    )
+    return PlayerTotals.model_validate(result.one())
+
+
+async def list_recent_games(tx: Transaction, *, player_id: UUID) -> list[PlayerGame]:
+    """List the last played fixtures in which the player appears, newest first."""
+    result = await tx.session.execute(
+        select(Appearance.fixture_id, Appearance.team_id)
+        .add_columns(*(func.coalesce(column, 0).label(column.key) for column in COUNT_COLUMNS))
+        .join(Fixture, Fixture.id == Appearance.fixture_id)
+        .outerjoin(Activity, and_(Activity.fixture_id == Fixture.id, Activity.user_id == player_id))
+        .where(Appearance.user_id == player_id, ~Appearance.is_removed, Fixture.is_rateable)
+        .order_by(Fixture.starts_at.desc())
+        .limit(RECENT_GAME_COUNT)
+    )
+    rows = {row.fixture_id: row for row in result}
+    if not rows:
+        return []
+    averages = await get_fixture_averages(tx, fixture_ids=rows, user_ids=[player_id])
+    games = []
+    for fixture in reversed(await list_fixtures(tx, Fixture.id.in_(rows))):
+        row = rows[fixture.id]
+        average = averages.get((fixture.id, player_id), FixtureAverage())
+        is_home = row.team_id == fixture.home_team_id
+        home_goals, away_goals = fixture.home_goals or 0, fixture.away_goals or 0
+        games.append(
+            PlayerGame(
+                fixture_id=fixture.id,
+                starts_at=fixture.starts_at,
+                timezone=fixture.timezone,
+                opponent=fixture.away_team if is_home else fixture.home_team,
+                goals_for=home_goals if is_home else away_goals,
+                goals_against=away_goals if is_home else home_goals,
+                goals=row.goals,
+                assists=row.assists,
+                saves=row.saves,
+                rating_avg=average.rating_avg,
+                is_player_of_match=average.is_player_of_match,
+            )
+        )
+    return games

@@ -1,0 +1,91 @@
+"""Reads a fixture's lineups with their ratings."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from cornerflag.access.visibility import PlayerAccess, build_player_access
+from cornerflag.appearances.queries import load_fixture
+from cornerflag.appearances.roles import FixtureRoles, accepts_appearances, get_fixture_roles
+from cornerflag.core.database import Transaction
+from cornerflag.fixtures.queries import get_fixture
+from cornerflag.models.appearance import Appearance
+from cornerflag.models.rating import RATING_WINDOW, Rating
+from cornerflag.models.user import Position, User
+from cornerflag.ratings.averages import FixtureAverage, get_fixture_averages
+from cornerflag.ratings.eligibility import get_rating_status
+from cornerflag.ratings.schemas import FixtureLineupsResponse, Lineup, LineupEntry, RatingStatus
+from cornerflag.summaries import build_player_summary
+
+POSITION_ORDER = [*Position, None]
+
+
+def get_entry_sort_key(entry: LineupEntry) -> tuple[int, str]:
+    """Uses only what the caller may see, so that the order says nothing about a private player."""
+    if entry.player is None:
+        return len(POSITION_ORDER), ""
+    return POSITION_ORDER.index(entry.player.position), entry.player.display_name
+
+
+async def list_lineup_entries(
+    tx: Transaction, *, fixture_id: UUID, viewer_id: UUID, roles: FixtureRoles, rating_status: RatingStatus
+) -> list[tuple[UUID, LineupEntry]]:
+    """Return (team_id, entry) for the players of both sides."""
+    my_score = select(Rating.score).where(
+        Rating.fixture_id == fixture_id, Rating.rater_id == viewer_id, Rating.ratee_id == User.id
+    )
+    result = await tx.session.execute(
+        select(User, Appearance.team_id, build_player_access(viewer_id), my_score.scalar_subquery())
+        .join(Appearance, Appearance.user_id == User.id)
+        .where(Appearance.fixture_id == fixture_id, ~Appearance.is_removed)
+    )
+    rows = result.all()
+    averages = await get_fixture_averages(tx, fixture_ids=[fixture_id], user_ids=[user.id for user, *_ in rows])
+    entries = []
+    for user, team_id, access, score in rows:
+        average = averages.get((fixture_id, user.id), FixtureAverage())
+        is_deleted = user.deleted_at is not None
+        is_visible = access > PlayerAccess.NONE
+        has_summary = is_visible or (roles.can_edit_lineup(team_id) and not is_deleted)
+        entry = LineupEntry(
+            player=build_player_summary(user, access) if has_summary else None,
+            is_deleted=is_deleted,
+            is_me=user.id == viewer_id,
+            rating_avg=average.rating_avg,
+            is_player_of_match=average.is_player_of_match,
+            my_score=score,
+            can_rate=rating_status == RatingStatus.OPEN and is_visible and user.id != viewer_id,
+        )
+        entries.append((team_id, entry))
+    return entries
+
+
+async def get_fixture_lineups(tx: Transaction, *, fixture_id: UUID, viewer_id: UUID) -> FixtureLineupsResponse:
+    """The response does not say who has rated, not even to a league admin. Raises NotFoundError."""
+    fixture = await load_fixture(tx, fixture_id=fixture_id)
+    own_appearance = await tx.session.get(Appearance, (fixture_id, viewer_id))
+    has_played = fixture.is_rateable and own_appearance is not None and not own_appearance.is_removed
+    response = FixtureLineupsResponse(
+        fixture=await get_fixture(tx, fixture_id=fixture_id),
+        lineups=[],
+        rating_status=get_rating_status(fixture.starts_at if has_played else None, tx.now),
+        rating_closes_at=fixture.starts_at + RATING_WINDOW,
+        is_caller_removed=own_appearance is not None and own_appearance.is_removed,
+    )
+    if not accepts_appearances(fixture, tx.now):
+        return response
+
+    roles = await get_fixture_roles(tx, fixture=fixture, user_id=viewer_id)
+    entries = await list_lineup_entries(
+        tx, fixture_id=fixture_id, viewer_id=viewer_id, roles=roles, rating_status=response.rating_status
+    )
+    response.lineups = [
+        Lineup(
+            team=team,
+            entries=sorted((entry for team_id, entry in entries if team_id == team.id), key=get_entry_sort_key),
+            can_join=own_appearance is None and team.id in roles.team_roles,
+            can_edit=roles.can_edit_lineup(team.id),
+        )
+        for team in (response.fixture.home_team, response.fixture.away_team)
+    ]
+    return response
