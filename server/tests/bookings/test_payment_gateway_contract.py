@@ -10,7 +10,7 @@ from cornerflag.gateways.payment import IntentStatus, PaymentTimeoutError, Unsup
 from cornerflag.gateways.stripe_payment import StripePaymentGateway
 from cornerflag.main import create_payment_gateway
 from tests.fakes.payment import APPROVED_CARD, FakePaymentGateway
-from tests.fakes.stripe_api import SECRET_KEY, StripeApiStub
+from tests.fakes.stripe_api import SECRET_KEY, StripeApiStub, build_error
 
 stripe_only = pytest.mark.parametrize("processor", [StripeApiStub], indirect=True)
 
@@ -138,3 +138,12 @@ def test_production_has_no_gateway_without_a_secret_key(stripe_secret_key):
     )
 
     assert create_payment_gateway(settings) is None
+
+
+@stripe_only
+async def test_replayed_server_error_does_not_hide_a_successful_capture(gateway, processor):
+    intent = await create_authorized_intent(gateway, processor)
+    await gateway.capture_intent(intent.id, idempotency_key="capture")
+    processor.responses_by_key["capture"] = build_error("api_error", status=500, error_type="api_error")
+
+    assert (await gateway.capture_intent(intent.id, idempotency_key="capture")).status == IntentStatus.CAPTURED

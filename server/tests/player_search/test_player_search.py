@@ -1,8 +1,10 @@
 import pytest
 
 from tests.assertions import get_items
+from tests.factories.bookings import create_hold
 from tests.factories.friends import block_player
 from tests.factories.teams import create_team
+from tests.factories.venues import create_pitch, create_venue
 
 
 @pytest.fixture
@@ -49,3 +51,11 @@ async def test_search_omits_player_who_blocked_viewer(viewer, create_user):
     await block_player(await create_user("Leah Novak"), viewer)
 
     assert await search_names(viewer, "leah") == []
+
+
+async def test_operator_finds_friends_only_customer_by_name(viewer, create_user):
+    pitch = await create_pitch(viewer, await create_venue(viewer))
+
+    await create_hold(await create_user("Leah Novak", visibility="friends"), pitch)
+
+    assert await search_names(viewer, "leah") == ["Leah Novak"]

@@ -10,9 +10,11 @@ from cornerflag.access.team_roles import select_team_ids
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.models.appearance import Appearance
+from cornerflag.models.booking import Booking
 from cornerflag.models.friendship import Block, Friendship, FriendshipStatus
 from cornerflag.models.team import Membership, MembershipStatus
 from cornerflag.models.user import User, Visibility
+from cornerflag.models.venue import Pitch, VenueOperator
 
 ViewerAppearance = aliased(Appearance)
 PlayerAppearance = aliased(Appearance)
@@ -63,11 +65,20 @@ def build_player_access(viewer_id: UUID) -> ColumnElement[int]:
         ~ViewerAppearance.is_removed,
         ~PlayerAppearance.is_removed,
     )
+    operated_venue_ids = select(VenueOperator.venue_id).where(VenueOperator.user_id == viewer_id).correlate(None)
+    venue_contact_ids = (
+        select(Booking.user_id)
+        .join(Pitch)
+        .where(Pitch.venue_id.in_(operated_venue_ids))
+        .correlate(None)
+        .union_all(select(VenueOperator.user_id).where(VenueOperator.venue_id.in_(operated_venue_ids)).correlate(None))
+    )
     return case(
         (or_(User.deleted_at.is_not(None), User.suspended_at.is_not(None)), PlayerAccess.NONE.value),
         (or_(User.visibility == Visibility.PUBLIC, User.id == viewer_id), PlayerAccess.FULL.value),
         (User.id.in_(select_friend_ids(viewer_id)), PlayerAccess.FULL.value),
         (or_(User.id.in_(teammate_ids), User.id.in_(requester_ids), has_shared_fixture), PlayerAccess.BASIC.value),
+        (User.id.in_(venue_contact_ids), PlayerAccess.BASIC.value),
         else_=PlayerAccess.NONE.value,
     )
 

@@ -56,7 +56,9 @@ async def send_receipt(tx: Transaction, booking: Booking, payment: Payment) -> N
         else "Kick-off is within 24 hours, so this booking can’t be cancelled or refunded."
     )
     lines = ["The pitch is yours.", "", *(f"{label}: {value}" for label, value in details.items() if value), "", policy]
-    await enqueue_mail(tx, user_ids=[booking.user_id], subject=f"Your receipt for {venue.name}", body="\n".join(lines))
+    await enqueue_mail(
+        tx, user_ids=booking.customer_ids, subject=f"Your receipt for {venue.name}", body="\n".join(lines)
+    )
     await notify_operators(tx, booking, title="New booking")
 
 
@@ -65,12 +67,12 @@ async def send_refund_notice(tx: Transaction, booking: Booking, *, is_cancelled_
     amount = format_amount(booking.amount, booking.currency)
     body = f"{format_booking_summary(booking)}. We’re refunding {amount} to your card."
     await enqueue_mail(
-        tx, user_ids=[booking.user_id], subject=title, body=f"{body}\n\nReference: {format_reference(booking)}"
+        tx, user_ids=booking.customer_ids, subject=title, body=f"{body}\n\nReference: {format_reference(booking)}"
     )
     if is_cancelled_by_venue:
         link = f"bookings/{booking.id}"
         await create_notifications(
-            tx, user_ids=[booking.user_id], kind=NotificationKind.BOOKING, title=title, body=body, link=link
+            tx, user_ids=booking.customer_ids, kind=NotificationKind.BOOKING, title=title, body=body, link=link
         )
     else:
         await notify_operators(tx, booking, title="Booking cancelled")

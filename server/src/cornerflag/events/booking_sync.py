@@ -35,7 +35,7 @@ async def create_booking_event(tx: Transaction, *, booking: Booking) -> None:
         .on_conflict_do_nothing()
         .returning(TeamEvent.id)
     )
-    if event_id:
+    if event_id and booking.user_id:
         await propagate_new_events(tx, event_ids=[event_id], actor_id=booking.user_id)
 
 
@@ -49,4 +49,4 @@ async def sync_booking_event(tx: Transaction, *, booking_id: UUID) -> None:
         else:
             await delete_events(tx, TeamEvent.booking_id == booking_id, actor_id=booking.user_id)
     await sync_reminders(tx, target_ids=[booking_id])
-    tx.publish_user_change([booking.user_id], "events", "home")
+    tx.publish_user_change(booking.customer_ids, "events", "home")

@@ -104,6 +104,12 @@ class StripePaymentGateway:
             except (stripe.CardError, stripe.InvalidRequestError):
                 # Stripe discards an idempotency key after 24 hours, so a refusal can mean "already captured".
                 return await self.get_intent(intent_id)
+            except stripe.APIError:
+                # Stripe replays a 500 for as long as it keeps the key, even if the capture succeeded.
+                current_intent = await self.get_intent(intent_id)
+                if current_intent.status != IntentStatus.CAPTURED:
+                    raise
+                return current_intent
         return parse_intent(intent)
 
     async def void_intent(self, intent_id: str, *, idempotency_key: str) -> None:

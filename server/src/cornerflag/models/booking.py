@@ -56,7 +56,7 @@ class Booking(Base):
     kind: Mapped[BookingKind] = mapped_column(default=BookingKind.ONLINE)
     pitch_id: Mapped[UUID] = mapped_column(ForeignKey("pitches.id"))
     # Null unless kind is `online`, so a query by user never returns a phone booking or a closure.
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), nullable=True)
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id", ondelete="SET NULL"))
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
@@ -71,6 +71,11 @@ class Booking(Base):
     series_id: Mapped[UUID | None]
 
     pitch: Mapped[Pitch] = relationship(lazy="raise")
+
+    @property
+    def customer_ids(self) -> list[UUID]:
+        """The recipients of the booking's notices: its user, if it has one."""
+        return [self.user_id] if self.user_id else []
 
     @property
     def is_capture_pending(self) -> bool:

@@ -17,7 +17,9 @@ IS_REMINDER_ENABLED = is_kind_enabled(Reminder.user_id, NotificationKind.REMINDE
 SECONDS_PER_HOUR = 3600
 
 
-def select_reminder_lead_hours(target_id: SQLColumnExpression[UUID], user_id: SQLColumnExpression[UUID]) -> Label[Any]:
+def select_reminder_lead_hours(
+    target_id: SQLColumnExpression[UUID], user_id: SQLColumnExpression[UUID | None]
+) -> Label[Any]:
     """Select an array of the hours before the start at which the user's unsent reminders are due."""
     lead_hours = (func.extract("epoch", Reminder.starts_at - Reminder.send_at) / SECONDS_PER_HOUR).cast(Integer)
     return func.array(

@@ -11,7 +11,6 @@ from sqlalchemy import (
     Subquery,
     Uuid,
     case,
-    column,
     delete,
     exists,
     func,
@@ -21,7 +20,6 @@ from sqlalchemy import (
     select,
     true,
     union_all,
-    values,
 )
 from sqlalchemy.dialects.postgresql import distinct_on, insert
 
@@ -78,7 +76,9 @@ def select_participants(target_ids: Collection[UUID]) -> Subquery:
 def select_expected_reminders(target_ids: Collection[UUID]) -> Subquery:
     """Select the reminders that the targets call for, including those whose send time has passed."""
     participants = select_participants(target_ids)
-    lead_times = values(column("duration", Interval), name="lead_times").data([(lead,) for lead in REMINDER_LEAD_TIMES])
+    lead_times = union_all(
+        *(select(literal(lead, Interval).label("duration")) for lead in REMINDER_LEAD_TIMES)
+    ).subquery()
     send_at = (participants.c.starts_at - lead_times.c.duration).cast(DateTime(timezone=True))
     reminder_key = func.concat(participants.c.user_id, participants.c.target_id, func.extract("epoch", send_at))
     return (

@@ -42,6 +42,7 @@ async def add_operator(tx: Transaction, *, venue: Venue, user_id: UUID, actor: U
         title=f"You now help run {venue.name}",
         body=f"{actor.display_name} made you an operator.",
         link=f"venue-admin/{venue.id}",
+        actor_id=actor.id,
     )
     tx.publish_user_change([user_id], "venues")
 

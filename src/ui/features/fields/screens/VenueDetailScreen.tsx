@@ -105,11 +105,19 @@ export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetai
             distanceMeters && formatDistance(Number(distanceMeters)),
           )}
           actions={
-            venueQuery.data?.isOperator && (
+            venueQuery.data?.isOperator ? (
               <IconButton
                 icon="cog-outline"
                 label={t('fields.venue.manage')}
                 onPress={() => navigation.navigate('VenueAdmin', { venueId })}
+              />
+            ) : (
+              <IconButton
+                icon="flag-outline"
+                label={t('safety.report.titles.venue')}
+                onPress={() =>
+                  navigation.navigate('Report', { targetType: 'venue', targetId: venueId })
+                }
               />
             )
           }
