@@ -6,7 +6,9 @@ import { configureApiClient } from '@data/api/client';
 import { recordServerTime } from '@data/api/serverTime';
 import { restoreSession } from '@data/auth/session';
 import { queryClient } from '@data/queries/queryClient';
+import { useOutboxStore } from '@data/realtime/outbox';
 import { configureSocket } from '@data/realtime/socket';
+import { useTypingStore } from '@data/realtime/typing';
 import { usePermissionStore } from '@data/reminders/permission';
 import { AppProviders } from '@ui/app/AppProviders';
 import { buildLinkingOptions } from '@ui/app/navigation/linking';
@@ -34,6 +36,8 @@ export async function configureTestEnvironment({
   onlineManager.setOnline(!api.isOffline);
   useToastStore.setState({ toast: null });
   usePermissionStore.setState(usePermissionStore.getInitialState());
+  useOutboxStore.setState(useOutboxStore.getInitialState());
+  useTypingStore.setState(useTypingStore.getInitialState());
   recordServerTime(SERVER_TIME);
   configureApiClient(apiUrl, api.fetchResponse);
   configureSocket(apiUrl);

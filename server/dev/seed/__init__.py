@@ -5,6 +5,7 @@ from sqlalchemy import select
 from cornerflag.models.user import User
 from cornerflag.runtime import Runtime
 from dev.seed.bookings import seed_bookings
+from dev.seed.chat import seed_chat
 from dev.seed.community import seed_community
 from dev.seed.events import seed_events
 from dev.seed.friends import seed_friends
@@ -27,4 +28,5 @@ async def seed_empty_database(runtime: Runtime) -> None:
         await seed_bookings(tx, community)
         await seed_events(tx, community)
         await seed_ratings(tx, community)
+        await seed_chat(tx, community)
         await seed_notifications(tx, community)

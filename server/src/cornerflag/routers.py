@@ -12,6 +12,8 @@ from cornerflag.blocks.router import router as blocks_router
 from cornerflag.bookings.router import router as bookings_router
 from cornerflag.calendars.pages import router as calendars_page_router
 from cornerflag.calendars.router import router as calendars_router
+from cornerflag.chat.router import router as chat_router
+from cornerflag.chat.socket_handlers import register_socket_handlers as register_chat_handlers
 from cornerflag.cities.router import router as cities_router
 from cornerflag.events.router import router as events_router
 from cornerflag.fixtures.router import router as fixtures_router
@@ -47,6 +49,7 @@ API_ROUTERS: list[APIRouter] = [
     blocks_router,
     bookings_router,
     calendars_router,
+    chat_router,
     cities_router,
     events_router,
     fixtures_router,
@@ -73,4 +76,4 @@ API_ROUTERS: list[APIRouter] = [
     venues_router,
 ]
 PAGE_ROUTERS: list[APIRouter] = [app_links_page_router, auth_page_router, calendars_page_router, invites_page_router]
-SOCKET_HANDLER_REGISTRATIONS = [register_realtime_handlers]
+SOCKET_HANDLER_REGISTRATIONS = [register_chat_handlers, register_realtime_handlers]

@@ -6,6 +6,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from cornerflag.auth import jobs as auth_jobs
 from cornerflag.bookings import jobs as bookings_jobs
+from cornerflag.chat import jobs as chat_jobs
 from cornerflag.events import jobs as events_jobs
 from cornerflag.notifications import jobs as notifications_jobs
 from cornerflag.rankings import jobs as rankings_jobs
@@ -17,6 +18,7 @@ from cornerflag.runtime import Job, Runtime
 JOBS: list[Job] = [
     *auth_jobs.JOBS,
     *bookings_jobs.JOBS,
+    *chat_jobs.JOBS,
     *events_jobs.JOBS,
     *rankings_jobs.JOBS,
     *realtime_jobs.JOBS,

@@ -1,7 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 import type { Resource } from '../api/types';
+import type { Message } from '../queries/messages';
 import { invalidateResources, queryClient } from '../queries/queryClient';
+import { receiveMessage, receiveReadMark, repeatRunningHistoryFetches } from './chatCache';
+import { flushOutbox } from './outbox';
+import { clearTyping, receiveTyping } from './typing';
 
 /** The app's one connection. Listeners stay attached across reconnects and sign-ins. */
 export let socket: Socket;
@@ -14,6 +18,14 @@ function verifySession(): void {
 export function configureSocket(serverUrl: string): void {
   socket = io(serverUrl, { autoConnect: false, forceNew: true, transports: ['websocket'] });
   socket.on('change', (change: { resources: Resource[] }) => invalidateResources(change.resources));
+  socket.on('message:new', receiveMessage);
+  socket.on('message:new', ({ conversationId, sender }: Message) =>
+    clearTyping(conversationId, sender?.id),
+  );
+  socket.on('message:read', receiveReadMark);
+  socket.on('typing', receiveTyping);
+  socket.on('connect', () => flushOutbox(socket));
+  socket.on('connect', repeatRunningHistoryFetches);
   // Change events sent while disconnected are lost, so every cached response may be out of date.
   socket.on('connect', () => queryClient.invalidateQueries({}, { cancelRefetch: false }));
   // `active` is false when the server refused the connection, and the client will not retry.

@@ -1,6 +1,7 @@
 import type { FakeRouter } from '../FakeRouter';
 import { registerAccountRoutes } from './account';
 import { registerBookingsRoutes } from './bookings';
+import { registerChatRoutes } from './chat';
 import { registerEventsRoutes } from './events';
 import { registerFixturesRoutes } from './fixtures';
 import { registerFriendsRoutes } from './friends';
@@ -17,6 +18,7 @@ export function registerRoutes(router: FakeRouter) {
   return {
     ...registerAccountRoutes(router),
     ...registerBookingsRoutes(router),
+    ...registerChatRoutes(router),
     ...registerEventsRoutes(router),
     ...registerFixturesRoutes(router),
     ...registerFriendsRoutes(router),

@@ -9,6 +9,7 @@ from sqlalchemy import select
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
 from cornerflag.core.database import Transaction
 from cornerflag.events.change_text import EventChange, build_change_notice, classify_change
+from cornerflag.events.chat_cards import post_change_cards
 from cornerflag.models.event import TeamEvent
 from cornerflag.models.notification import NotificationKind
 from cornerflag.models.team import Membership
@@ -89,6 +90,8 @@ async def propagate_event_changes(
     # A reminder's text changes with its event, even when its row does not.
     tx.publish_user_change(member_ids, "events", "home", "reminders")
     await notify_members(tx, changes=changes, member_groups=member_groups, actor_id=actor_id, is_deletion=is_deletion)
+    team_ids_with_members = {team_id for team_ids in member_groups for team_id in team_ids}
+    await post_change_cards(tx, changes=changes, team_ids=team_ids_with_members, is_deletion=is_deletion)
 
 
 async def propagate_new_events(tx: Transaction, *, event_ids: list[UUID], actor_id: UUID) -> None:

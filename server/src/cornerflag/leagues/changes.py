@@ -7,6 +7,7 @@ from sqlalchemy import Select, select, union_all
 
 from cornerflag.access.league_roles import select_admin_ids
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
+from cornerflag.chat_rooms.service import sync_participants
 from cornerflag.core.database import Transaction
 from cornerflag.core.sockets import Resource
 from cornerflag.models.league import League, LeagueTeam, LeagueTeamStatus
@@ -35,7 +36,9 @@ async def publish_league_change(tx: Transaction, *, league_id: UUID) -> None:
 
 async def publish_participant_change(tx: Transaction, *, league_id: UUID, user_ids: Iterable[UUID]) -> None:
     """Like publish_league_change, after user_ids have joined or left the league."""
-    tx.publish_user_change(user_ids, *LEAGUE_RESOURCES, "conversations", "home")
+    user_ids = list(user_ids)
+    await sync_participants(tx, ref_id=league_id, user_ids=user_ids)
+    tx.publish_user_change(user_ids, *LEAGUE_RESOURCES, "home")
     await publish_league_change(tx, league_id=league_id)
 
 

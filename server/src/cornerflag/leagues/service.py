@@ -6,12 +6,15 @@ from sqlalchemy import delete
 
 from cornerflag.access.league_roles import select_admin_ids
 from cornerflag.access.visibility import get_contactable_user
+from cornerflag.chat.service import create_group_conversation
+from cornerflag.chat_rooms.service import sync_participants
 from cornerflag.cities.service import get_city
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError, NotFoundError
 from cornerflag.leagues.changes import create_league_notifications, publish_league_change, publish_participant_change
 from cornerflag.leagues.errors import AdminLimitError, LastAdminError
 from cornerflag.leagues.schemas import LeagueRequest
+from cornerflag.models.conversation import ConversationKind
 from cornerflag.models.league import League, LeagueAdmin
 
 MAX_ADMIN_COUNT = 20
@@ -36,6 +39,8 @@ async def create_league(tx: Transaction, *, creator_id: UUID, request: LeagueReq
     tx.session.add(league)
     await tx.session.flush()
     tx.session.add(LeagueAdmin(league_id=league.id, user_id=creator_id))
+    create_group_conversation(tx, kind=ConversationKind.LEAGUE, ref_id=league.id)
+    await sync_participants(tx, ref_id=league.id, user_ids=[creator_id])
     return league
 
 

@@ -5,9 +5,12 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from cornerflag.auth.sessions import revoke_sessions
+from cornerflag.chat.editing import delete_message
+from cornerflag.chat.reported_messages import delete_resolved_copies
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.models.auth import AuthSession
+from cornerflag.models.message import Message
 from cornerflag.models.report import Report, ReportTargetType
 from cornerflag.models.team import Team
 from cornerflag.models.user import User
@@ -18,7 +21,12 @@ from cornerflag.venue_admin.service import close_venue
 
 
 async def list_open_reports(tx: Transaction) -> list[dict[str, object]]:
-    reports = await tx.session.scalars(select(Report).where(Report.resolved_at.is_(None)).order_by(Report.created_at))
+    rows = await tx.session.execute(
+        select(Report, Message.sender_id)
+        .outerjoin(Message, Message.id == Report.target_id)
+        .where(Report.resolved_at.is_(None))
+        .order_by(Report.created_at)
+    )
     return [
         {
             "id": report.id,
@@ -29,8 +37,9 @@ async def list_open_reports(tx: Transaction) -> list[dict[str, object]]:
             "target_type": report.target_type,
             "target_id": report.target_id,
             "target_text": await find_target_text(tx, target_type=report.target_type, target_id=report.target_id),
+            "sender_id": sender_id,
         }
-        for report in reports
+        for report, sender_id in rows
     ]
 
 
@@ -45,6 +54,7 @@ async def dismiss_report(tx: Transaction, *, report_id: UUID) -> None:
     """Raises NotFoundError."""
     report = await get_report(tx, report_id=report_id)
     report.resolved_at = tx.now
+    await delete_resolved_copies(tx)
 
 
 async def remove_reported_content(tx: Transaction, *, report_id: UUID) -> None:
@@ -63,7 +73,10 @@ async def remove_reported_content(tx: Transaction, *, report_id: UUID) -> None:
             venue = await tx.session.get_one(Venue, report.target_id)
             await close_venue(tx, venue_id=venue.id)
             await delete_photo(tx, photo_id=venue.photo_id)
+        case ReportTargetType.MESSAGE:
+            await delete_message(tx, message=await tx.session.get_one(Message, report.target_id))
     await tx.session.execute(update(Report).where(Report.target_id == report.target_id).values(resolved_at=tx.now))
+    await delete_resolved_copies(tx)
 
 
 async def set_user_suspended(tx: Transaction, *, user_id: UUID, is_suspended: bool) -> None:

@@ -7,6 +7,7 @@ from sqlalchemy import select, update
 
 from cornerflag.access.rate_limits import RateLimit, enforce_rate_limit
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP, select_manager_ids, select_member_ids
+from cornerflag.chat_rooms.service import sync_participants
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.core.sockets import Resource
@@ -33,6 +34,7 @@ async def publish_team_change(tx: Transaction, *, team_id: UUID) -> None:
 async def propagate_membership_change(tx: Transaction, *, team_id: UUID, user_id: UUID) -> None:
     """Update everything that is derived from a team's active members."""
     await sync_team_reminders(tx, team_id=team_id)
+    await sync_participants(tx, ref_id=team_id, user_ids=[user_id])
     await publish_team_change(tx, team_id=team_id)
     tx.publish_user_change([user_id], *TEAM_RESOURCES)
 

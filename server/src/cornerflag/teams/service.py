@@ -3,9 +3,11 @@
 from datetime import timedelta
 from uuid import UUID
 
+from cornerflag.chat.service import create_group_conversation
 from cornerflag.cities.service import get_city
 from cornerflag.core.codes import generate_code
 from cornerflag.core.database import Transaction
+from cornerflag.models.conversation import ConversationKind
 from cornerflag.models.team import Team, TeamRole
 from cornerflag.teams.memberships import activate_membership, publish_team_change
 from cornerflag.teams.schemas import TeamRequest
@@ -25,6 +27,7 @@ async def create_empty_team(tx: Transaction, *, creator_id: UUID, request: TeamR
     regenerate_invite_code(tx, team=team)
     tx.session.add(team)
     await tx.session.flush()
+    create_group_conversation(tx, kind=ConversationKind.TEAM, ref_id=team.id)
     return team
 
 

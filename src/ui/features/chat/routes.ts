@@ -1,7 +1,9 @@
-import { PendingScreen } from '@ui/shared/navigation/PendingScreen';
 import type { ChatRouteParams } from '@ui/shared/navigation/params/chat';
 import type { RouteTable } from '@ui/shared/navigation/types';
+import { ChatsScreen } from './screens/ChatsScreen';
+import { ConversationScreen } from './screens/ConversationScreen';
 
 export const chatRoutes: RouteTable<ChatRouteParams> = {
-  Chats: { component: PendingScreen, path: 'chats' },
+  Chats: { component: ChatsScreen, path: 'chats' },
+  Conversation: { component: ConversationScreen, path: 'chats/:conversationId' },
 };

@@ -23,6 +23,47 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_cities")),
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "direct",
+                "team",
+                "league",
+                "teamToTeam",
+                name="conversationkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("other_ref_id", sa.Uuid(), nullable=True),
+        sa.Column("chat_channel_id", sa.Text(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column("notify_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(other_ref_id IS NULL) = (kind IN ('team', 'league'))", name=op.f("ck_conversations_pair_by_kind")
+        ),
+        sa.CheckConstraint("other_ref_id IS NOT NULL OR id = ref_id", name=op.f("ck_conversations_shared_id")),
+        sa.CheckConstraint("ref_id < other_ref_id", name=op.f("ck_conversations_ordered_pair")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("chat_channel_id", name=op.f("uq_conversations_chat_channel_id")),
+        sa.UniqueConstraint("ref_id", "other_ref_id", name=op.f("uq_conversations_ref_id_other_ref_id")),
+    )
+    op.create_index(
+        op.f("ix_conversations_notify_at"),
+        "conversations",
+        ["notify_at"],
+        unique=False,
+        postgresql_where=sa.text("notify_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_conversations_other_ref_id"), "conversations", ["other_ref_id"], unique=False)
+    op.create_table(
         "email_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -280,6 +321,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_league_admins_user_id"), "league_admins", ["user_id"], unique=False)
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("card_subtitle", sa.Text(), nullable=True),
+        sa.Column("card_event_id", sa.Uuid(), nullable=True),
+        sa.Column("is_from_admin", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("is_pinned", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("(text = '') = (deleted_at IS NOT NULL)", name=op.f("ck_messages_text_until_deleted")),
+        sa.CheckConstraint(
+            "(sender_id IS NULL) = (card_subtitle IS NOT NULL)", name=op.f("ck_messages_sender_or_card")
+        ),
+        sa.ForeignKeyConstraint(["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")),
+    )
+    op.create_index(
+        "ix_messages_pinned", "messages", ["conversation_id"], unique=True, postgresql_where=sa.text("is_pinned")
+    )
+    op.create_index(op.f("ix_messages_sender_id_created_at"), "messages", ["sender_id", "created_at"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -350,6 +417,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbound_mails")),
     )
     op.create_index(op.f("ix_outbound_mails_next_attempt_at"), "outbound_mails", ["next_attempt_at"], unique=False)
+    op.create_table(
+        "participant_states",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column("join_sequence", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column("notified_sequence", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_participant_states_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_participant_states_user_id")),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_participant_states")),
+    )
+    op.create_index(op.f("ix_participant_states_user_id"), "participant_states", ["user_id"], unique=False)
     op.create_table(
         "password_resets",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -664,6 +746,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("team_id", "user_id", name=op.f("pk_memberships")),
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "reported_messages",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["message_id"], ["messages.id"], name=op.f("fk_reported_messages_message_id")),
+        sa.PrimaryKeyConstraint("message_id", name=op.f("pk_reported_messages")),
+    )
     op.create_table(
         "socket_connections",
         sa.Column("socket_id", sa.Text(), nullable=False),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type League, useLeague } from '@data/queries/leagues';
 import { useTopicSubscription } from '@data/realtime/useTopicSubscription';
+import { ConversationView, MessageComposer, MuteButton } from '@ui/features/chat';
 import {
   Banner,
   Header,
@@ -20,7 +21,7 @@ import { ResultsTab } from '../components/ResultsTab';
 import { TableTab } from '../components/TableTab';
 import { formatLeagueDetails } from '../formatters';
 
-const TABS: LeagueTab[] = ['calendar', 'table', 'results'];
+const TABS: LeagueTab[] = ['calendar', 'table', 'results', 'messages'];
 const TAB_OPTIONS = TABS.map(value => ({ value, label: t(`leagues.tabs.${value}`) }));
 
 function getPendingEntryMessage(league: League): string | undefined {
@@ -86,12 +87,23 @@ export function LeagueDetailScreen({ navigation, route }: ScreenProps<'LeagueDet
         <Header
           title={league.name}
           subtitle={formatLeagueDetails(league)}
-          actions={<LeagueMenu league={league} />}
+          actions={
+            tab === 'messages' ? (
+              <MuteButton conversationId={leagueId} />
+            ) : (
+              <LeagueMenu league={league} />
+            )
+          }
         />
       }
+      footer={tab === 'messages' && <MessageComposer conversationId={leagueId} />}
     >
       <TopTabs options={TAB_OPTIONS} value={tab} onChange={selectTab} />
-      <LeagueNotice league={league} />
+      {tab === 'messages' ? (
+        <ConversationView conversationId={leagueId} />
+      ) : (
+        <LeagueNotice league={league} />
+      )}
       {tab === 'calendar' && <CalendarTab league={league} />}
       {tab === 'table' && <TableTab league={league} />}
       {tab === 'results' && (

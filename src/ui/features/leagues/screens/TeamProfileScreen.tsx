@@ -4,6 +4,7 @@ import { type TeamProfile, useTeamProfile } from '@data/queries/standings';
 import { useTopicSubscription } from '@data/realtime/useTopicSubscription';
 import { getOutcome } from '@domain/fixtures';
 import { joinDetails } from '@domain/names';
+import { MessageTeamButton } from '@ui/features/chat';
 import {
   Badge,
   Button,
@@ -153,6 +154,7 @@ export function TeamProfileScreen({ navigation, route }: ScreenProps<'TeamProfil
         {team => (
           <ScrollContent onRefresh={profileQuery.refetch}>
             <TeamHero team={team} />
+            {team.memberCount > 0 && <MessageTeamButton teamId={teamId} />}
             {team.leagues.map(record => (
               <LeagueRecord key={record.league.id} {...record} />
             ))}

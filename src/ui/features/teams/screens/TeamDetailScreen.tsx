@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTeam } from '@data/queries/teams';
+import { ConversationView, MessageComposer, MuteButton } from '@ui/features/chat';
 import { TeamSchedule } from '@ui/features/events';
 import { Crest, Header, IconButton, Screen, TopTabs } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
@@ -9,7 +10,7 @@ import { TeamMembers } from '../components/TeamMembers';
 import { TeamSettings } from '../components/TeamSettings';
 import { formatTeamDetails } from '../formatTeamDetails';
 
-const TABS: TeamTab[] = ['schedule', 'members', 'settings'];
+const TABS: TeamTab[] = ['schedule', 'members', 'chat', 'settings'];
 const TAB_OPTIONS = TABS.map(value => ({ value, label: t(`teams.tabs.${value}`) }));
 
 export function TeamDetailScreen({ navigation, route }: ScreenProps<'TeamDetail'>): ReactNode {
@@ -25,17 +26,22 @@ export function TeamDetailScreen({ navigation, route }: ScreenProps<'TeamDetail'
           subtitle={team && formatTeamDetails(team)}
           leading={team && <Crest team={team} />}
           actions={
-            isManager &&
-            tab === 'schedule' && (
-              <IconButton
-                icon="plus"
-                label={t('teams.newEvent')}
-                onPress={() => navigation.navigate('CreateEvent', { teamId })}
-              />
+            tab === 'chat' ? (
+              <MuteButton conversationId={teamId} />
+            ) : (
+              isManager &&
+              tab === 'schedule' && (
+                <IconButton
+                  icon="plus"
+                  label={t('teams.newEvent')}
+                  onPress={() => navigation.navigate('CreateEvent', { teamId })}
+                />
+              )
             )
           }
         />
       }
+      footer={tab === 'chat' && <MessageComposer conversationId={teamId} />}
     >
       <TopTabs
         options={TAB_OPTIONS}
@@ -44,6 +50,7 @@ export function TeamDetailScreen({ navigation, route }: ScreenProps<'TeamDetail'
       />
       {tab === 'schedule' && <TeamSchedule teamId={teamId} isManager={isManager} />}
       {tab === 'members' && <TeamMembers teamId={teamId} isManager={isManager} />}
+      {tab === 'chat' && <ConversationView conversationId={teamId} />}
       {tab === 'settings' && <TeamSettings teamId={teamId} />}
     </Screen>
   );

@@ -3,6 +3,7 @@ import { account, accountErrors } from './account';
 import { activities, activitiesErrors } from './activities';
 import { auth, authErrors } from './auth';
 import { bookings, bookingsErrors } from './bookings';
+import { chat, chatErrors } from './chat';
 import { common, commonErrors } from './common';
 import { events, eventsErrors } from './events';
 import { fields, fieldsErrors } from './fields';
@@ -23,6 +24,7 @@ const errors = {
   ...activitiesErrors,
   ...authErrors,
   ...bookingsErrors,
+  ...chatErrors,
   ...commonErrors,
   ...eventsErrors,
   ...fieldsErrors,
@@ -37,6 +39,7 @@ export const en = {
   activities,
   auth,
   bookings,
+  chat,
   common,
   events,
   fields,

@@ -1,3 +1,4 @@
 export type ChatRouteParams = {
   Chats: undefined;
+  Conversation: { conversationId: string };
 };

@@ -1,0 +1,38 @@
+"""Records how far a participant has read."""
+
+from uuid import UUID
+
+from sqlalchemy import Integer, Uuid, bindparam, func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from cornerflag.chat_rooms.participants import build_is_participant
+from cornerflag.core.database import Transaction
+from cornerflag.core.errors import NotFoundError
+from cornerflag.models.conversation import Conversation, ParticipantState
+
+READABLE_SEQUENCE_QUERY = select(
+    Conversation.chat_channel_id, func.least(Conversation.last_sequence, bindparam("sequence", type_=Integer))
+).where(Conversation.id == bindparam("conversation_id"), build_is_participant(bindparam("user_id", type_=Uuid[UUID]())))
+
+NEW_READ_SEQUENCE = insert(ParticipantState).excluded.read_sequence
+ADVANCE_READ_SEQUENCE = (
+    insert(ParticipantState)
+    .on_conflict_do_update(
+        index_elements=["conversation_id", "user_id"],
+        set_={"read_sequence": NEW_READ_SEQUENCE},
+        where=ParticipantState.read_sequence < NEW_READ_SEQUENCE,
+    )
+    .returning(ParticipantState.read_sequence)
+)
+
+
+async def mark_conversation_read(tx: Transaction, *, conversation_id: UUID, user_id: UUID, sequence: int) -> None:
+    """A mark never moves back, or past the last message. Raises NotFoundError."""
+    key = {"conversation_id": conversation_id, "user_id": user_id}
+    row = (await tx.session.execute(READABLE_SEQUENCE_QUERY, {**key, "sequence": sequence})).one_or_none()
+    if row is None:
+        raise NotFoundError(f"conversation {conversation_id} does not exist")
+    room, read_sequence = row
+    if await tx.session.scalar(ADVANCE_READ_SEQUENCE, {**key, "read_sequence": read_sequence}):
+        payload = {"conversationId": str(conversation_id), "userId": str(user_id), "sequence": read_sequence}
+        tx.emit_after_commit("message:read", payload, rooms=[room])

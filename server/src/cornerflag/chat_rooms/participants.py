@@ -1,0 +1,43 @@
+"""Who is in a conversation. It is derived from teams and leagues on every read, and never stored."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, any_, func, or_, select, union_all
+
+from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
+from cornerflag.models.conversation import Conversation
+from cornerflag.models.league import League, LeagueAdmin, LeagueTeam, LeagueTeamStatus
+from cornerflag.models.team import Membership
+from cornerflag.models.user import User
+
+# A user is in every conversation that refers to them, or to one of their teams or leagues.
+USER_REFS = union_all(
+    select(User.id.label("user_id"), User.id.label("ref_id")),
+    select(Membership.user_id, Membership.team_id).where(IS_ACTIVE_MEMBERSHIP),
+    select(LeagueAdmin.user_id, LeagueAdmin.league_id),
+    select(Membership.user_id, LeagueTeam.league_id)
+    .join(LeagueTeam, LeagueTeam.team_id == Membership.team_id)
+    .join(League, League.id == LeagueTeam.league_id)
+    .where(IS_ACTIVE_MEMBERSHIP, LeagueTeam.status == LeagueTeamStatus.ACCEPTED, League.closed_at.is_(None)),
+).subquery("user_refs")
+
+
+def select_ref_ids(user_id: UUID | SQLColumnExpression[UUID]) -> Select[UUID]:
+    """Select the ids of the user, their teams and their leagues."""
+    return select(USER_REFS.c.ref_id).where(USER_REFS.c.user_id == user_id).correlate_except(USER_REFS)
+
+
+def match_ref_ids(ref_ids: Select[UUID]) -> ColumnElement[bool]:
+    # Unlike IN, ANY of an array can use an index on each side of the OR.
+    any_ref_id = any_(func.array(ref_ids.scalar_subquery()))
+    return or_(Conversation.ref_id == any_ref_id, Conversation.other_ref_id == any_ref_id)
+
+
+def build_is_participant(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Return a SQL expression that is true for each `Conversation` row that user_id is in."""
+    return match_ref_ids(select_ref_ids(user_id))
+
+
+def select_participant_ids(conversation: Conversation) -> Select[UUID]:
+    ref_ids = [conversation.ref_id, conversation.other_ref_id]
+    return select(USER_REFS.c.user_id).where(USER_REFS.c.ref_id.in_(ref_ids)).distinct()
