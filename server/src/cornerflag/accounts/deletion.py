@@ -12,6 +12,8 @@ from cornerflag.core.database import Transaction
 from cornerflag.friends.service import delete_friendships, match_user
 from cornerflag.invites.service import cancel_pending_memberships
 from cornerflag.league_entries.withdrawal import close_league
+from cornerflag.models.activity import Activity
+from cornerflag.models.dream_team import DreamTeam
 from cornerflag.models.event import Availability
 from cornerflag.models.league import LeagueAdmin
 from cornerflag.models.notification import DisabledNotificationKind, Notification, OutboundMail
@@ -25,7 +27,7 @@ from cornerflag.teams.memberships import end_membership, set_member_role
 from cornerflag.venue_admin.service import close_venue
 
 DELETED_DISPLAY_NAME = "Former player"
-PERSONAL_MODELS = (
+PERSONAL_MODELS = (Activity,
     Availability,
     DisabledNotificationKind,
     LeagueAdmin,
@@ -66,6 +68,7 @@ async def delete_account(tx: Transaction, *, user: User) -> None:
     for model in PERSONAL_MODELS:
         await tx.session.execute(delete(model).where(model.user_id == user.id))
     await tx.session.execute(delete(Notification).where(Notification.actor_id == user.id))
+    await tx.session.execute(delete(DreamTeam).where(DreamTeam.owner_id == user.id))
     await delete_photo(tx, photo_id=user.photo_id)
     await revoke_credentials(tx, user=user)
     anonymize_user(tx, user)

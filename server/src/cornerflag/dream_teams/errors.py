@@ -1,0 +1,5 @@
+from cornerflag.core.errors import InvalidInputError
+
+
+class PlayerUnavailableError(InvalidInputError):
+    code = "player_unavailable"
