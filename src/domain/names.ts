@@ -6,6 +6,10 @@ export function getFirstName(name: string): string {
   return splitWords(name)[0] ?? name;
 }
 
+export function getLastName(name: string): string {
+  return splitWords(name).at(-1) ?? name;
+}
+
 /** Returns the first letters of the first and last words, or the first two letters of a single word. */
 export function getInitials(name: string): string {
   // Array.from splits by code point, which keeps a surrogate pair whole.

@@ -4,5 +4,5 @@ import { buildPlayerSummary } from './users';
 export function buildPlayerSearchResult(
   overrides: Partial<PlayerSearchResult> = {},
 ): PlayerSearchResult {
-  return { ...buildPlayerSummary(), cityName: 'London', ...overrides };
+  return { ...buildPlayerSummary(), cityName: 'London', ratingAvg: 8.4, ...overrides };
 }

@@ -13,10 +13,14 @@ import { Sheet, type SheetStateProps } from './Sheet';
 
 type PlayerSearchProps = { getRowProps(player: PlayerSearchResult): Partial<ListRowProps> };
 
+export function formatSearchResultDetails({ position, cityName }: PlayerSearchResult): string {
+ return joinDetails(position && t(`common.positions.${position}`), cityName);
+}
+
 /** Finds players by name or exact email. It fills a screen's body or a full-height sheet. */
 export function PlayerSearch({ getRowProps }: PlayerSearchProps): ReactNode {
   const search = useSearchText();
-  const playersQuery = usePlayerSearch(search.query);
+  const playersQuery = usePlayerSearch({ query: search.query }, search.query !== '');
   return (
     <>
       <Toolbar>
@@ -42,10 +46,7 @@ export function PlayerSearch({ getRowProps }: PlayerSearchProps): ReactNode {
           renderItem={player => (
             <PlayerRow
               player={player}
-              subtitle={joinDetails(
-                player.position && t(`common.positions.${player.position}`),
-                player.cityName,
-              )}
+              subtitle={formatSearchResultDetails(player)}
               {...getRowProps(player)}
             />
           )}

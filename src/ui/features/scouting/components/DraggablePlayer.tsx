@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { PlayerSearchResult } from '@data/queries/playerSearch';
+import { findNearestSlotIndex } from '@domain/formations';
+import { durationsMs, opacities } from '@ui/shared/theme';
+import { scoutingSizes } from '@ui/shared/theme/features/scouting';
+import type { BoardDrag } from '../hooks/useBoardDrag';
+import { PlayerMarker } from './PlayerMarker';
+
+const DROP_SPRING = { duration: durationsMs.transition, dampingRatio: 0.7 };
+// In the list, an upward move drags and a sideways move scrolls. Distances are in points.
+const LIST_ACTIVATION = { activeOffsetY: -8, failOffsetX: [-16, 16] satisfies [number, number] };
+const PITCH_ACTIVATION = { minDistance: 6 };
+
+type DraggablePlayerProps = { drag: BoardDrag; player: PlayerSearchResult; isInList?: boolean; children: ReactNode };
+
+export function DraggablePlayer({ drag, player, isInList, children }: DraggablePlayerProps): ReactNode {
+  const { slots, pitchFrame, markerPoint, targetSlotIndex, measurePitch, setDraggedPlayer, dropPlayer } = drag;
+
+  const trackPointer = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): void => {
+    'worklet';
+    const frame = pitchFrame.get();
+    const point = { x: absoluteX - frame.x, y: absoluteY - frame.y };
+    markerPoint.set(point);
+    targetSlotIndex.set(findNearestSlotIndex(slots, point.x / frame.width, point.y / frame.height));
+  };
+
+  const gesture = usePanGesture({
+    ...(isInList ? LIST_ACTIVATION : PITCH_ACTIVATION),
+    onBegin() {
+      'worklet';
+      scheduleOnRN(measurePitch);
+    },
+    onActivate(event) {
+      'worklet';
+      trackPointer(event);
+      scheduleOnRN(setDraggedPlayer, player);
+    },
+    onUpdate: trackPointer,
+    onDeactivate({ canceled }) {
+      'worklet';
+      const slotIndex = targetSlotIndex.get();
+      const slot = slotIndex === null ? undefined : slots[slotIndex];
+      targetSlotIndex.set(null);
+      if (canceled) {
+        scheduleOnRN(setDraggedPlayer, null);
+      } else if (slot) {
+        const { width, height } = pitchFrame.get();
+        markerPoint.set(withSpring({ x: slot.x * width, y: slot.y * height }, DROP_SPRING, () => scheduleOnRN(dropPlayer, player, slotIndex)));
+      } else {
+        scheduleOnRN(dropPlayer, player, null);
+      }
+    },
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={drag.draggedPlayer?.id === player.id && styles.source}>{children}</View>
+    </GestureDetector>
+  );
+}
+
+/** The marker under the finger. Its parent must share the pitch's origin. */
+export function DraggedMarker({ drag: { markerPoint, draggedPlayer } }: { drag: BoardDrag }): ReactNode {
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: markerPoint.get().x }, { translateY: markerPoint.get().y }] }));
+  return (
+    <Animated.View aria-hidden style={[styles.marker, animatedStyle]}>
+      {draggedPlayer && <PlayerMarker player={draggedPlayer} slotPosition={draggedPlayer.position} />}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  source: { opacity: opacities.disabled },
+  marker: { position: 'absolute', left: -scoutingSizes.markerWidth / 2, top: -scoutingSizes.markerHeight / 2, width: scoutingSizes.markerWidth, pointerEvents: 'none' },
+});
