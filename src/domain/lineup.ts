@@ -6,7 +6,11 @@ type LineupPlayer = { id: string; position: SlotPosition | null; ratingAvg: numb
 export type Lineup<Player> = (Player | null)[];
 
 /** Puts player in a slot. If they were already in another, the two slots swap. */
-export function assignSlot<Player extends LineupPlayer>(lineup: Lineup<Player>, slotIndex: number, player: Player): Lineup<Player> {
+export function assignSlot<Player extends LineupPlayer>(
+  lineup: Lineup<Player>,
+  slotIndex: number,
+  player: Player,
+): Lineup<Player> {
   return lineup.map((occupant, index) => {
     if (index === slotIndex) {
       return player;
@@ -15,32 +19,34 @@ export function assignSlot<Player extends LineupPlayer>(lineup: Lineup<Player>, 
   });
 }
 
-export function removePlayer<Player extends LineupPlayer>(lineup: Lineup<Player>, playerId: string): Lineup<Player> {
+export function removePlayer<Player extends LineupPlayer>(
+  lineup: Lineup<Player>,
+  playerId: string,
+): Lineup<Player> {
   return lineup.map(occupant => (occupant?.id === playerId ? null : occupant));
 }
 
-export function listUnassignedPlayers<Player extends LineupPlayer>(lineup: Lineup<Player>, players: Player[]): Player[] {
+export function listUnassignedPlayers<Player extends LineupPlayer>(
+  lineup: Lineup<Player>,
+  players: Player[],
+): Player[] {
   return players.filter(player => !lineup.some(occupant => occupant?.id === player.id));
 }
 
 /** Gives each empty slot to the first unassigned candidate who plays in its position. */
-export function fillEmptySlots<Player extends LineupPlayer>(lineup: Lineup<Player>, formation: Formation, candidates: Player[]): Lineup<Player> {
+export function fillEmptySlots<Player extends LineupPlayer>(
+  lineup: Lineup<Player>,
+  formation: Formation,
+  candidates: Player[],
+): Lineup<Player> {
   const filledLineup = [...lineup];
   getFormationSlots(formation).forEach((slot, index) => {
-    filledLineup[index] ??= listUnassignedPlayers(filledLineup, candidates).find(player => player.position === slot.position) ?? null;
+    filledLineup[index] ??=
+      listUnassignedPlayers(filledLineup, candidates).find(
+        player => player.position === slot.position,
+      ) ?? null;
   });
   return filledLineup;
-}
-
-/** Keeps every player, in their own position where the new formation has room. */
-export function arrangeLineup<Player extends LineupPlayer>(lineup: Lineup<Player>, formation: Formation): Lineup<Player> {
-  const players = lineup.filter(player => player !== null);
-  const arrangedLineup = fillEmptySlots<Player>([], formation, players);
-  // From the attack backwards, so that the goal is the last slot to get an outfield player.
-  for (const player of listUnassignedPlayers(arrangedLineup, players)) {
-    arrangedLineup[arrangedLineup.lastIndexOf(null)] = player;
-  }
-  return arrangedLineup;
 }
 
 export function calculateAverageRating(lineup: Lineup<LineupPlayer>): number | null {

@@ -7,6 +7,7 @@ from cornerflag.runtime import Runtime
 from dev.seed.bookings import seed_bookings
 from dev.seed.chat import seed_chat
 from dev.seed.community import seed_community
+from dev.seed.dream_teams import seed_dream_teams
 from dev.seed.events import seed_events
 from dev.seed.friends import seed_friends
 from dev.seed.invites import seed_invites
@@ -29,4 +30,5 @@ async def seed_empty_database(runtime: Runtime) -> None:
         await seed_events(tx, community)
         await seed_ratings(tx, community)
         await seed_chat(tx, community)
+        await seed_dream_teams(tx, community)
         await seed_notifications(tx, community)

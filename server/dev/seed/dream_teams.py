@@ -13,7 +13,11 @@ SLOT_POSITIONS = [Position.GOALKEEPER] + [Position.DEFENDER] * 4 + [Position.MID
 async def seed_dream_teams(tx: Transaction, community: Community) -> None:
     slots = []
     for index, (position, team) in enumerate(zip(SLOT_POSITIONS, community.montevideo_teams, strict=True)):
-        candidates = [player for player in community.squads[team.id] if player.position == position and player.visibility == Visibility.PUBLIC]
+        candidates = [
+            player
+            for player in community.squads[team.id]
+            if player.position == position and player.visibility == Visibility.PUBLIC
+        ]
         slots.append(DreamTeamSlotRequest(slot=index, user_id=candidates[0].id))
     request = DreamTeamRequest(name="Once de la Rambla", formation=Formation.F_4_3_3, slots=slots)
     for user in community.logins.values():

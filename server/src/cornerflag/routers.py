@@ -15,6 +15,7 @@ from cornerflag.calendars.router import router as calendars_router
 from cornerflag.chat.router import router as chat_router
 from cornerflag.chat.socket_handlers import register_socket_handlers as register_chat_handlers
 from cornerflag.cities.router import router as cities_router
+from cornerflag.dream_teams.router import router as dream_teams_router
 from cornerflag.events.router import router as events_router
 from cornerflag.fixtures.router import router as fixtures_router
 from cornerflag.friends.router import router as friends_router
@@ -51,6 +52,7 @@ API_ROUTERS: list[APIRouter] = [
     calendars_router,
     chat_router,
     cities_router,
+    dream_teams_router,
     events_router,
     fixtures_router,
     friends_router,

@@ -54,7 +54,9 @@ async def resources(create_user, payment_gateway):
         "user_id": member.id,
         "player_id": member.id,
         "team_id": team["id"],
-        "dream_team_id": get_json(await owner.post("/dream-teams", json={"name": "XI", "formation": "4-3-3", "slots": []}))["id"],
+        "dream_team_id": get_json(
+            await owner.post("/dream-teams", json={"name": "XI", "formation": "4-3-3", "slots": []})
+        )["id"],
         "event_id": (await create_event(owner, team))["id"],
         "venue_id": venue["id"],
         "pitch_id": pitch["id"],

@@ -16,7 +16,11 @@ async def player(create_user):
 
 
 def build_request(*slots, formation="4-3-3"):
-    return {"name": "Sunday Best XI", "formation": formation, "slots": [{"slot": slot, "userId": user.id} for slot, user in slots]}
+    return {
+        "name": "Sunday Best XI",
+        "formation": formation,
+        "slots": [{"slot": slot, "userId": user.id} for slot, user in slots],
+    }
 
 
 async def create_dream_team(owner, *players):

@@ -31,7 +31,9 @@ async def viewer(create_user):
     ],
 )
 async def test_filters_and_order_use_only_visible_values(viewer, params, expected_names):
-    assert [player["displayName"] for player in get_items(await viewer.get("/players", params=params))] == expected_names
+    assert [
+        player["displayName"] for player in get_items(await viewer.get("/players", params=params))
+    ] == expected_names
 
 
 async def test_paging_crosses_from_rated_to_unrated_players(viewer):

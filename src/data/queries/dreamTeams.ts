@@ -1,4 +1,10 @@
-import { skipToken, useInfiniteQuery, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { api, unwrapResponse } from '../api/client';
 import type { Schemas } from '../api/types';
 import type { InviteResult } from './invites';
@@ -12,7 +18,8 @@ export type DreamTeamRequest = Schemas['DreamTeamRequest'];
 export function useDreamTeams(): PagedQuery<DreamTeam> {
   return useInfiniteQuery({
     queryKey: ['dreamTeams', 'mine'],
-    queryFn: ({ pageParam: cursor }) => unwrapResponse(api.GET('/v1/dream-teams', { params: { query: { cursor } } })),
+    queryFn: ({ pageParam: cursor }) =>
+      unwrapResponse(api.GET('/v1/dream-teams', { params: { query: { cursor } } })),
     ...cursorPaging,
     select: flattenPages,
   });
@@ -21,7 +28,12 @@ export function useDreamTeams(): PagedQuery<DreamTeam> {
 export function useDreamTeam(id: string | undefined): UseQueryResult<DreamTeam> {
   return useQuery({
     queryKey: ['dreamTeams', id],
-    queryFn: id ? () => unwrapResponse(api.GET('/v1/dream-teams/{dream_team_id}', { params: { path: { dream_team_id: id } } })) : skipToken,
+    queryFn: id
+      ? () =>
+          unwrapResponse(
+            api.GET('/v1/dream-teams/{dream_team_id}', { params: { path: { dream_team_id: id } } }),
+          )
+      : skipToken,
   });
 }
 
@@ -30,7 +42,12 @@ export function useSaveDreamTeam(id: string | undefined): Mutation<DreamTeamRequ
   return useMutation({
     mutationFn: body =>
       id
-        ? unwrapResponse(api.PUT('/v1/dream-teams/{dream_team_id}', { params: { path: { dream_team_id: id } }, body }))
+        ? unwrapResponse(
+            api.PUT('/v1/dream-teams/{dream_team_id}', {
+              params: { path: { dream_team_id: id } },
+              body,
+            }),
+          )
         : unwrapResponse(api.POST('/v1/dream-teams', { body })),
     onSuccess: dreamTeam => queryClient.setQueryData(['dreamTeams', dreamTeam.id], dreamTeam),
     meta: { invalidates: ['dreamTeams'] },
@@ -39,7 +56,10 @@ export function useSaveDreamTeam(id: string | undefined): Mutation<DreamTeamRequ
 
 export function useDeleteDreamTeam(): Mutation<string> {
   return useMutation({
-    mutationFn: id => unwrapResponse(api.DELETE('/v1/dream-teams/{dream_team_id}', { params: { path: { dream_team_id: id } } })),
+    mutationFn: id =>
+      unwrapResponse(
+        api.DELETE('/v1/dream-teams/{dream_team_id}', { params: { path: { dream_team_id: id } } }),
+      ),
     meta: { invalidates: ['dreamTeams'] },
   });
 }
@@ -48,7 +68,12 @@ export function useDeleteDreamTeam(): Mutation<string> {
 export function useInviteDreamTeam(id: string): Mutation<string, InviteResult[]> {
   const params = { path: { dream_team_id: id } };
   return useMutation({
-    mutationFn: async teamId => (await unwrapResponse(api.POST('/v1/dream-teams/{dream_team_id}/invites', { params, body: { teamId } }))).items,
+    mutationFn: async teamId =>
+      (
+        await unwrapResponse(
+          api.POST('/v1/dream-teams/{dream_team_id}/invites', { params, body: { teamId } }),
+        )
+      ).items,
     meta: { invalidates: ['dreamTeams', 'teams'], hasInlineError: true },
   });
 }

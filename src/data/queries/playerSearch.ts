@@ -6,15 +6,24 @@ import type { Mutation } from './mutation';
 import { cursorPaging, flattenPages, type PagedQuery } from './paging';
 
 export type PlayerSearchResult = Schemas['PlayerSearchResult'];
-export type PlayerFilters = { query?: string; position?: Position; minRating?: number; cityId?: number };
+export type PlayerFilters = {
+  query?: string;
+  position?: Position;
+  minRating?: number;
+  cityId?: number;
+};
 
 // Enough for every slot of a position, even if the best of them are already on the board.
 const BEST_PLAYER_COUNT = 11;
 
-export function usePlayerSearch(filters: PlayerFilters, isEnabled = true): PagedQuery<PlayerSearchResult> {
+export function usePlayerSearch(
+  filters: PlayerFilters,
+  isEnabled = true,
+): PagedQuery<PlayerSearchResult> {
   return useInfiniteQuery({
     queryKey: ['search', 'players', filters],
-    queryFn: ({ pageParam: cursor }) => unwrapResponse(api.GET('/v1/players', { params: { query: { ...filters, cursor } } })),
+    queryFn: ({ pageParam: cursor }) =>
+      unwrapResponse(api.GET('/v1/players', { params: { query: { ...filters, cursor } } })),
     ...cursorPaging,
     select: flattenPages,
     enabled: isEnabled,
@@ -27,7 +36,11 @@ export function useFetchBestPlayers(): Mutation<PlayerFilters, PlayerSearchResul
   return useMutation({
     async mutationFn(filters) {
       const requests = (filters.position ? [filters.position] : POSITIONS).map(position =>
-        unwrapResponse(api.GET('/v1/players', { params: { query: { ...filters, position, limit: BEST_PLAYER_COUNT } } })),
+        unwrapResponse(
+          api.GET('/v1/players', {
+            params: { query: { ...filters, position, limit: BEST_PLAYER_COUNT } },
+          }),
+        ),
       );
       return (await Promise.all(requests)).flatMap(page => page.items);
     },

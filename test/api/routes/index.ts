@@ -2,6 +2,7 @@ import type { FakeRouter } from '../FakeRouter';
 import { registerAccountRoutes } from './account';
 import { registerBookingsRoutes } from './bookings';
 import { registerChatRoutes } from './chat';
+import { registerDreamTeamsRoutes } from './dreamTeams';
 import { registerEventsRoutes } from './events';
 import { registerFixturesRoutes } from './fixtures';
 import { registerFriendsRoutes } from './friends';
@@ -19,6 +20,7 @@ export function registerRoutes(router: FakeRouter) {
     ...registerAccountRoutes(router),
     ...registerBookingsRoutes(router),
     ...registerChatRoutes(router),
+    ...registerDreamTeamsRoutes(router),
     ...registerEventsRoutes(router),
     ...registerFixturesRoutes(router),
     ...registerFriendsRoutes(router),

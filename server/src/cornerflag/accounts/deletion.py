@@ -27,7 +27,8 @@ from cornerflag.teams.memberships import end_membership, set_member_role
 from cornerflag.venue_admin.service import close_venue
 
 DELETED_DISPLAY_NAME = "Former player"
-PERSONAL_MODELS = (Activity,
+PERSONAL_MODELS = (
+    Activity,
     Availability,
     DisabledNotificationKind,
     LeagueAdmin,

@@ -4,15 +4,15 @@ from sqlalchemy import select
 
 from cornerflag.accounts.schemas import DataExportResponse
 from cornerflag.core.database import Transaction
+from cornerflag.models.activity import Activity
 from cornerflag.models.appearance import Appearance
 from cornerflag.models.booking import Booking
-from cornerflag.models.activity import Activity
-from cornerflag.models.rating import Rating
 from cornerflag.models.dream_team import DreamTeam
 from cornerflag.models.event import Availability
 from cornerflag.models.friendship import Block, Friendship
 from cornerflag.models.league import LeagueAdmin
 from cornerflag.models.notification import Notification
+from cornerflag.models.rating import Rating
 from cornerflag.models.report import Report
 from cornerflag.models.team import Membership
 from cornerflag.models.user import User
@@ -21,16 +21,19 @@ from cornerflag.profiles.service import get_own_profile
 
 # A row belongs to the user whose id is in one of these columns.
 OWNER_COLUMNS = (
-Activity.user_id, Appearance.user_id,
+    Activity.user_id,
+    Appearance.user_id,
     Availability.user_id,
     Block.blocker_id,
-    Booking.user_id, DreamTeam.owner_id,
+    Booking.user_id,
+    DreamTeam.owner_id,
     Friendship.user_a_id,
     Friendship.user_b_id,
     LeagueAdmin.user_id,
     Membership.user_id,
     Notification.user_id,
-    Rating.rater_id, Report.reporter_id,
+    Rating.rater_id,
+    Report.reporter_id,
     VenueOperator.user_id,
 )
 

@@ -19,9 +19,13 @@ def select_eligible_players(owner_id: UUID) -> Select[User, int, str, float | No
     return select_search_results(owner_id).where(build_player_access(owner_id) > PlayerAccess.NONE)
 
 
-async def build_dream_team_responses(tx: Transaction, *, owner_id: UUID, dream_teams: list[DreamTeam]) -> list[DreamTeamResponse]:
+async def build_dream_team_responses(
+    tx: Transaction, *, owner_id: UUID, dream_teams: list[DreamTeam]
+) -> list[DreamTeamResponse]:
     responses = {
-        dream_team.id: DreamTeamResponse(id=dream_team.id, name=dream_team.name, formation=dream_team.formation, slots=[])
+        dream_team.id: DreamTeamResponse(
+            id=dream_team.id, name=dream_team.name, formation=dream_team.formation, slots=[]
+        )
         for dream_team in dream_teams
     }
     is_invited_or_active = and_(
@@ -54,6 +58,8 @@ async def get_dream_team(tx: Transaction, *, dream_team: DreamTeam) -> DreamTeam
 
 async def list_dream_teams(tx: Transaction, *, owner_id: UUID, page: PageRequest) -> Page[DreamTeamResponse]:
     statement = select(DreamTeam).where(DreamTeam.owner_id == owner_id)
-    rows, next_cursor = await fetch_page(tx.session, statement, order_by=[DreamTeam.created_at, DreamTeam.id], page=page, descending=True)
+    rows, next_cursor = await fetch_page(
+        tx.session, statement, order_by=[DreamTeam.created_at, DreamTeam.id], page=page, descending=True
+    )
     items = await build_dream_team_responses(tx, owner_id=owner_id, dream_teams=[row[0] for row in rows])
     return Page(items=items, next_cursor=next_cursor)

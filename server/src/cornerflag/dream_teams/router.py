@@ -12,12 +12,16 @@ router = APIRouter(tags=["dream teams"])
 
 
 @router.get("/dream-teams")
-async def list_dream_teams(tx: RequestTransaction, current_user: CurrentUser, page: PageQuery) -> Page[DreamTeamResponse]:
+async def list_dream_teams(
+    tx: RequestTransaction, current_user: CurrentUser, page: PageQuery
+) -> Page[DreamTeamResponse]:
     return await queries.list_dream_teams(tx, owner_id=current_user.id, page=page)
 
 
 @router.post("/dream-teams", status_code=201)
-async def create_dream_team(tx: RequestTransaction, current_user: CurrentUser, body: DreamTeamRequest) -> DreamTeamResponse:
+async def create_dream_team(
+    tx: RequestTransaction, current_user: CurrentUser, body: DreamTeamRequest
+) -> DreamTeamResponse:
     dream_team = await service.create_dream_team(tx, owner_id=current_user.id, request=body)
     return await queries.get_dream_team(tx, dream_team=dream_team)
 
@@ -28,7 +32,9 @@ async def get_dream_team(tx: RequestTransaction, dream_team: OwnDreamTeam) -> Dr
 
 
 @router.put("/dream-teams/{dream_team_id}")
-async def update_dream_team(tx: RequestTransaction, dream_team: OwnDreamTeam, body: DreamTeamRequest) -> DreamTeamResponse:
+async def update_dream_team(
+    tx: RequestTransaction, dream_team: OwnDreamTeam, body: DreamTeamRequest
+) -> DreamTeamResponse:
     await service.update_dream_team(tx, dream_team=dream_team, request=body)
     return await queries.get_dream_team(tx, dream_team=dream_team)
 
@@ -39,5 +45,9 @@ async def delete_dream_team(tx: RequestTransaction, dream_team: OwnDreamTeam) ->
 
 
 @router.post("/dream-teams/{dream_team_id}/invites")
-async def invite_dream_team(tx: RequestTransaction, current_user: CurrentUser, dream_team: OwnDreamTeam, body: DreamTeamInviteRequest) -> Page[InviteResult]:
-    return Page(items=await service.invite_dream_team(tx, dream_team=dream_team, owner=current_user, team_id=body.team_id))
+async def invite_dream_team(
+    tx: RequestTransaction, current_user: CurrentUser, dream_team: OwnDreamTeam, body: DreamTeamInviteRequest
+) -> Page[InviteResult]:
+    return Page(
+        items=await service.invite_dream_team(tx, dream_team=dream_team, owner=current_user, team_id=body.team_id)
+    )

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from cornerflag.access.team_roles import require_team_manager
 from cornerflag.core.database import Transaction
@@ -13,7 +13,6 @@ from cornerflag.invites.schemas import InviteResult
 from cornerflag.invites.service import invite_players
 from cornerflag.models.dream_team import DreamTeam, DreamTeamSlot
 from cornerflag.models.user import User
-from sqlalchemy import select
 
 
 async def insert_slots(tx: Transaction, *, dream_team: DreamTeam, slots: list[DreamTeamSlotRequest]) -> None:
@@ -42,7 +41,9 @@ async def update_dream_team(tx: Transaction, *, dream_team: DreamTeam, request: 
     await insert_slots(tx, dream_team=dream_team, slots=request.slots)
 
 
-async def invite_dream_team(tx: Transaction, *, dream_team: DreamTeam, owner: User, team_id: UUID) -> list[InviteResult]:
+async def invite_dream_team(
+    tx: Transaction, *, dream_team: DreamTeam, owner: User, team_id: UUID
+) -> list[InviteResult]:
     """Invite every player to a team that the owner manages. Raises NotFoundError, ForbiddenError or RateLimitError."""
     manager = await require_team_manager(tx, owner, team_id)
     user_ids = await tx.session.scalars(

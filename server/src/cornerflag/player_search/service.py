@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Double, Select, case, select
+from sqlalchemy import Double, Select, case
 
 from cornerflag.access.visibility import PlayerAccess, build_player_access, select_contactable_users
 from cornerflag.core.database import Transaction
@@ -35,7 +35,9 @@ def build_search_result(user: User, access: int, city_name: str, rating_avg: flo
     )
 
 
-async def search_players(tx: Transaction, *, viewer_id: UUID, filters: PlayerFilters, page: PageRequest) -> Page[PlayerSearchResult]:
+async def search_players(
+    tx: Transaction, *, viewer_id: UUID, filters: PlayerFilters, page: PageRequest
+) -> Page[PlayerSearchResult]:
     """List the matches by ranking score, with unrated players last.
 
     A player whom the viewer may not see matches only by exact email, and is returned without their name.
@@ -47,7 +49,9 @@ async def search_players(tx: Transaction, *, viewer_id: UUID, filters: PlayerFil
         statement = statement.where(User.email == filters.query.strip().lower())
     else:
         words = normalize_search_text(filters.query).split()
-        statement = statement.where(access > PlayerAccess.NONE, *(User.search_name.contains(word, autoescape=True) for word in words))
+        statement = statement.where(
+            access > PlayerAccess.NONE, *(User.search_name.contains(word, autoescape=True) for word in words)
+        )
     # A filter or the order must not reveal a value that the viewer may not see.
     if filters.position:
         statement = statement.where(User.position == filters.position, access > PlayerAccess.NONE)
@@ -57,5 +61,7 @@ async def search_players(tx: Transaction, *, viewer_id: UUID, filters: PlayerFil
         statement = statement.where(RatingTotal.rating_avg >= filters.min_rating, has_full_access)
     score = (RatingTotal.score_sum + PRIOR_RATING_COUNT * PRIOR_SCORE) / (RatingTotal.rating_count + PRIOR_RATING_COUNT)
     sort_score = case((RatingTotal.rating_avg.is_not(None) & has_full_access, -score), else_=0).cast(Double)
-    rows, next_cursor = await fetch_page(tx.session, statement, order_by=[sort_score, User.search_name, User.id], page=page)
+    rows, next_cursor = await fetch_page(
+        tx.session, statement, order_by=[sort_score, User.search_name, User.id], page=page
+    )
     return Page(items=[build_search_result(*row) for row in rows], next_cursor=next_cursor)

@@ -9,20 +9,36 @@ import { t } from '@ui/shared/i18n';
 export type Draft = { name: string; formation: Formation; lineup: Lineup<PlayerSearchResult> };
 
 export function buildDraft(dreamTeam: DreamTeam | undefined): Draft {
-  const { name = t('scouting.board.defaultName'), formation = '4-3-3', slots = [] } = dreamTeam ?? {};
-  const lineup = getFormationSlots(formation).map((_, index) => slots.find(({ slot }) => slot === index)?.player ?? null);
+  const {
+    name = t('scouting.board.defaultName'),
+    formation = '4-3-3',
+    slots = [],
+  } = dreamTeam ?? {};
+  const lineup = getFormationSlots(formation).map(
+    (_, index) => slots.find(({ slot }) => slot === index)?.player ?? null,
+  );
   return { name, formation, lineup };
 }
 
 export function buildDreamTeamRequest({ name, formation, lineup }: Draft): DreamTeamRequest {
-  return { name, formation, slots: lineup.flatMap((player, slot) => (player ? { slot, userId: player.id } : [])) };
+  return {
+    name,
+    formation,
+    slots: lineup.flatMap((player, slot) => (player ? { slot, userId: player.id } : [])),
+  };
 }
 
 export function isSameDraft(draft: Draft, otherDraft: Draft): boolean {
-  return JSON.stringify(buildDreamTeamRequest(draft)) === JSON.stringify(buildDreamTeamRequest(otherDraft));
+  return (
+    JSON.stringify(buildDreamTeamRequest(draft)) ===
+    JSON.stringify(buildDreamTeamRequest(otherDraft))
+  );
 }
 
 export function formatDraftSummary({ lineup }: Draft): string {
   const rating = calculateAverageRating(lineup)?.toFixed(1);
-  return joinDetails(t('scouting.board.filledCount', { count: lineup.filter(Boolean).length }), rating && t('scouting.board.average', { rating }));
+  return joinDetails(
+    t('scouting.board.filledCount', { count: lineup.filter(Boolean).length }),
+    rating && t('scouting.board.average', { rating }),
+  );
 }

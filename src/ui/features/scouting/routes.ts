@@ -7,5 +7,9 @@ import { ScoutScreen } from './screens/ScoutScreen';
 export const scoutingRoutes: RouteTable<ScoutingRouteParams> = {
   Scout: { component: ScoutScreen, path: 'scout' },
   DreamTeams: { component: DreamTeamsScreen, path: 'dream-teams' },
-  DreamTeamBoard: { component: DreamTeamBoardScreen, path: 'dream-team/:dreamTeamId?', isModal: true },
+  DreamTeamBoard: {
+    component: DreamTeamBoardScreen,
+    path: 'dream-team/:dreamTeamId?',
+    isModal: true,
+  },
 };

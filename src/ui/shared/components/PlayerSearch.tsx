@@ -14,7 +14,7 @@ import { Sheet, type SheetStateProps } from './Sheet';
 type PlayerSearchProps = { getRowProps(player: PlayerSearchResult): Partial<ListRowProps> };
 
 export function formatSearchResultDetails({ position, cityName }: PlayerSearchResult): string {
- return joinDetails(position && t(`common.positions.${position}`), cityName);
+  return joinDetails(position && t(`common.positions.${position}`), cityName);
 }
 
 /** Finds players by name or exact email. It fills a screen's body or a full-height sheet. */

@@ -643,6 +643,33 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'held' AND held_until IS NOT NULL"),
     )
     op.create_table(
+        "dream_teams",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "formation",
+            sa.Enum(
+                "4-3-3",
+                "4-4-2",
+                "4-2-3-1",
+                "3-5-2",
+                "5-3-2",
+                name="formation",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_dream_teams_owner_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_dream_teams_team_id"), ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dream_teams")),
+    )
+    op.create_index(op.f("ix_dream_teams_owner_id"), "dream_teams", ["owner_id"], unique=False)
+    op.create_table(
         "fixtures",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("league_id", sa.Uuid(), nullable=False),
@@ -812,6 +839,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("fixture_id", "user_id", name=op.f("pk_appearances")),
     )
     op.create_index(op.f("ix_appearances_user_id"), "appearances", ["user_id"], unique=False)
+    op.create_table(
+        "dream_team_slots",
+        sa.Column("dream_team_id", sa.Uuid(), nullable=False),
+        sa.Column("slot", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("slot >= 0 AND slot < 11", name=op.f("ck_dream_team_slots_slot_range")),
+        sa.ForeignKeyConstraint(
+            ["dream_team_id"], ["dream_teams.id"], name=op.f("fk_dream_team_slots_dream_team_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_dream_team_slots_user_id")),
+        sa.PrimaryKeyConstraint("dream_team_id", "slot", name=op.f("pk_dream_team_slots")),
+        sa.UniqueConstraint("dream_team_id", "user_id", name=op.f("uq_dream_team_slots_dream_team_id_user_id")),
+    )
     op.create_table(
         "fixture_scorers",
         sa.Column("fixture_id", sa.Uuid(), nullable=False),

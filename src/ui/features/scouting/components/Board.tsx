@@ -17,9 +17,17 @@ import { CandidateList } from './CandidateList';
 import { DraggedMarker } from './DraggablePlayer';
 import { Pitch } from './Pitch';
 
-type BoardProps = { draft: Draft; savedSlots: DreamTeam['slots']; onChange(lineup: Draft['lineup']): void };
+type BoardProps = {
+  draft: Draft;
+  savedSlots: DreamTeam['slots'];
+  onChange(lineup: Draft['lineup']): void;
+};
 
-export function Board({ draft: { formation, lineup }, savedSlots, onChange }: BoardProps): ReactNode {
+export function Board({
+  draft: { formation, lineup },
+  savedSlots,
+  onChange,
+}: BoardProps): ReactNode {
   const { haptics } = usePlatform();
   const filters = useScoutFilters();
   const fetchBestPlayers = useFetchBestPlayers();
@@ -29,7 +37,9 @@ export function Board({ draft: { formation, lineup }, savedSlots, onChange }: Bo
   const selectedSlot = selectedIndex === null ? null : slots[selectedIndex];
 
   const movePlayer = (player: PlayerSearchResult, slotIndex: number | null): void => {
-    onChange(slotIndex === null ? removePlayer(lineup, player.id) : assignSlot(lineup, slotIndex, player));
+    onChange(
+      slotIndex === null ? removePlayer(lineup, player.id) : assignSlot(lineup, slotIndex, player),
+    );
     setSelectedIndex(null);
     haptics.playSelection();
   };
@@ -44,8 +54,11 @@ export function Board({ draft: { formation, lineup }, savedSlots, onChange }: Bo
   };
 
   const addCandidate = (player: PlayerSearchResult): void => {
-    const ownPositionIndex = slots.findIndex((slot, index) => !lineup[index] && slot.position === player.position);
-    const slotIndex = selectedIndex ?? (ownPositionIndex === -1 ? lineup.lastIndexOf(null) : ownPositionIndex);
+    const ownPositionIndex = slots.findIndex(
+      (slot, index) => !lineup[index] && slot.position === player.position,
+    );
+    const slotIndex =
+      selectedIndex ?? (ownPositionIndex === -1 ? lineup.lastIndexOf(null) : ownPositionIndex);
     if (slotIndex === -1) {
       showToast(t('scouting.board.full'), 'error');
     } else {
@@ -72,7 +85,9 @@ export function Board({ draft: { formation, lineup }, savedSlots, onChange }: Bo
               index={index}
               player={lineup[index] ?? null}
               slotPosition={slot.position}
-              membershipStatus={savedSlots.find(({ userId }) => userId === lineup[index]?.id)?.membershipStatus}
+              membershipStatus={
+                savedSlots.find(({ userId }) => userId === lineup[index]?.id)?.membershipStatus
+              }
               isSelected={index === selectedIndex}
               onPress={() => pressSlot(index)}
             />
@@ -80,8 +95,19 @@ export function Board({ draft: { formation, lineup }, savedSlots, onChange }: Bo
         />
         <DraggedMarker drag={drag} />
       </View>
-      <BoardToolbar filters={filters} selectedPlayer={selectedPlayer} hasEmptySlot={lineup.includes(null)} onFill={() => fetchBestPlayers.mutate(filters.request, { onSuccess: fillWithPlayers })} onRemove={player => movePlayer(player, null)} />
-      <CandidateList drag={drag} filters={{ ...filters.request, position: filters.position ?? selectedSlot?.position }} lineup={lineup} onSelect={addCandidate} />
+      <BoardToolbar
+        filters={filters}
+        selectedPlayer={selectedPlayer}
+        hasEmptySlot={lineup.includes(null)}
+        onFill={() => fetchBestPlayers.mutate(filters.request, { onSuccess: fillWithPlayers })}
+        onRemove={player => movePlayer(player, null)}
+      />
+      <CandidateList
+        drag={drag}
+        filters={{ ...filters.request, position: filters.position ?? selectedSlot?.position }}
+        lineup={lineup}
+        onSelect={addCandidate}
+      />
     </>
   );
 }

@@ -1,7 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinDetails } from '@domain/names';
-import { ActionSheet, Button, Column, HeroCard, IconButton, Logo, Row, ShareImageSheet, Sheet, Text, TextField } from '@ui/shared/components';
+import {
+  ActionSheet,
+  Button,
+  Column,
+  HeroCard,
+  IconButton,
+  Logo,
+  Row,
+  ShareImageSheet,
+  Sheet,
+  Text,
+  TextField,
+} from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import { type Draft, formatDraftSummary } from '../draft';
@@ -13,13 +25,32 @@ const MIN_NAME_LENGTH = 2;
 const MAX_NAME_LENGTH = 50;
 const IMAGE_ASPECT_RATIO = 2 / 3;
 
-function RenameForm({ initialName, onSubmit }: { initialName: string; onSubmit(name: string): void }): ReactNode {
+function RenameForm({
+  initialName,
+  onSubmit,
+}: {
+  initialName: string;
+  onSubmit(name: string): void;
+}): ReactNode {
   const [text, setText] = useState(initialName);
   const isValid = text.trim().length >= MIN_NAME_LENGTH;
   return (
     <>
-      <TextField label={t('scouting.name')} value={text} onChangeText={setText} error={isValid ? undefined : t('teams.form.nameRule')} maxLength={MAX_NAME_LENGTH} enterKeyHint="done" autoFocus selectTextOnFocus />
-      <Button label={t('common.done')} isDisabled={!isValid} onPress={() => onSubmit(text.trim())} />
+      <TextField
+        label={t('scouting.name')}
+        value={text}
+        onChangeText={setText}
+        error={isValid ? undefined : t('teams.form.nameRule')}
+        maxLength={MAX_NAME_LENGTH}
+        enterKeyHint="done"
+        autoFocus
+        selectTextOnFocus
+      />
+      <Button
+        label={t('common.done')}
+        isDisabled={!isValid}
+        onPress={() => onSubmit(text.trim())}
+      />
     </>
   );
 }
@@ -28,11 +59,22 @@ function LineupImage({ draft }: { draft: Draft }): ReactNode {
   return (
     <HeroCard gap="sm" style={styles.image}>
       <Column>
-        <Text variant="title" color="heroText" isCompact>{draft.name}</Text>
-        <Text variant="caption" color="heroSecondaryText" isCompact>{joinDetails(draft.formation, formatDraftSummary(draft))}</Text>
+        <Text variant="title" color="heroText" isCompact>
+          {draft.name}
+        </Text>
+        <Text variant="caption" color="heroSecondaryText" isCompact>
+          {joinDetails(draft.formation, formatDraftSummary(draft))}
+        </Text>
       </Column>
-      <Pitch formation={draft.formation} renderSlot={(slot, index) => <PlayerMarker player={draft.lineup[index] ?? null} slotPosition={slot.position} />} />
-      <Row justify="center"><Logo isSmall /></Row>
+      <Pitch
+        formation={draft.formation}
+        renderSlot={(slot, index) => (
+          <PlayerMarker player={draft.lineup[index] ?? null} slotPosition={slot.position} />
+        )}
+      />
+      <Row justify="center">
+        <Logo isSmall />
+      </Row>
     </HeroCard>
   );
 }
@@ -61,13 +103,30 @@ export function BoardMenu({ draft, onRename, onDelete }: BoardMenuProps): ReactN
             label: t('scouting.board.delete'),
             icon: 'delete-outline',
             isDestructive: true,
-            confirmation: { title: t('scouting.board.deleteTitle', { name: draft.name }), message: t('scouting.board.deleteMessage') },
+            confirmation: {
+              title: t('scouting.board.deleteTitle', { name: draft.name }),
+              message: t('scouting.board.deleteMessage'),
+            },
             onPress: onDelete,
           },
         ]}
       />
-      <Sheet title={t('scouting.board.rename')} isOpen={renameSheet.isOpen} onClose={renameSheet.close}><RenameForm initialName={draft.name} onSubmit={submitName} /></Sheet>
-      <ShareImageSheet title={t('scouting.board.share')} fileName="dream-team" aspectRatio={IMAGE_ASPECT_RATIO} isOpen={shareSheet.isOpen} onClose={shareSheet.close}><LineupImage draft={draft} /></ShareImageSheet>
+      <Sheet
+        title={t('scouting.board.rename')}
+        isOpen={renameSheet.isOpen}
+        onClose={renameSheet.close}
+      >
+        <RenameForm initialName={draft.name} onSubmit={submitName} />
+      </Sheet>
+      <ShareImageSheet
+        title={t('scouting.board.share')}
+        fileName="dream-team"
+        aspectRatio={IMAGE_ASPECT_RATIO}
+        isOpen={shareSheet.isOpen}
+        onClose={shareSheet.close}
+      >
+        <LineupImage draft={draft} />
+      </ShareImageSheet>
     </>
   );
 }

@@ -11,9 +11,17 @@ import { DraggablePlayer } from './DraggablePlayer';
 import { PlayerMarker, type PlayerMarkerProps } from './PlayerMarker';
 
 type SlotMarker = PlayerMarkerProps & { slotPosition: SlotPosition };
-type BoardSlotProps = SlotMarker & { drag: BoardDrag; index: number; isSelected: boolean; onPress(): void };
+type BoardSlotProps = SlotMarker & {
+  drag: BoardDrag;
+  index: number;
+  isSelected: boolean;
+  onPress(): void;
+};
 
-function formatSlotLabel({ player, slotPosition, membershipStatus }: SlotMarker, index: number): string {
+function formatSlotLabel(
+  { player, slotPosition, membershipStatus }: SlotMarker,
+  index: number,
+): string {
   const slot = { position: t(`common.positions.${slotPosition}`), number: index + 1 };
   if (!player) {
     return t('scouting.board.emptySlot', slot);
@@ -26,24 +34,48 @@ function formatSlotLabel({ player, slotPosition, membershipStatus }: SlotMarker,
   return parts.filter(Boolean).join(', ');
 }
 
-export function BoardSlot({ drag, index, isSelected, onPress, ...marker }: BoardSlotProps): ReactNode {
+export function BoardSlot({
+  drag,
+  index,
+  isSelected,
+  onPress,
+  ...marker
+}: BoardSlotProps): ReactNode {
   const { targetSlotIndex } = drag;
   const highlightStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isSelected || targetSlotIndex.get() === index ? 1 : 0, { duration: durationsMs.transition }),
+    opacity: withTiming(isSelected || targetSlotIndex.get() === index ? 1 : 0, {
+      duration: durationsMs.transition,
+    }),
   }));
   const button = (
-    <Pressable role="radio" label={formatSlotLabel(marker, index)} aria-checked={isSelected} onPress={onPress}>
+    <Pressable
+      role="radio"
+      label={formatSlotLabel(marker, index)}
+      aria-checked={isSelected}
+      onPress={onPress}
+    >
       <PlayerMarker {...marker} />
     </Pressable>
   );
   return (
     <>
       <Animated.View style={[StyleSheet.absoluteFill, styles.highlight, highlightStyle]} />
-      {marker.player ? <DraggablePlayer drag={drag} player={marker.player}>{button}</DraggablePlayer> : button}
+      {marker.player ? (
+        <DraggablePlayer drag={drag} player={marker.player}>
+          {button}
+        </DraggablePlayer>
+      ) : (
+        button
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  highlight: { borderRadius: radius.tile, borderWidth: sizes.thickBorder, borderColor: fixedColors.ratingMedium, backgroundColor: pitchColors.target },
+  highlight: {
+    borderRadius: radius.tile,
+    borderWidth: sizes.thickBorder,
+    borderColor: fixedColors.ratingMedium,
+    backgroundColor: pitchColors.target,
+  },
 });

@@ -16,7 +16,13 @@ type BoardToolbarProps = {
 };
 
 /** The selected player's actions, then the filters of the candidate list. */
-export function BoardToolbar({ filters, selectedPlayer, hasEmptySlot, onFill, onRemove }: BoardToolbarProps): ReactNode {
+export function BoardToolbar({
+  filters,
+  selectedPlayer,
+  hasEmptySlot,
+  onFill,
+  onRemove,
+}: BoardToolbarProps): ReactNode {
   const navigation = useAppNavigation();
   const nameSheet = useDisclosure();
   return (
@@ -24,16 +30,36 @@ export function BoardToolbar({ filters, selectedPlayer, hasEmptySlot, onFill, on
       <ChipRow>
         {selectedPlayer && (
           <>
-            <Chip label={t('common.remove')} icon="close" onPress={() => onRemove(selectedPlayer)} />
-            <Chip label={t('scouting.board.viewProfile')} icon="account-outline" onPress={() => navigation.navigate('PlayerProfile', { playerId: selectedPlayer.id })} />
+            <Chip
+              label={t('common.remove')}
+              icon="close"
+              onPress={() => onRemove(selectedPlayer)}
+            />
+            <Chip
+              label={t('scouting.board.viewProfile')}
+              icon="account-outline"
+              onPress={() => navigation.navigate('PlayerProfile', { playerId: selectedPlayer.id })}
+            />
           </>
         )}
-        {hasEmptySlot && <Chip label={t('scouting.board.fillWithBest')} icon="auto-fix" onPress={onFill} />}
+        {hasEmptySlot && (
+          <Chip label={t('scouting.board.fillWithBest')} icon="auto-fix" onPress={onFill} />
+        )}
         <ScoutFilterChips filters={filters} />
-        <Chip label={filters.nameText || t('scouting.name')} isSelected={filters.nameText !== ''} hasMenu onPress={nameSheet.open} />
+        <Chip
+          label={filters.nameText || t('scouting.name')}
+          isSelected={filters.nameText !== ''}
+          hasMenu
+          onPress={nameSheet.open}
+        />
       </ChipRow>
       <Sheet title={t('scouting.name')} isOpen={nameSheet.isOpen} onClose={nameSheet.close}>
-        <SearchField label={t('scouting.searchByName')} value={filters.nameText} onChangeText={filters.setNameText} autoFocus />
+        <SearchField
+          label={t('scouting.searchByName')}
+          value={filters.nameText}
+          onChangeText={filters.setNameText}
+          autoFocus
+        />
         <Button label={t('common.done')} onPress={nameSheet.close} />
       </Sheet>
     </Toolbar>

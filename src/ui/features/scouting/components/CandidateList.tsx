@@ -1,9 +1,23 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type PlayerFilters, type PlayerSearchResult, usePlayerSearch } from '@data/queries/playerSearch';
+import {
+  type PlayerFilters,
+  type PlayerSearchResult,
+  usePlayerSearch,
+} from '@data/queries/playerSearch';
 import { type Lineup, listUnassignedPlayers } from '@domain/lineup';
-import { Avatar, Banner, Card, Pressable, RatingBadge, Row, SkeletonBlock, Text } from '@ui/shared/components';
+import { getLastName } from '@domain/names';
+import {
+  Avatar,
+  Banner,
+  Card,
+  Pressable,
+  RatingBadge,
+  Row,
+  SkeletonBlock,
+  Text,
+} from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { getErrorMessage } from '@ui/shared/i18n/formatters';
 import { gutter, spacing } from '@ui/shared/theme';
@@ -11,16 +25,35 @@ import { scoutingSizes } from '@ui/shared/theme/features/scouting';
 import type { BoardDrag } from '../hooks/useBoardDrag';
 import { DraggablePlayer } from './DraggablePlayer';
 
-type CandidateListProps = { drag: BoardDrag; filters: PlayerFilters; lineup: Lineup<PlayerSearchResult>; onSelect(player: PlayerSearchResult): void };
+type CandidateListProps = {
+  drag: BoardDrag;
+  filters: PlayerFilters;
+  lineup: Lineup<PlayerSearchResult>;
+  onSelect(player: PlayerSearchResult): void;
+};
 
-function CandidateCard({ player, onPress }: { player: PlayerSearchResult; onPress(): void }): ReactNode {
+function CandidateCard({
+  player,
+  onPress,
+}: {
+  player: PlayerSearchResult;
+  onPress(): void;
+}): ReactNode {
   return (
-    <Pressable role="button" label={t('scouting.board.addPlayer', { name: player.displayName })} onPress={onPress}>
+    <Pressable
+      role="button"
+      label={t('scouting.board.addPlayer', { name: player.displayName })}
+      onPress={onPress}
+    >
       <Card padding="xs" gap="xxs" style={styles.card}>
         <Avatar player={player} />
-        <Text variant="badge" isCompact style={styles.name}>{player.displayName}</Text>
+        <Text variant="badge" isCompact style={styles.name}>
+          {getLastName(player.displayName)}
+        </Text>
         <Row gap="xs">
-          <Text variant="small" color="secondaryText" isCompact>{player.position}</Text>
+          <Text variant="small" color="secondaryText" isCompact>
+            {player.position}
+          </Text>
           {player.ratingAvg !== null && <RatingBadge rating={player.ratingAvg} isSmall />}
         </Row>
       </Card>
@@ -35,9 +68,21 @@ export function CandidateList({ drag, filters, lineup, onSelect }: CandidateList
   if (candidates.length === 0) {
     return (
       <View style={[styles.list, styles.padded]}>
-        {query.isPending && <View accessible role="progressbar" aria-label={t('common.loading')}><SkeletonBlock height={scoutingSizes.candidateHeight} /></View>}
-        {query.isError && <Banner icon="alert-outline" message={getErrorMessage(query.error)} action={{ label: t('common.tryAgain'), onPress: query.refetch }} />}
-        {query.isSuccess && <Banner icon="binoculars" tone="neutral" message={t('scouting.board.noneToFill')} />}
+        {query.isPending && (
+          <View accessible role="progressbar" aria-label={t('common.loading')}>
+            <SkeletonBlock height={scoutingSizes.candidateHeight} />
+          </View>
+        )}
+        {query.isError && (
+          <Banner
+            icon="alert-outline"
+            message={getErrorMessage(query.error)}
+            action={{ label: t('common.tryAgain'), onPress: query.refetch }}
+          />
+        )}
+        {query.isSuccess && (
+          <Banner icon="binoculars" tone="neutral" message={t('scouting.board.noneToFill')} />
+        )}
       </View>
     );
   }
@@ -48,7 +93,9 @@ export function CandidateList({ drag, filters, lineup, onSelect }: CandidateList
         data={candidates}
         keyExtractor={player => player.id}
         renderItem={({ item: player }) => (
-          <DraggablePlayer drag={drag} player={player} isInList><CandidateCard player={player} onPress={() => onSelect(player)} /></DraggablePlayer>
+          <DraggablePlayer drag={drag} player={player} isInList>
+            <CandidateCard player={player} onPress={() => onSelect(player)} />
+          </DraggablePlayer>
         )}
         onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -62,6 +109,12 @@ export function CandidateList({ drag, filters, lineup, onSelect }: CandidateList
 const styles = StyleSheet.create({
   list: { height: scoutingSizes.candidateHeight, marginBottom: spacing.sm },
   padded: { paddingHorizontal: gutter },
-  card: { width: scoutingSizes.candidateWidth, height: scoutingSizes.candidateHeight, marginRight: spacing.sm, alignItems: 'center', justifyContent: 'center' },
+  card: {
+    width: scoutingSizes.candidateWidth,
+    height: scoutingSizes.candidateHeight,
+    marginRight: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   name: { maxWidth: '100%' },
 });

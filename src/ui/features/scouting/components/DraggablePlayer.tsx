@@ -11,16 +11,39 @@ import type { BoardDrag } from '../hooks/useBoardDrag';
 import { PlayerMarker } from './PlayerMarker';
 
 const DROP_SPRING = { duration: durationsMs.transition, dampingRatio: 0.7 };
-// In the list, an upward move drags and a sideways move scrolls. Distances are in points.
-const LIST_ACTIVATION = { activeOffsetY: -8, failOffsetX: [-16, 16] satisfies [number, number] };
-const PITCH_ACTIVATION = { minDistance: 6 };
+const DRAG_THRESHOLD_POINTS = 8;
+const SCROLL_THRESHOLD_POINTS = 16;
 
-type DraggablePlayerProps = { drag: BoardDrag; player: PlayerSearchResult; isInList?: boolean; children: ReactNode };
+type DraggablePlayerProps = {
+  drag: BoardDrag;
+  player: PlayerSearchResult;
+  isInList?: boolean;
+  children: ReactNode;
+};
 
-export function DraggablePlayer({ drag, player, isInList, children }: DraggablePlayerProps): ReactNode {
-  const { slots, pitchFrame, markerPoint, targetSlotIndex, measurePitch, setDraggedPlayer, dropPlayer } = drag;
+export function DraggablePlayer({
+  drag,
+  player,
+  isInList,
+  children,
+}: DraggablePlayerProps): ReactNode {
+  const {
+    slots,
+    pitchFrame,
+    markerPoint,
+    targetSlotIndex,
+    measurePitch,
+    setDraggedPlayer,
+    dropPlayer,
+  } = drag;
 
-  const trackPointer = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): void => {
+  const trackPointer = ({
+    absoluteX,
+    absoluteY,
+  }: {
+    absoluteX: number;
+    absoluteY: number;
+  }): void => {
     'worklet';
     const frame = pitchFrame.get();
     const point = { x: absoluteX - frame.x, y: absoluteY - frame.y };
@@ -29,7 +52,10 @@ export function DraggablePlayer({ drag, player, isInList, children }: DraggableP
   };
 
   const gesture = usePanGesture({
-    ...(isInList ? LIST_ACTIVATION : PITCH_ACTIVATION),
+    // In the list, only a vertical move drags. A sideways move is left to the scroll view.
+    activeOffsetY: [-DRAG_THRESHOLD_POINTS, DRAG_THRESHOLD_POINTS],
+    activeOffsetX: isInList ? undefined : [-DRAG_THRESHOLD_POINTS, DRAG_THRESHOLD_POINTS],
+    failOffsetX: isInList ? [-SCROLL_THRESHOLD_POINTS, SCROLL_THRESHOLD_POINTS] : undefined,
     onBegin() {
       'worklet';
       scheduleOnRN(measurePitch);
@@ -49,7 +75,11 @@ export function DraggablePlayer({ drag, player, isInList, children }: DraggableP
         scheduleOnRN(setDraggedPlayer, null);
       } else if (slot) {
         const { width, height } = pitchFrame.get();
-        markerPoint.set(withSpring({ x: slot.x * width, y: slot.y * height }, DROP_SPRING, () => scheduleOnRN(dropPlayer, player, slotIndex)));
+        markerPoint.set(
+          withSpring({ x: slot.x * width, y: slot.y * height }, DROP_SPRING, () =>
+            scheduleOnRN(dropPlayer, player, slotIndex),
+          ),
+        );
       } else {
         scheduleOnRN(dropPlayer, player, null);
       }
@@ -58,22 +88,38 @@ export function DraggablePlayer({ drag, player, isInList, children }: DraggableP
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={drag.draggedPlayer?.id === player.id && styles.source}>{children}</View>
+      <View collapsable={false} style={drag.draggedPlayer?.id === player.id && styles.source}>
+        {children}
+      </View>
     </GestureDetector>
   );
 }
 
 /** The marker under the finger. Its parent must share the pitch's origin. */
-export function DraggedMarker({ drag: { markerPoint, draggedPlayer } }: { drag: BoardDrag }): ReactNode {
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: markerPoint.get().x }, { translateY: markerPoint.get().y }] }));
+export function DraggedMarker({
+  drag: { markerPoint, draggedPlayer },
+}: {
+  drag: BoardDrag;
+}): ReactNode {
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: markerPoint.get().x }, { translateY: markerPoint.get().y }],
+  }));
   return (
     <Animated.View aria-hidden style={[styles.marker, animatedStyle]}>
-      {draggedPlayer && <PlayerMarker player={draggedPlayer} slotPosition={draggedPlayer.position} />}
+      {draggedPlayer && (
+        <PlayerMarker player={draggedPlayer} slotPosition={draggedPlayer.position} />
+      )}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   source: { opacity: opacities.disabled },
-  marker: { position: 'absolute', left: -scoutingSizes.markerWidth / 2, top: -scoutingSizes.markerHeight / 2, width: scoutingSizes.markerWidth, pointerEvents: 'none' },
+  marker: {
+    position: 'absolute',
+    left: -scoutingSizes.markerWidth / 2,
+    top: -scoutingSizes.markerHeight / 2,
+    width: scoutingSizes.markerWidth,
+    pointerEvents: 'none',
+  },
 });

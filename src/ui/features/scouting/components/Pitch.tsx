@@ -7,10 +7,14 @@ import { pitchColors, scoutingSizes } from '@ui/shared/theme/features/scouting';
 
 // On a 360 by 440 grid that stretches to the pitch's size.
 const STRIPES_PATH = 'M0 55h360v55H0Zm0 110h360v55H0Zm0 110h360v55H0Zm0 110h360v55H0Z';
-const MARKINGS_PATH = 'M10 10h340v420H10ZM10 220h340M100 10v56h160V10M142 10v24h76V10M100 430v-56h160v56M142 430v-24h76v24';
+const MARKINGS_PATH =
+  'M10 10h340v420H10ZM10 220h340M100 10v56h160V10M142 10v24h76V10M100 430v-56h160v56M142 430v-24h76v24';
 const lineProps = { fill: 'none', stroke: pitchColors.line, strokeWidth: sizes.thickBorder };
 
-type PitchProps = { formation: Formation; renderSlot(slot: FormationSlot, index: number): ReactNode };
+type PitchProps = {
+  formation: Formation;
+  renderSlot(slot: FormationSlot, index: number): ReactNode;
+};
 
 /** Fills its parent with a pitch, and centres each slot's content on the slot. */
 export function Pitch({ formation, renderSlot }: PitchProps): ReactNode {
@@ -25,7 +29,17 @@ export function Pitch({ formation, renderSlot }: PitchProps): ReactNode {
         </Svg>
       </View>
       {getFormationSlots(formation).map((slot, index) => (
-        <View key={index} style={[styles.slot, { left: `${(slot.x - slot.width / 2) * 100}%`, top: `${slot.y * 100}%`, width: `${slot.width * 100}%` }]}>
+        <View
+          key={index}
+          style={[
+            styles.slot,
+            {
+              left: `${(slot.x - slot.width / 2) * 100}%`,
+              top: `${slot.y * 100}%`,
+              width: `${slot.width * 100}%`,
+            },
+          ]}
+        >
           {renderSlot(slot, index)}
         </View>
       ))}
@@ -34,6 +48,15 @@ export function Pitch({ formation, renderSlot }: PitchProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pitch: { flex: 1, overflow: 'hidden', borderRadius: radius.hero, backgroundColor: pitchColors.grass },
-  slot: { position: 'absolute', height: scoutingSizes.markerHeight, marginTop: -scoutingSizes.markerHeight / 2 },
+  pitch: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.hero,
+    backgroundColor: pitchColors.grass,
+  },
+  slot: {
+    position: 'absolute',
+    height: scoutingSizes.markerHeight,
+    marginTop: -scoutingSizes.markerHeight / 2,
+  },
 });

@@ -14,12 +14,20 @@ export type PlayerMarkerProps = {
   membershipStatus?: DreamTeam['slots'][number]['membershipStatus'];
 };
 
-export function PlayerMarker({ player, slotPosition, membershipStatus }: PlayerMarkerProps): ReactNode {
+export function PlayerMarker({
+  player,
+  slotPosition,
+  membershipStatus,
+}: PlayerMarkerProps): ReactNode {
   if (!player) {
     return (
       <View style={styles.marker}>
-        <View style={styles.emptyCircle}><Icon name="plus" color="heroText" /></View>
-        <Text variant="small" color="heroText" isCompact>{slotPosition}</Text>
+        <View style={styles.emptyCircle}>
+          <Icon name="plus" color="heroText" />
+        </View>
+        <Text variant="small" color="heroText" isCompact>
+          {slotPosition}
+        </Text>
       </View>
     );
   }
@@ -27,25 +35,61 @@ export function PlayerMarker({ player, slotPosition, membershipStatus }: PlayerM
   return (
     <View style={styles.marker}>
       <View>
-        <Avatar player={player} ringColor={isOutOfPosition ? fixedColors.amber : fixedColors.heroText} />
-        {player.ratingAvg !== null && <View style={styles.rating}><RatingBadge rating={player.ratingAvg} isSmall /></View>}
-        {membershipStatus && <View style={styles.status}><Icon name={membershipStatus === 'active' ? 'check-bold' : 'clock-outline'} size="xs" color="win" /></View>}
+        <Avatar
+          player={player}
+          ringColor={isOutOfPosition ? fixedColors.amber : fixedColors.heroText}
+        />
+        {player.ratingAvg !== null && (
+          <View style={styles.rating}>
+            <RatingBadge rating={player.ratingAvg} isSmall />
+          </View>
+        )}
+        {membershipStatus && (
+          <View style={styles.status}>
+            <Icon
+              name={membershipStatus === 'active' ? 'check-bold' : 'clock-outline'}
+              size="xs"
+              color="win"
+            />
+          </View>
+        )}
       </View>
       <Row gap="xxs" style={styles.name}>
         {isOutOfPosition && <Icon name="alert" size="xs" color="amber" />}
-        <Text variant="small" color="heroText" isCompact>{getLastName(player.displayName)}</Text>
+        <Text variant="small" color="heroText" isCompact>
+          {getLastName(player.displayName)}
+        </Text>
       </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  marker: { height: scoutingSizes.markerHeight, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
+  marker: {
+    height: scoutingSizes.markerHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+  },
   emptyCircle: {
-    width: avatarSizes.md, height: avatarSizes.md, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill,
-    borderWidth: sizes.thickBorder, borderStyle: 'dashed', borderColor: fixedColors.heroText, backgroundColor: fixedColors.heroFill,
+    width: avatarSizes.md,
+    height: avatarSizes.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: sizes.thickBorder,
+    borderStyle: 'dashed',
+    borderColor: fixedColors.heroText,
+    backgroundColor: fixedColors.heroFill,
   },
   rating: { position: 'absolute', top: -spacing.xs, right: -spacing.md },
-  status: { position: 'absolute', bottom: 0, left: -spacing.xs, padding: sizes.border, borderRadius: radius.pill, backgroundColor: fixedColors.heroText },
+  status: {
+    position: 'absolute',
+    bottom: 0,
+    left: -spacing.xs,
+    padding: sizes.border,
+    borderRadius: radius.pill,
+    backgroundColor: fixedColors.heroText,
+  },
   name: { maxWidth: '100%' },
 });

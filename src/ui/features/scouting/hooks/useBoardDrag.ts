@@ -34,7 +34,10 @@ export function useBoardDrag(slots: FormationSlot[], onDrop: DropHandler): Board
     targetSlotIndex: useSharedValue<number | null>(null),
     draggedPlayer,
     setDraggedPlayer,
-    measurePitch: () => pitchRef.current?.measureInWindow((x, y, width, height) => pitchFrame.set({ x, y, width, height })),
+    measurePitch: () =>
+      pitchRef.current?.measureInWindow((x, y, width, height) =>
+        pitchFrame.set({ x, y, width, height }),
+      ),
     dropPlayer(player, slotIndex) {
       // Another drag may have begun while this marker was still moving to its slot.
       setDraggedPlayer(current => (current?.id === player.id ? null : current));

@@ -12,7 +12,10 @@ function renderEmptyBoard() {
 }
 
 testQueryStates({ screenPath: 'dream-teams', apiPath: '/v1/dream-teams' });
-testQueryStates({ screenPath: 'dream-team/dream-team-1', apiPath: '/v1/dream-teams/{dream_team_id}' });
+testQueryStates({
+  screenPath: 'dream-team/dream-team-1',
+  apiPath: '/v1/dream-teams/{dream_team_id}',
+});
 
 test('puts a tapped player in the tapped slot', async () => {
   await renderEmptyBoard();
@@ -20,7 +23,9 @@ test('puts a tapped player in the tapped slot', async () => {
   await userEvent.press(screen.getByRole('radio', { name: 'Goalkeeper slot 1, empty' }));
   await pressButton('Add Leah Novak');
 
-  expect(screen.getByRole('radio', { name: 'Goalkeeper slot 1, Leah Novak, out of position' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('radio', { name: 'Goalkeeper slot 1, Leah Novak, out of position' }),
+  ).toBeOnTheScreen();
 });
 
 test('shows the average rating after filling with the best players', async () => {
@@ -31,6 +36,18 @@ test('shows the average rating after filling with the best players', async () =>
   expect(await screen.findByText('1 of 11 · average 8.4')).toBeOnTheScreen();
 });
 
+test('keeps the players when the formation changes', async () => {
+  await renderEmptyBoard();
+  await pressButton('Add Leah Novak');
+
+  await pressButton(/^Formation/);
+  await userEvent.press(screen.getByRole('radio', { name: '4-4-2' }));
+
+  expect(
+    await screen.findByRole('radio', { name: /^Midfielder slot 9, Leah Novak/ }),
+  ).toBeOnTheScreen();
+});
+
 test('saves the filled slots', async () => {
   const { api } = await renderEmptyBoard();
   await pressButton('Add Leah Novak');
@@ -38,7 +55,9 @@ test('saves the filled slots', async () => {
   await pressButton('Save');
 
   await screen.findByText('Dream team saved');
-  expect(api.listRequestBodies('post', '/v1/dream-teams')).toEqual([{ name: 'My dream team', formation: '4-3-3', slots: [{ slot: 8, userId: 'user-2' }] }]);
+  expect(api.listRequestBodies('post', '/v1/dream-teams')).toEqual([
+    { name: 'My dream team', formation: '4-3-3', slots: [{ slot: 8, userId: 'user-2' }] },
+  ]);
 });
 
 test('asks before leaving with unsaved changes', async () => {

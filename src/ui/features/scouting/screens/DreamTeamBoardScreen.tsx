@@ -1,15 +1,34 @@
 import { type ReactNode, useState } from 'react';
-import { type DreamTeam, useDeleteDreamTeam, useDreamTeam, useSaveDreamTeam } from '@data/queries/dreamTeams';
+import {
+  type DreamTeam,
+  useDeleteDreamTeam,
+  useDreamTeam,
+  useSaveDreamTeam,
+} from '@data/queries/dreamTeams';
 import { FORMATIONS } from '@domain/formations';
-import { arrangeLineup } from '@domain/lineup';
-import { Button, DiscardChangesGuard, FilterChip, FormLoader, Header, Row, Screen, showToast } from '@ui/shared/components';
+import {
+  Button,
+  DiscardChangesGuard,
+  FilterChip,
+  FormLoader,
+  Header,
+  Row,
+  Screen,
+  showToast,
+} from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useAppNavigation, useGoBack } from '@ui/shared/navigation/useAppNavigation';
 import { Board } from '../components/Board';
 import { BoardMenu } from '../components/BoardMenu';
 import { InviteLineupSheet } from '../components/InviteLineupSheet';
-import { buildDraft, buildDreamTeamRequest, type Draft, formatDraftSummary, isSameDraft } from '../draft';
+import {
+  buildDraft,
+  buildDreamTeamRequest,
+  type Draft,
+  formatDraftSummary,
+  isSameDraft,
+} from '../draft';
 
 const FORMATION_OPTIONS = FORMATIONS.map(value => ({ value, label: value }));
 
@@ -31,7 +50,10 @@ function DreamTeamEditor({ dreamTeam }: { dreamTeam: DreamTeam | undefined }): R
       },
     });
 
-  const startInvite = (): void => draft.lineup.some(Boolean) ? saveDraft(setInvitedDreamTeam) : showToast(t('scouting.board.needsPlayers'), 'error');
+  const startInvite = (): void =>
+    draft.lineup.some(Boolean)
+      ? saveDraft(setInvitedDreamTeam)
+      : showToast(t('scouting.board.needsPlayers'), 'error');
 
   return (
     <Screen
@@ -40,20 +62,50 @@ function DreamTeamEditor({ dreamTeam }: { dreamTeam: DreamTeam | undefined }): R
           title={draft.name}
           subtitle={formatDraftSummary(draft)}
           isModal
-          actions={<FilterChip title={t('scouting.board.formation')} options={FORMATION_OPTIONS} value={draft.formation} onChange={formation => setEditedDraft({ ...draft, formation, lineup: arrangeLineup(draft.lineup, formation) })} />}
+          actions={
+            <FilterChip
+              title={t('scouting.board.formation')}
+              options={FORMATION_OPTIONS}
+              value={draft.formation}
+              onChange={formation => setEditedDraft({ ...draft, formation })}
+            />
+          }
         />
       }
       footer={
         <Row>
-          <BoardMenu draft={draft} onRename={name => setEditedDraft({ ...draft, name })} onDelete={dreamTeam && (() => deleteDreamTeam.mutate(dreamTeam.id, { onSuccess: goBack }))} />
-          <Button label={t('invites.invite')} variant="secondary" flex isDisabled={saveDreamTeam.isPending} onPress={startInvite} />
-          <Button label={t('common.save')} flex isBusy={saveDreamTeam.isPending} onPress={() => saveDraft(() => showToast(t('scouting.board.saved')))} />
+          <BoardMenu
+            draft={draft}
+            onRename={name => setEditedDraft({ ...draft, name })}
+            onDelete={
+              dreamTeam && (() => deleteDreamTeam.mutate(dreamTeam.id, { onSuccess: goBack }))
+            }
+          />
+          <Button
+            label={t('invites.invite')}
+            variant="secondary"
+            flex
+            isDisabled={saveDreamTeam.isPending}
+            onPress={startInvite}
+          />
+          <Button
+            label={t('common.save')}
+            flex
+            isBusy={saveDreamTeam.isPending}
+            onPress={() => saveDraft(() => showToast(t('scouting.board.saved')))}
+          />
         </Row>
       }
     >
-      <Board draft={draft} savedSlots={dreamTeam?.slots ?? []} onChange={lineup => setEditedDraft({ ...draft, lineup })} />
+      <Board
+        draft={draft}
+        savedSlots={dreamTeam?.slots ?? []}
+        onChange={lineup => setEditedDraft({ ...draft, lineup })}
+      />
       <InviteLineupSheet dreamTeam={invitedDreamTeam} onClose={() => setInvitedDreamTeam(null)} />
-      <DiscardChangesGuard hasUnsavedChanges={!isSameDraft(draft, savedDraft) && !deleteDreamTeam.isPending} />
+      <DiscardChangesGuard
+        hasUnsavedChanges={!isSameDraft(draft, savedDraft) && !deleteDreamTeam.isPending}
+      />
     </Screen>
   );
 }
@@ -62,7 +114,11 @@ export function DreamTeamBoardScreen({ route }: ScreenProps<'DreamTeamBoard'>): 
   const dreamTeamId = route.params?.dreamTeamId;
   const dreamTeamQuery = useDreamTeam(dreamTeamId);
   if (dreamTeamId && !dreamTeamQuery.data) {
-    return <FormLoader title={t('scouting.dreamTeams')} query={dreamTeamQuery}>{() => null}</FormLoader>;
+    return (
+      <FormLoader title={t('scouting.dreamTeams')} query={dreamTeamQuery}>
+        {() => null}
+      </FormLoader>
+    );
   }
   return <DreamTeamEditor dreamTeam={dreamTeamQuery.data} />;
 }

@@ -10,7 +10,9 @@ testQueryStates({ screenPath: 'scout', apiPath: '/v1/players' });
 
 test('shows the empty state when a filter matches nobody', async () => {
   const api = createFakeApi();
-  api.setHandler('get', '/v1/players', ({ query }) => buildPage(query.get('minRating') === '8.5' ? [] : [buildPlayerSearchResult()]));
+  api.setHandler('get', '/v1/players', ({ query }) =>
+    buildPage(query.get('minRating') === '8.5' ? [] : [buildPlayerSearchResult()]),
+  );
   await renderScreen('scout', { api });
   await screen.findByText('Leah Novak');
 

@@ -16,6 +16,7 @@ import { me } from './me';
 import { notifications } from './notifications';
 import { ratings, ratingsErrors } from './ratings';
 import { safety } from './safety';
+import { scouting, scoutingErrors } from './scouting';
 import { teams, teamsErrors } from './teams';
 import { venueAdmin, venueAdminErrors } from './venueAdmin';
 
@@ -30,6 +31,7 @@ const errors = {
   ...fieldsErrors,
   ...leaguesErrors,
   ...ratingsErrors,
+  ...scoutingErrors,
   ...teamsErrors,
   ...venueAdminErrors,
 } satisfies Record<ErrorCode, string>;
@@ -52,6 +54,7 @@ export const en = {
   notifications,
   ratings,
   safety,
+  scouting,
   teams,
   venueAdmin,
   errors,

@@ -48,5 +48,6 @@ export const scouting = {
 } as const;
 
 export const scoutingErrors = {
-  player_unavailable: 'One of these players is no longer available. Take them off the board and save again.',
+  player_unavailable:
+    'One of these players is no longer available. Take them off the board and save again.',
 } as const;

@@ -5,4 +5,9 @@ export const pitchColors = {
   target: '#047857',
 };
 
-export const scoutingSizes = { markerHeight: 64, markerWidth: 84, candidateWidth: 96, candidateHeight: 100 };
+export const scoutingSizes = {
+  markerHeight: 64,
+  markerWidth: 84,
+  candidateWidth: 96,
+  candidateHeight: 100,
+};
