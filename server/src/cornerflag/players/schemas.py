@@ -38,8 +38,8 @@ class PlayerGame(ResponseModel):
 class PlayerProfileResponse(PlayerSummary):
     is_me: bool
     rating_eligibility: RatingEligibility
-    # Whether the caller manages a team that the player is not in.
-    can_invite: bool
+    # The teams that the caller manages and the player is not in.
+    invitable_teams: list[TeamSummary]
     # If true, the caller has PlayerAccess.BASIC and every field below is null or empty.
     is_restricted: bool
     foot: Foot | None = None

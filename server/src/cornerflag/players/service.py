@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import Select, func, select
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP, select_team_ids
 from cornerflag.access.visibility import PlayerAccess, get_visible_player
@@ -18,32 +18,23 @@ from cornerflag.ratings.eligibility import get_rating_eligibility
 from cornerflag.summaries import TeamSummary, build_player_summary
 
 
-async def can_invite_player(tx: Transaction, *, viewer_id: UUID, player_id: UUID) -> bool:
-    manages_other_team = exists().where(
-        Membership.user_id == viewer_id,
-        Membership.role == TeamRole.MANAGER,
-        IS_ACTIVE_MEMBERSHIP,
-        Membership.team_id.not_in(select_team_ids(player_id)),
-    )
-    return bool(await tx.session.scalar(select(manages_other_team)))
-
-
-async def list_player_teams(tx: Transaction, *, player_id: UUID) -> list[TeamSummary]:
-    teams = await tx.session.scalars(
-        select(Team).where(Team.id.in_(select_team_ids(player_id))).order_by(Team.search_name)
-    )
+async def list_teams(tx: Transaction, team_ids: Select[UUID]) -> list[TeamSummary]:
+    teams = await tx.session.scalars(select(Team).where(Team.id.in_(team_ids)).order_by(Team.search_name))
     return [TeamSummary.model_validate(team) for team in teams]
 
 
 async def get_player_profile(tx: Transaction, *, viewer_id: UUID, player_id: UUID) -> PlayerProfileResponse:
     """Raises NotFoundError if the viewer may not see the player."""
     player, access = await get_visible_player(tx, viewer_id=viewer_id, player_id=player_id)
+    invitable_team_ids = select_team_ids(viewer_id).where(
+        Membership.role == TeamRole.MANAGER, Membership.team_id.not_in(select_team_ids(player_id))
+    )
     profile = PlayerProfileResponse(
         **dict(build_player_summary(player, access)),
         is_me=player_id == viewer_id,
         is_restricted=access < PlayerAccess.FULL,
         rating_eligibility=await get_rating_eligibility(tx, rater_id=viewer_id, ratee_id=player_id),
-        can_invite=await can_invite_player(tx, viewer_id=viewer_id, player_id=player_id),
+        invitable_teams=await list_teams(tx, invitable_team_ids),
     )
     if profile.is_restricted:
         return profile
@@ -61,7 +52,7 @@ async def get_player_profile(tx: Transaction, *, viewer_id: UUID, player_id: UUI
     profile.rating_count = rating_count
     profile.missing_rating_count = count_missing_ratings(rating_count)
     profile.totals = await get_player_totals(tx, player_id=player_id)
-    profile.teams = await list_player_teams(tx, player_id=player_id)
+    profile.teams = await list_teams(tx, select_team_ids(player_id))
     profile.recent_games = await list_recent_games(tx, player_id=player_id)
 
     if profile.missing_rating_count == 0 and (entry := await find_all_time_entry(tx, user_id=player_id)):

@@ -61,6 +61,10 @@ def count_missing_ratings(rating_count: int) -> int:
     return max(0, MIN_RATING_COUNT - rating_count)
 
 
+def encode_cursor(snapshot_id: int, global_rank: int) -> str:
+    return f"{snapshot_id}-{global_rank}"
+
+
 async def resolve_cursor(
     tx: Transaction, *, period: RankingPeriod, cursor: str | None
 ) -> tuple[RankingSnapshot | None, int]:
@@ -143,7 +147,7 @@ async def list_ranking_rows(
                 city_name=row.city_name if row.is_visible else None,
             )
         )
-    return items, f"{snapshot_id}-{rows[limit - 1].global_rank}" if len(rows) > limit else None
+    return items, encode_cursor(snapshot_id, rows[limit - 1].global_rank) if len(rows) > limit else None
 
 
 async def get_ranking(tx: Transaction, *, board: Board, viewer_id: UUID, page: PageRequest) -> RankingResponse:

@@ -2,14 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, func, select
 
 from cornerflag.access.visibility import PlayerAccess, build_player_access
 from cornerflag.appearances.queries import load_fixture
 from cornerflag.appearances.roles import FixtureRoles, accepts_appearances, get_fixture_roles
 from cornerflag.core.database import Transaction
 from cornerflag.fixtures.queries import get_fixture
+from cornerflag.models.activity import Activity
 from cornerflag.models.appearance import Appearance
+from cornerflag.models.fixture import FixtureScorer
 from cornerflag.models.rating import RATING_WINDOW, Rating
 from cornerflag.models.user import Position, User
 from cornerflag.ratings.averages import FixtureAverage, get_fixture_averages
@@ -34,23 +36,33 @@ async def list_lineup_entries(
     my_score = select(Rating.score).where(
         Rating.fixture_id == fixture_id, Rating.rater_id == viewer_id, Rating.ratee_id == User.id
     )
+    scorer_goals = select(func.sum(FixtureScorer.goals)).where(
+        FixtureScorer.fixture_id == fixture_id, FixtureScorer.user_id == User.id
+    )
     result = await tx.session.execute(
-        select(User, Appearance.team_id, build_player_access(viewer_id), my_score.scalar_subquery())
-        .join(Appearance, Appearance.user_id == User.id)
+        select(User, Appearance.team_id, Activity, build_player_access(viewer_id))
+        .add_columns(my_score.scalar_subquery(), scorer_goals.scalar_subquery())
+        .join_from(User, Appearance, Appearance.user_id == User.id)
+        .outerjoin(Activity, and_(Activity.fixture_id == fixture_id, Activity.user_id == User.id))
         .where(Appearance.fixture_id == fixture_id, ~Appearance.is_removed)
     )
     rows = result.all()
     averages = await get_fixture_averages(tx, fixture_ids=[fixture_id], user_ids=[user.id for user, *_ in rows])
     entries = []
-    for user, team_id, access, score in rows:
+    for user, team_id, activity, access, score, official_goals in rows:
         average = averages.get((fixture_id, user.id), FixtureAverage())
         is_deleted = user.deleted_at is not None
         is_visible = access > PlayerAccess.NONE
         has_summary = is_visible or (roles.can_edit_lineup(team_id) and not is_deleted)
+        has_activity = activity is not None and access == PlayerAccess.FULL
+        goals, assists, saves = (activity.goals, activity.assists, activity.saves) if has_activity else (0, 0, 0)
         entry = LineupEntry(
             player=build_player_summary(user, access) if has_summary else None,
             is_deleted=is_deleted,
             is_me=user.id == viewer_id,
+            goals=official_goals if official_goals and is_visible else goals,
+            assists=assists,
+            saves=saves,
             rating_avg=average.rating_avg,
             is_player_of_match=average.is_player_of_match,
             my_score=score,

@@ -41,6 +41,10 @@ class LineupEntry(ResponseModel):
     player: PlayerSummary | None
     is_deleted: bool
     is_me: bool
+    # From the player's linked activity, if the caller may see their profile. The result's scorers override goals.
+    goals: int
+    assists: int
+    saves: int
     # The average in this fixture, to one decimal. Null below 3 ratings.
     rating_avg: float | None
     is_player_of_match: bool
