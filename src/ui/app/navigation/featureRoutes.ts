@@ -9,6 +9,7 @@ import { leagueAdminRoutes } from '@ui/features/leagueAdmin';
 import { leaguesRoutes } from '@ui/features/leagues';
 import { notificationsRoutes } from '@ui/features/notifications';
 import { playersRoutes } from '@ui/features/players';
+import { ratingsRoutes } from '@ui/features/ratings';
 import { safetyRoutes } from '@ui/features/safety';
 import { scoutingRoutes } from '@ui/features/scouting';
 import { statsRoutes } from '@ui/features/stats';
@@ -29,6 +30,7 @@ export const featureRoutes: RouteTable<FeatureRouteParams> = {
   ...leaguesRoutes,
   ...notificationsRoutes,
   ...playersRoutes,
+  ...ratingsRoutes,
   ...safetyRoutes,
   ...scoutingRoutes,
   ...statsRoutes,

@@ -1,8 +1,9 @@
-import { PendingScreen } from '@ui/shared/navigation/PendingScreen';
 import type { PlayersRouteParams } from '@ui/shared/navigation/params/players';
 import type { RouteTable } from '@ui/shared/navigation/types';
+import { PlayerProfileScreen } from './screens/PlayerProfileScreen';
+import { RankingsScreen } from './screens/RankingsScreen';
 
 export const playersRoutes: RouteTable<PlayersRouteParams> = {
-  PlayerProfile: { component: PendingScreen, path: 'players/:playerId' },
-  Rankings: { component: PendingScreen, path: 'rankings' },
+  PlayerProfile: { component: PlayerProfileScreen, path: 'players/:playerId' },
+  Rankings: { component: RankingsScreen, path: 'rankings' },
 };

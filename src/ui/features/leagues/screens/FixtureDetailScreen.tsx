@@ -3,6 +3,7 @@ import { type FixtureDetail, useFixture } from '@data/queries/fixtures';
 import { useTopicSubscription } from '@data/realtime/useTopicSubscription';
 import { joinDetails } from '@domain/names';
 import { EventAvailability } from '@ui/features/events';
+import { FixtureLineupsSection } from '@ui/features/ratings';
 import {
   Header,
   IconButton,
@@ -55,6 +56,9 @@ function FixtureSections({ fixture }: { fixture: FixtureDetail }): ReactNode {
       <FixtureStatusBanner fixture={fixture} />
       {fixture.myEventId !== null && fixture.status === 'scheduled' && (
         <EventAvailability eventId={fixture.myEventId} />
+      )}
+      {fixture.acceptsResult && !fixture.isWalkover && (
+        <FixtureLineupsSection fixtureId={fixture.id} />
       )}
       <FixtureInfo fixture={fixture} />
       <FixtureComparison fixture={fixture} />

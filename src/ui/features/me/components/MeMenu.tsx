@@ -1,52 +1,54 @@
 import type { ReactNode } from 'react';
-import { ListGroup, ListRow, Section } from '@ui/shared/components';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Card, IconTile, Pressable, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { maxFontScales, spacing } from '@ui/shared/theme';
 
+const MENU_ITEMS = [
+  { route: 'Stats', icon: 'chart-bar', labelKey: 'me.stats' },
+  { route: 'LogActivity', icon: 'plus-circle-outline', labelKey: 'me.logActivity' },
+  { route: 'Rankings', icon: 'podium', labelKey: 'me.rankings' },
+  { route: 'Friends', icon: 'account-multiple-outline', labelKey: 'me.friends' },
+  { route: 'Scout', icon: 'binoculars', labelKey: 'me.scout' },
+  { route: 'DreamTeams', icon: 'star-circle-outline', labelKey: 'me.dreamTeams' },
+  { route: 'MyBookings', icon: 'ticket-confirmation-outline', labelKey: 'me.bookings' },
+  { route: 'OperatorVenues', icon: 'stadium-variant', labelKey: 'me.venueAdmin' },
+] as const;
+
+/** A grid, so that every destination fits on the first screen below the profile. */
 export function MeMenu(): ReactNode {
   const { navigate } = useAppNavigation();
+  const hasLargeText = useWindowDimensions().fontScale >= maxFontScales.compact;
   return (
-    <>
-      <Section title={t('me.game')} isMinor>
-        <ListGroup>
-          <ListRow icon="chart-bar" title={t('me.stats')} onPress={() => navigate('Stats')} />
-          <ListRow
-            icon="plus-circle-outline"
-            title={t('me.logActivity')}
-            onPress={() => navigate('LogActivity')}
-          />
-          <ListRow icon="podium" title={t('me.rankings')} onPress={() => navigate('Rankings')} />
-        </ListGroup>
-      </Section>
-      <Section title={t('me.people')} isMinor>
-        <ListGroup>
-          <ListRow
-            icon="account-multiple-outline"
-            title={t('me.friends')}
-            onPress={() => navigate('Friends')}
-          />
-          <ListRow icon="binoculars" title={t('me.scout')} onPress={() => navigate('Scout')} />
-          <ListRow
-            icon="star-circle-outline"
-            title={t('me.dreamTeams')}
-            onPress={() => navigate('DreamTeams')}
-          />
-        </ListGroup>
-      </Section>
-      <Section title={t('me.pitches')} isMinor>
-        <ListGroup>
-          <ListRow
-            icon="ticket-confirmation-outline"
-            title={t('me.bookings')}
-            onPress={() => navigate('MyBookings')}
-          />
-          <ListRow
-            icon="stadium-variant"
-            title={t('me.venueAdmin')}
-            onPress={() => navigate('OperatorVenues')}
-          />
-        </ListGroup>
-      </Section>
-    </>
+    <Card padding="xs">
+      <Row gap="none" align="flex-start" wrap>
+        {MENU_ITEMS.map(({ route, icon, labelKey }) => (
+          <Pressable
+            key={route}
+            role="button"
+            label={t(labelKey)}
+            onPress={() => navigate(route)}
+            style={[styles.item, hasLargeText && styles.wideItem]}
+          >
+            <IconTile name={icon} />
+            <Text variant="badge" align="center">
+              {t(labelKey)}
+            </Text>
+          </Pressable>
+        ))}
+      </Row>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  item: {
+    width: '25%',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.sm,
+  },
+  wideItem: { width: '50%' },
+});

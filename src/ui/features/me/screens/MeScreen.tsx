@@ -1,11 +1,26 @@
 import type { ReactNode } from 'react';
-import { IconButton, Screen, ScrollContent, TabHeader } from '@ui/shared/components';
+import { useMe } from '@data/queries/me';
+import { usePlayerProfile } from '@data/queries/players';
+import { ConfirmEmailBanner } from '@ui/features/auth';
+import { PlayerHero, PlayerHistory, PlayerTotals } from '@ui/features/players';
+import { SectionPlaceholder } from '@ui/features/ratings';
+import {
+  IconButton,
+  QueryView,
+  Screen,
+  ScrollContent,
+  SkeletonDetail,
+  TabHeader,
+} from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { MeMenu } from '../components/MeMenu';
 
 export function MeScreen(): ReactNode {
   const { navigate } = useAppNavigation();
+  const meQuery = useMe();
+  const profileQuery = usePlayerProfile(meQuery.data?.id);
+  const profile = profileQuery.data;
   return (
     <Screen
       header={
@@ -28,9 +43,21 @@ export function MeScreen(): ReactNode {
         />
       }
     >
-      <ScrollContent>
-        <MeMenu />
-      </ScrollContent>
+      <QueryView query={meQuery} skeleton={<SkeletonDetail />}>
+        {me => (
+          <ScrollContent onRefresh={() => Promise.all([meQuery.refetch(), profileQuery.refetch()])}>
+            <ConfirmEmailBanner />
+            <PlayerHero player={{ ...me, cityName: me.city?.name ?? null }} profile={profile} />
+            {profile && <PlayerTotals profile={profile} />}
+            <MeMenu />
+            {profile ? (
+              <PlayerHistory profile={profile} />
+            ) : (
+              <SectionPlaceholder query={profileQuery} />
+            )}
+          </ScrollContent>
+        )}
+      </QueryView>
     </Screen>
   );
 }

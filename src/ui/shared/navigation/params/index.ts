@@ -9,6 +9,7 @@ import type { LeagueAdminRouteParams } from './leagueAdmin';
 import type { LeaguesRouteParams } from './leagues';
 import type { NotificationsRouteParams } from './notifications';
 import type { PlayersRouteParams } from './players';
+import type { RatingsRouteParams } from './ratings';
 import type { SafetyRouteParams } from './safety';
 import type { ScoutingRouteParams } from './scouting';
 import type { StatsRouteParams } from './stats';
@@ -26,6 +27,7 @@ export type FeatureRouteParams = AccountRouteParams &
   LeaguesRouteParams &
   NotificationsRouteParams &
   PlayersRouteParams &
+  RatingsRouteParams &
   SafetyRouteParams &
   ScoutingRouteParams &
   StatsRouteParams &

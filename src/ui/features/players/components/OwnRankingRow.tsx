@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PlayerSummary } from '@data/api/types';
+import type { Ranking } from '@data/queries/rankings';
+import { joinDetails } from '@domain/names';
+import { Avatar, ListRow, RatingBadge, Row, Text } from '@ui/shared/components';
+import { t } from '@ui/shared/i18n';
+import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
+import { formatInteger, formatOwnRanking, formatRank } from '../formatters';
+
+type OwnRankingRowProps = { player: PlayerSummary; ownRanking: Ranking['me']; onPress(): void };
+
+/** The user's own row, pinned below the board. */
+export function OwnRankingRow({ player, ownRanking, onPress }: OwnRankingRowProps): ReactNode {
+  const styles = useStyles();
+  const { rank, score } = ownRanking;
+  const subtitle = formatOwnRanking(ownRanking);
+  return (
+    <View style={styles.container}>
+      <ListRow
+        title={t('common.you')}
+        subtitle={subtitle}
+        accessibilityLabel={joinDetails(t('common.you'), formatRank(rank), subtitle)}
+        leading={
+          <Row>
+            {rank !== null && (
+              <Text variant="bodyBold" isTabular isCompact>
+                {formatInteger(rank)}
+              </Text>
+            )}
+            <Avatar player={player} size="sm" />
+          </Row>
+        }
+        trailing={score === null ? undefined : <RatingBadge rating={score} />}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  container: {
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.accentTint,
+  },
+}));

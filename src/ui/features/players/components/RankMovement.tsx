@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Icon, Row, Text } from '@ui/shared/components';
+import { t } from '@ui/shared/i18n';
+import type { ColorName } from '@ui/shared/theme';
+import { formatInteger } from '../formatters';
+
+type RankMovementProps = { movement: number | null; color?: ColorName };
+
+export function RankMovement({ movement, color }: RankMovementProps): ReactNode {
+  if (movement === 0) {
+    return null;
+  }
+  const isDown = movement !== null && movement < 0;
+  const textColor = color ?? (isDown ? 'danger' : 'accent');
+  return (
+    <Row gap="none">
+      {movement !== null && (
+        <Icon name={isDown ? 'menu-down' : 'menu-up'} size="sm" color={textColor} />
+      )}
+      <Text variant="badge" color={textColor} isTabular isCompact>
+        {movement === null ? t('rankings.new') : formatInteger(Math.abs(movement))}
+      </Text>
+    </Row>
+  );
+}

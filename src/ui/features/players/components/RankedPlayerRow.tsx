@@ -1,0 +1,61 @@
+import { memo, type ReactNode } from 'react';
+import type { RankingRow } from '@data/queries/rankings';
+import { joinDetails } from '@domain/names';
+import { OptionalAvatar } from '@ui/features/ratings';
+import { Column, RatingBadge, Row, Text } from '@ui/shared/components';
+import { t } from '@ui/shared/i18n';
+import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
+import { playerSizes } from '@ui/shared/theme/features/players';
+import { formatInteger, formatRowName } from '../formatters';
+import { RankedPlayerLink } from './RankedPlayerLink';
+import { RankMovement } from './RankMovement';
+
+function RankedPlayerRowView({ row, isMe }: { row: RankingRow; isMe: boolean }): ReactNode {
+  const styles = useStyles();
+  const position = row.player?.position;
+  return (
+    <RankedPlayerLink row={row} style={[styles.row, isMe && styles.ownRow]}>
+      <Text variant="bodyBold" align="center" isTabular isCompact style={styles.rank}>
+        {formatInteger(row.rank)}
+      </Text>
+      <OptionalAvatar player={row.player} size="sm" />
+      <Column flex>
+        <Row gap="xs">
+          <Text
+            variant="bodyStrong"
+            color={row.player ? 'text' : 'secondaryText'}
+            numberOfLines={2}
+            flex
+          >
+            {formatRowName(row)}
+          </Text>
+          <RankMovement movement={row.movement} />
+        </Row>
+        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          {joinDetails(
+            position && t(`rankings.shortPositions.${position}`),
+            row.cityName,
+            t('players.ratingCount', { count: row.ratingCount }),
+          )}
+        </Text>
+      </Column>
+      <RatingBadge rating={row.score} />
+    </RankedPlayerLink>
+  );
+}
+
+export const RankedPlayerRow = memo(RankedPlayerRowView);
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  ownRow: { backgroundColor: colors.accentTint },
+  rank: { minWidth: playerSizes.rankColumn, flexShrink: 0 },
+}));

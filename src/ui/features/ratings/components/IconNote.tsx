@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { Icon, type IconName, Row, Text } from '@ui/shared/components';
+
+export function IconNote({ icon, message }: { icon: IconName; message: string }): ReactNode {
+  return (
+    <Row align="flex-start">
+      <Icon name={icon} size="sm" color="secondaryText" />
+      <Text variant="caption" color="secondaryText" flex>
+        {message}
+      </Text>
+    </Row>
+  );
+}

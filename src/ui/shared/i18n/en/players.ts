@@ -1,0 +1,42 @@
+export const players = {
+  rating: 'Rating',
+  global: 'Global',
+  rank: '#{{rank}}',
+  noValue: 'Not yet',
+  rate: 'Rate',
+  rateDisabled: {
+    noSharedFixture: 'You can rate {{name}} once you have played in the same league game.',
+    windowClosed: 'The 14 days to rate your last game with {{name}} are over.',
+  },
+  ratingCount_one: '{{count}} rating',
+  ratingCount_other: '{{count}} ratings',
+  missingRatings_one: '{{count}} more rating to get an average and a rank',
+  missingRatings_other: '{{count}} more ratings to get an average and a rank',
+  rankPending: 'Rank arrives within the hour',
+  totals: {
+    games: 'Games',
+    goals: 'Goals',
+    assists: 'Assists',
+    saves: 'Saves',
+    minutes: 'Minutes',
+  },
+  chart: {
+    title: 'Rating by game',
+    average: 'Average {{value}}',
+    label: 'Rating by game, oldest first: {{values}}',
+  },
+  games: {
+    title: 'Recent games',
+    opponent: 'vs {{name}}',
+    outcomes: { win: 'Won {{score}}', draw: 'Drew {{score}}', loss: 'Lost {{score}}' },
+    emptyTitle: 'No league games yet',
+    emptyMessage: 'Games and their ratings show up here after each result.',
+  },
+  teams: 'Plays for',
+  restrictedTitle: 'For friends only',
+  restrictedMessage: '{{name}} shares ratings, totals and games with friends.',
+  privateTitle: 'This profile is private',
+  privateMessage:
+    'Only friends can see it. If the player is still on Cornerflag, you can send a request.',
+  unnamedPlayer: 'this player',
+} as const;
