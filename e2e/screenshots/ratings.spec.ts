@@ -1,8 +1,9 @@
 import { createUser, getSeededUser } from '../support/api';
 import { createStartedFixture, saveResult } from '../support/ratings';
 import { captureScreen } from '../support/screenshots';
-import { getButton, getText, test } from '../support/test';
+import { getButton, test } from '../support/test';
 
+const COLOGNE_ID = 2886242;
 const LONG_PLAYER_NAME = 'Maximiliano Etchegaray de los Santos Paz';
 const LONG_TEAM_NAME = 'Club Social y Deportivo Veteranos de Punta Carreta';
 
@@ -41,7 +42,7 @@ test('rankings and a profile', async ({ openApp }) => {
 
 test('empty and private states', async ({ openApp }) => {
   const privatePlayer = await createUser('Tom Reid', { visibility: 'friends' });
-  const page = await openApp(await createUser(LONG_PLAYER_NAME, { cityId: 2886242 }), 'me');
+  const page = await openApp(await createUser(LONG_PLAYER_NAME, { cityId: COLOGNE_ID }), 'me');
   await captureScreen(page, 'ratings/me-new');
   await getButton(page, 'Rankings').click();
   await page.getByRole('radio').last().click();

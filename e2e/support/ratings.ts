@@ -1,13 +1,13 @@
 import { createTeam, createUser, getData, type TestUser } from './api';
 import { createLeague, generateFixtures } from './leagues';
 
-type StartedFixture = { fixtureId: string; admin: TestUser; homeTeamId: string };
+type StartedFixture = { fixtureId: string; admin: TestUser };
 
 /** Creates a fixture that kicked off a day ago. The first player of each side is its manager. */
 export async function createStartedFixture(
   sides: Record<string, [TestUser, ...TestUser[]]>,
   { absentPlayers = [] }: { absentPlayers?: TestUser[] } = {},
-): Promise<Omit<StartedFixture, 'homeTeamId'>> {
+): Promise<StartedFixture> {
   const admin = await createUser('Graciela Etchart');
   const league = await createLeague(admin, 'Copa del Cerro', []);
   const teamIds = new Map<TestUser, string>();
@@ -23,7 +23,12 @@ export async function createStartedFixture(
   for (const [player, teamId] of teamIds) {
     if (!absentPlayers.includes(player)) {
       const params = { path: { fixture_id: fixtureId, user_id: player.userId } };
-      await getData(player.api.PUT('/v1/fixtures/{fixture_id}/appearances/{user_id}', { params, body: { teamId } }));
+      await getData(
+        player.api.PUT('/v1/fixtures/{fixture_id}/appearances/{user_id}', {
+          params,
+          body: { teamId },
+        }),
+      );
     }
   }
   return { fixtureId, admin };
@@ -31,5 +36,10 @@ export async function createStartedFixture(
 
 export async function saveResult({ fixtureId, admin }: StartedFixture): Promise<void> {
   const params = { path: { fixture_id: fixtureId } };
-  await getData(admin.api.PUT('/v1/fixtures/{fixture_id}/result', { params, body: { homeGoals: 2, awayGoals: 2 } }));
+  await getData(
+    admin.api.PUT('/v1/fixtures/{fixture_id}/result', {
+      params,
+      body: { homeGoals: 2, awayGoals: 2 },
+    }),
+  );
 }

@@ -11,13 +11,22 @@ test('acceptance 10: rating needs a shared match', async ({ openApp }) => {
   const page = await openApp(await createUser('Sam Okafor'), `players/${stranger.userId}`);
 
   await expect(getButton(page, 'Rate')).toBeDisabled();
-  await expect(getText(page, 'You can rate Leah once you have played in the same league game.')).toBeVisible();
+  await expect(
+    getText(page, 'You can rate Leah once you have played in the same league game.'),
+  ).toBeVisible();
 });
 
 test('a result and ratings by three players lead to a rank', async ({ openApp }) => {
   const ratee = await createUser('Jonas Berg', { cityId: OSLO_ID });
-  const [rater, teammate, opponent] = await Promise.all([createUser('Sam Okafor'), createUser('Tom Reid'), createUser('Idris Bello')]);
-  const fixture = await createStartedFixture({ 'Cerro Norte': [teammate, ratee], 'La Teja': [opponent, rater] });
+  const [rater, teammate, opponent] = await Promise.all([
+    createUser('Sam Okafor'),
+    createUser('Tom Reid'),
+    createUser('Idris Bello'),
+  ]);
+  const fixture = await createStartedFixture({
+    'Cerro Norte': [teammate, ratee],
+    'La Teja': [opponent, rater],
+  });
   const page = await openApp(rater);
 
   await saveResult(fixture);
@@ -31,7 +40,9 @@ test('a result and ratings by three players lead to a rank', async ({ openApp })
   await expect(getButton(page, /^Rate the players/)).toBeHidden();
   for (const { api } of [teammate, opponent]) {
     const params = { path: { fixture_id: fixture.fixtureId, ratee_id: ratee.userId } };
-    await getData(api.PUT('/v1/fixtures/{fixture_id}/ratings/{ratee_id}', { params, body: { score: 10 } }));
+    await getData(
+      api.PUT('/v1/fixtures/{fixture_id}/ratings/{ratee_id}', { params, body: { score: 10 } }),
+    );
   }
   // An earlier test may have left a snapshot that is fresh at one of these two times.
   await advanceClock(2 * HOUR_SECONDS);
@@ -45,7 +56,10 @@ test('a result and ratings by three players lead to a rank', async ({ openApp })
 
 test('scores picked offline survive a restart and are sent later', async ({ openApp }) => {
   const [rater, ratee] = await Promise.all([createUser('Sam Okafor'), createUser('Tom Reid')]);
-  const fixture = await createStartedFixture({ 'Cerro Norte': [rater], 'La Teja': [ratee] }, { absentPlayers: [rater] });
+  const fixture = await createStartedFixture(
+    { 'Cerro Norte': [rater], 'La Teja': [ratee] },
+    { absentPlayers: [rater] },
+  );
   await saveResult(fixture);
   const page = await openApp(rater, `fixtures/${fixture.fixtureId}/rate`);
   await getButton(page, 'I played').click();

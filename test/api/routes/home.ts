@@ -6,6 +6,8 @@ export function registerHomeRoutes(router: FakeRouter) {
     hasTeam: false,
     unreadNotificationCount: 0,
     schedule: { featured: null, upcoming: [] },
+    invites: [],
+    unratedFixtures: [],
   };
   router.setHandler('get', '/v1/me/home', () => home);
   return { home };

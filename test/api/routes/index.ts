@@ -11,6 +11,8 @@ import { registerInvitesRoutes } from './invites';
 import { registerLeaguesRoutes } from './leagues';
 import { registerNotificationsRoutes } from './notifications';
 import { registerPlayerSearchRoutes } from './playerSearch';
+import { registerPlayersRoutes } from './players';
+import { registerRatingsRoutes } from './ratings';
 import { registerTeamsRoutes } from './teams';
 import { registerVenuesRoutes } from './venues';
 
@@ -29,6 +31,8 @@ export function registerRoutes(router: FakeRouter) {
     ...registerLeaguesRoutes(router),
     ...registerNotificationsRoutes(router),
     ...registerPlayerSearchRoutes(router),
+    ...registerPlayersRoutes(router),
+    ...registerRatingsRoutes(router),
     ...registerTeamsRoutes(router),
     ...registerVenuesRoutes(router),
   };

@@ -1,5 +1,7 @@
 from cornerflag.core.schemas import ResponseModel
 from cornerflag.events.schemas import AgendaItem
+from cornerflag.invites.schemas import InviteResponse
+from cornerflag.ratings.schemas import UnratedFixture
 
 
 class HomeSchedule(ResponseModel):
@@ -13,3 +15,6 @@ class HomeResponse(ResponseModel):
     has_team: bool
     unread_notification_count: int
     schedule: HomeSchedule
+    # The newest pending invites.
+    invites: list[InviteResponse]
+    unrated_fixtures: list[UnratedFixture]

@@ -6,9 +6,14 @@ from sqlalchemy import select
 
 from cornerflag.access.team_roles import select_team_ids
 from cornerflag.core.database import Transaction
+from cornerflag.core.pagination import PageRequest
 from cornerflag.home.schedule import get_home_schedule
 from cornerflag.home.schemas import HomeResponse
+from cornerflag.invites.queries import list_invites
 from cornerflag.notifications.inbox import select_unread_count
+from cornerflag.ratings.eligibility import list_unrated_fixtures
+
+INVITE_COUNT = 3
 
 
 async def get_home(tx: Transaction, *, user_id: UUID) -> HomeResponse:
@@ -16,8 +21,11 @@ async def get_home(tx: Transaction, *, user_id: UUID) -> HomeResponse:
         select(select_team_ids(user_id).exists(), select_unread_count(user_id).scalar_subquery())
     )
     has_team, unread_notification_count = result.one()
+    invites = await list_invites(tx, user_id=user_id, page=PageRequest(limit=INVITE_COUNT))
     return HomeResponse(
         has_team=has_team,
         unread_notification_count=unread_notification_count,
         schedule=await get_home_schedule(tx, user_id=user_id),
+        invites=invites.items,
+        unrated_fixtures=await list_unrated_fixtures(tx, user_id=user_id),
     )

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, func, select
 
-from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP, select_team_ids
+from cornerflag.access.team_roles import select_team_ids
 from cornerflag.access.visibility import PlayerAccess, get_visible_player
 from cornerflag.core.database import Transaction
 from cornerflag.models.city import City

@@ -1,6 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createFakeApi } from '@test/api/createFakeApi';
 import { buildAgendaBooking, buildEvent } from '@test/factories/events';
+import { buildPlayedFixture, MARSH } from '@test/factories/leagues';
+import { pressButton } from '@test/interactions';
 import { createFakePlatformServices } from '@test/platform';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
@@ -73,4 +75,26 @@ test('opens system settings from the banner after permission is denied', async (
   await userEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
 
   expect(services.localNotifications.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+test('shows an invite to a user without a team', async () => {
+  const api = createFakeApi();
+  api.tables.home.invites.push({ team: MARSH, inviterName: 'Leah Novak' });
+
+  await renderScreen('', { api });
+
+  expect(await screen.findByText('Marsh Athletic')).toBeOnTheScreen();
+});
+
+test('opens the rating screen from an unrated game', async () => {
+  const api = createFakeApi();
+  api.tables.home.unratedFixtures.push({
+    fixture: buildPlayedFixture(),
+    ratingClosesAt: '2027-01-17T18:00:00Z',
+  });
+  await renderScreen('', { api });
+
+  await pressButton('Rate the players, Marsh Athletic 2–1 Bow United');
+
+  expect(await screen.findByRole('heading', { name: 'Rate the players' })).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useHome } from '@data/queries/home';
+import { InviteCard } from '@ui/features/invites';
 import { NotificationPermissionBanner } from '@ui/features/notifications';
+import { UnratedFixtureCard } from '@ui/features/ratings';
 import { QueryView, Screen, ScrollContent, SkeletonDetail } from '@ui/shared/components';
 import { FindTeamSection } from '../components/FindTeamSection';
 import { HomeHeader } from '../components/HomeHeader';
@@ -15,7 +17,13 @@ export function HomeScreen(): ReactNode {
         {home => (
           <ScrollContent onRefresh={homeQuery.refetch}>
             <NotificationPermissionBanner />
+            {home.invites.map(invite => (
+              <InviteCard key={invite.team.id} invite={invite} />
+            ))}
             <NextGameSection home={home} />
+            {home.unratedFixtures.map(item => (
+              <UnratedFixtureCard key={item.fixture.id} {...item} />
+            ))}
             <UpcomingSection home={home} />
             <FindTeamSection home={home} />
           </ScrollContent>

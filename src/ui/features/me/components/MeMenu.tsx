@@ -32,7 +32,7 @@ export function MeMenu(): ReactNode {
             style={[styles.item, hasLargeText && styles.wideItem]}
           >
             <IconTile name={icon} />
-            <Text variant="badge" align="center">
+            <Text variant="small" align="center">
               {t(labelKey)}
             </Text>
           </Pressable>

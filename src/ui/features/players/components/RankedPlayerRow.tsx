@@ -31,7 +31,7 @@ function RankedPlayerRowView({ row, isMe }: { row: RankingRow; isMe: boolean }):
           </Text>
           <RankMovement movement={row.movement} />
         </Row>
-        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+        <Text variant="caption" color="secondaryText">
           {joinDetails(
             position && t(`rankings.shortPositions.${position}`),
             row.cityName,

@@ -1,15 +1,15 @@
-import { Canvas, Circle, DashPathEffect, Group, Line, Path } from '@shopify/react-native-skia';
+import { Canvas, DashPathEffect, Line, Path } from '@shopify/react-native-skia';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TeamSummary } from '@data/api/types';
 import { calculateAxis, createLinearScale, getBandCenter } from '@domain/chartScales';
-import { Card, Column, Crest, Icon, Row, Text } from '@ui/shared/components';
+import { Card, Column, Crest, Icon, RatingBadge, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { sizes, textVariants, useTheme } from '@ui/shared/theme';
 import { playerOpacities, playerSizes } from '@ui/shared/theme/features/players';
 
 const AXIS_INTERVAL_COUNT = 5;
-const BASELINE_Y = playerSizes.chartHeight - playerSizes.chartBottomInset;
+const BASELINE_Y = playerSizes.chartHeight - playerSizes.chartInset;
 
 export type RatedGame = { fixtureId: string; opponent: TeamSummary; rating: number };
 
@@ -47,19 +47,11 @@ function Plot({ width, pointYs, gridYs, averageY }: PlotProps): ReactNode {
         strokeWidth={playerSizes.chartLine}
         strokeJoin="round"
       />
-      {points.map((point, index) => (
-        <Group key={index}>
-          <Circle c={point} r={playerSizes.chartPoint} color={colors.accent} />
-          {index < points.length - 1 && (
-            <Circle c={point} r={playerSizes.chartPointCenter} color={colors.surface} />
-          )}
-        </Group>
-      ))}
     </Canvas>
   );
 }
 
-/** Plots `games`, oldest first, against the all-time average. Labels are native text above the canvas. */
+/** Plots `games`, oldest first, against the all-time average. Labels and points are views above the canvas. */
 export function RatingChart({
   games,
   average,
@@ -74,7 +66,7 @@ export function RatingChart({
     Math.max(average, ...ratings),
     AXIS_INTERVAL_COUNT,
   );
-  const getY = createLinearScale(axis.domain, [BASELINE_Y, playerSizes.chartTopInset]);
+  const getY = createLinearScale(axis.domain, [BASELINE_Y, playerSizes.chartInset]);
   const label = t('players.chart.label', {
     values: ratings.map(rating => rating.toFixed(1)).join(', '),
   });
@@ -114,14 +106,9 @@ export function RatingChart({
           </View>
           {games.map(({ fixtureId, opponent, rating }) => (
             <Column key={fixtureId} align="center" flex style={styles.band}>
-              <Text
-                variant="badge"
-                allowFontScaling={false}
-                isTabular
-                style={[styles.value, { top: getY(rating) - playerSizes.chartLabelOffset }]}
-              >
-                {rating.toFixed(1)}
-              </Text>
+              <View style={[styles.point, { top: getY(rating) - playerSizes.chartPoint / 2 }]}>
+                <RatingBadge rating={rating} isSmall />
+              </View>
               <Crest team={opponent} size="xs" />
             </Column>
           ))}
@@ -135,5 +122,11 @@ const styles = StyleSheet.create({
   chart: { paddingLeft: playerSizes.chartAxis },
   tick: { position: 'absolute', left: 0 },
   band: { paddingTop: playerSizes.chartHeight },
-  value: { position: 'absolute' },
+  point: {
+    position: 'absolute',
+    width: sizes.touchTarget,
+    height: playerSizes.chartPoint,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

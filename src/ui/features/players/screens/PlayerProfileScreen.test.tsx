@@ -25,7 +25,9 @@ test('shows the average and both ranks', async () => {
 });
 
 test('charts the rated games, oldest first', async () => {
-  const recentGames = [8.9, null, 7.2].map((ratingAvg, index) => buildPlayerGame({ fixtureId: `fixture-${index}`, ratingAvg }));
+  const recentGames = [8.9, null, 7.2].map((ratingAvg, index) =>
+    buildPlayerGame({ fixtureId: `fixture-${index}`, ratingAvg }),
+  );
   await renderProfile({ ...RATED_FIELDS, recentGames });
 
   expect(await screen.findByLabelText('Rating by game, oldest first: 7.2, 8.9')).toBeOnTheScreen();

@@ -7,7 +7,15 @@ import { selectOption } from '@test/leagueScreens';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
-const OWN_RANKING = { ratingCount: 20, missingRatingCount: 0, ratingAvg: 8, score: 7.6, rank: 128, movement: 14, topPercent: 9 };
+const OWN_RANKING = {
+  ratingCount: 20,
+  missingRatingCount: 0,
+  ratingAvg: 8,
+  score: 7.6,
+  rank: 128,
+  movement: 14,
+  topPercent: 9,
+};
 
 function renderRankings(ranking: Partial<Ranking>) {
   const api = createFakeApi();
@@ -61,7 +69,8 @@ test('requests the selected city, position and period', async () => {
   const { api } = await renderRankings({});
   api.setHandler('get', '/v1/rankings', ({ query }) => ({
     ...api.tables.ranking,
-    items: String(query) === 'period=last30Days&cityId=2643743&position=FWD' ? [buildRankingRow(1)] : [],
+    items:
+      String(query) === 'period=last30Days&cityId=2643743&position=FWD' ? [buildRankingRow(1)] : [],
   }));
 
   await selectOption('London');

@@ -24,7 +24,7 @@ function RateeScore({ ratee }: { ratee: Ratee }): ReactNode {
         {score}
       </Text>
       <Text variant="small" color="secondaryText" isCompact>
-        {t(`ratings.scores.${score}`)}
+        {t(`ratings.scores.score${score}`)}
       </Text>
     </Column>
   );

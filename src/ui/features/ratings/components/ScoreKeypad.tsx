@@ -46,7 +46,7 @@ export function ScoreKeypad({
               <Pressable
                 key={score}
                 role="radio"
-                label={`${score}, ${t(`ratings.scores.${score}`)}`}
+                label={`${score}, ${t(`ratings.scores.score${score}`)}`}
                 aria-checked={score === ratee.score}
                 onPress={() => onScore(score)}
                 style={[styles.key, score === ratee.score && styles.selectedKey]}

@@ -32,7 +32,12 @@ test('rates both sides with one press per player', async () => {
 
   await screen.findByText('2 ratings sent');
   expect(api.listRequestBodies('put', '/v1/fixtures/{fixture_id}/ratings')).toEqual([
-    { ratings: [{ rateeId: 'user-2', score: 9 }, { rateeId: 'user-3', score: 6 }] },
+    {
+      ratings: [
+        { rateeId: 'user-2', score: 9 },
+        { rateeId: 'user-3', score: 6 },
+      ],
+    },
   ]);
 });
 
@@ -43,7 +48,13 @@ test('starts at the player of the playerId parameter', async () => {
 });
 
 test('undo restores the saved score', async () => {
-  await renderRatePlayers(buildFixtureLineups({}, { entries: [buildLineupEntry('user-2', 'Leah Novak', { myScore: 7 })] }), '?playerId=user-2');
+  await renderRatePlayers(
+    buildFixtureLineups(
+      {},
+      { entries: [buildLineupEntry('user-2', 'Leah Novak', { myScore: 7 })] },
+    ),
+    '?playerId=user-2',
+  );
 
   await selectOption('3, Poor');
   await selectOption('Marsh Athletic');

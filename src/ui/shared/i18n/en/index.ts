@@ -14,6 +14,8 @@ import { leagueAdmin } from './leagueAdmin';
 import { leagues, leaguesErrors } from './leagues';
 import { me } from './me';
 import { notifications } from './notifications';
+import { players } from './players';
+import { rankings } from './rankings';
 import { ratings, ratingsErrors } from './ratings';
 import { safety } from './safety';
 import { scouting, scoutingErrors } from './scouting';
@@ -52,6 +54,8 @@ export const en = {
   leagues,
   me,
   notifications,
+  players,
+  rankings,
   ratings,
   safety,
   scouting,

@@ -1,13 +1,10 @@
 export const playerSizes = {
   chartHeight: 148,
   chartAxis: 18,
-  chartTopInset: 24,
-  chartBottomInset: 8,
+  chartInset: 16,
   chartLine: 2.5,
-  chartPoint: 4.5,
-  chartPointCenter: 2.25,
+  chartPoint: 28,
   chartDash: 4,
-  chartLabelOffset: 22,
   medal: 22,
   rankColumn: 22,
 };
