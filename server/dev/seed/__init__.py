@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from cornerflag.models.user import User
 from cornerflag.runtime import Runtime
+from dev.seed.activities import seed_activities
 from dev.seed.bookings import seed_bookings
 from dev.seed.chat import seed_chat
 from dev.seed.community import seed_community
@@ -29,6 +30,7 @@ async def seed_empty_database(runtime: Runtime) -> None:
         await seed_bookings(tx, community)
         await seed_events(tx, community)
         await seed_ratings(tx, community)
+        await seed_activities(tx, community)
         await seed_chat(tx, community)
         await seed_dream_teams(tx, community)
         await seed_notifications(tx, community)

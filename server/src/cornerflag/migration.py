@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import create_async_engine
 
 from cornerflag.cities.loader import load_cities
 from cornerflag.core.database import build_asyncpg_url
+from cornerflag.pro_players.loader import load_pro_players
 
 
 async def migrate_database(database_url: str) -> None:
@@ -18,3 +19,4 @@ async def migrate_database(database_url: str) -> None:
     await asyncio.to_thread(command.upgrade, config, "head")
     async with create_async_engine(build_asyncpg_url(database_url), poolclass=NullPool).begin() as connection:
         await load_cities(connection)
+        await load_pro_players(connection)

@@ -29,6 +29,7 @@ from cornerflag.notifications.router import router as notifications_router
 from cornerflag.photos.router import router as photos_router
 from cornerflag.player_search.router import router as player_search_router
 from cornerflag.players.router import router as players_router
+from cornerflag.pro_players.router import router as pro_players_router
 from cornerflag.profiles.router import router as profiles_router
 from cornerflag.rankings.router import router as rankings_router
 from cornerflag.ratings.router import router as ratings_router
@@ -36,6 +37,7 @@ from cornerflag.realtime.socket_handlers import register_socket_handlers as regi
 from cornerflag.reminders.router import router as reminders_router
 from cornerflag.reports.router import router as reports_router
 from cornerflag.standings.router import router as standings_router
+from cornerflag.stats.router import router as stats_router
 from cornerflag.team_closure.router import router as team_closure_router
 from cornerflag.teams.router import router as teams_router
 from cornerflag.venue_admin.router import router as venue_admin_router
@@ -65,12 +67,14 @@ API_ROUTERS: list[APIRouter] = [
     photos_router,
     player_search_router,
     players_router,
+    pro_players_router,
     profiles_router,
     rankings_router,
     ratings_router,
     reminders_router,
     reports_router,
     standings_router,
+    stats_router,
     team_closure_router,
     teams_router,
     venue_admin_router,

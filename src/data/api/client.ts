@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import createClient, { type Client } from 'openapi-fetch';
+import type { Credentials } from '@platform/services/tokenStorage';
 import { endSession, useSessionStore } from '../auth/session';
 import { ApiError, OfflineError } from './errors';
 import type { paths } from './schema';
@@ -38,10 +39,20 @@ async function fetchWithTimeout(fetchResponse: Fetch, request: Request): Promise
   }
 }
 
-async function fetchWithSession(fetchResponse: Fetch, request: Request): Promise<Response> {
+/** Pass these to a request that must not use whichever session is current when it is sent. */
+export function buildAuthHeaders({ token }: Credentials): { Authorization: string } {
+  return { Authorization: `Bearer ${token}` };
+}
+
+function getSessionAuthorization(): string | undefined {
   const { credentials } = useSessionStore.getState();
-  if (credentials) {
-    request.headers.set('Authorization', `Bearer ${credentials.token}`);
+  return credentials ? buildAuthHeaders(credentials).Authorization : undefined;
+}
+
+async function fetchWithSession(fetchResponse: Fetch, request: Request): Promise<Response> {
+  const authorization = request.headers.get('Authorization') ?? getSessionAuthorization();
+  if (authorization) {
+    request.headers.set('Authorization', authorization);
   }
   const response = await fetchWithTimeout(fetchResponse, request);
   const serverTime = response.headers.get('X-Server-Time');
@@ -49,11 +60,7 @@ async function fetchWithSession(fetchResponse: Fetch, request: Request): Promise
     recordServerTime(serverTime);
   }
   // A late 401 for an earlier token must not end a newer session.
-  if (
-    response.status === 401 &&
-    credentials &&
-    credentials === useSessionStore.getState().credentials
-  ) {
+  if (response.status === 401 && authorization && authorization === getSessionAuthorization()) {
     await endSession();
   }
   return response;

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { Credentials, TokenStorage } from '@platform/services/tokenStorage';
+import { restoreWrites } from '../offline/writeStore';
 import { clearQueryCache } from '../queries/queryClient';
 
 type SessionState = {
@@ -19,6 +20,7 @@ export async function restoreSession(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
   try {
     useSessionStore.setState({ credentials: await storage.loadCredentials() });
+    await restoreWrites();
   } finally {
     useSessionStore.setState({ isRestored: true });
   }
@@ -30,11 +32,15 @@ export async function startSession({ userId, token }: Credentials): Promise<void
   useSessionStore.setState({ credentials: { userId, token } });
 }
 
-/** Removes the token and the cached data from this device. */
+/** Removes the token and the cached data from this device. Queued writes stay for the user's next sign-in. */
 export async function endSession(): Promise<void> {
   useSessionStore.setState({ credentials: null });
   await tokenStorage.clearCredentials();
   await clearQueryCache();
+}
+
+export function isCurrentSession(credentials: Credentials): boolean {
+  return credentials === useSessionStore.getState().credentials;
 }
 
 export function useCurrentUserId(): string | undefined {

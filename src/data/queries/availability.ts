@@ -1,49 +1,48 @@
-import {
-  MutationObserver,
-  useMutation,
-  type UseMutationOptions,
-  useMutationState,
-} from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import {
   applyAnswer,
-  AVAILABILITY_ANSWERS,
   type AvailabilityAnswer,
   type AvailabilitySummary,
 } from '@domain/availability';
-import { api, unwrapResponse } from '../api/client';
-import { EVENT_RESOURCES, type TeamEvent } from './events';
-import { queryClient } from './queryClient';
+import { ApiError } from '../api/errors';
+import { usePendingWrites } from '../offline/useWrites';
+import { enqueueWrite, flushWriteQueue, storeWrite } from '../offline/writeQueue';
+import { removeWrite, useWriteStore } from '../offline/writeStore';
+import type { TeamEvent } from './events';
 
-export type Availability = AvailabilitySummary & { setAnswer(answer: AvailabilityAnswer): void };
+export type Availability = AvailabilitySummary & {
+  /** True until the server has accepted `myAnswer`. */
+  isPending: boolean;
+  setAnswer(answer: AvailabilityAnswer): void;
+};
 
-function buildAnswerMutation(
-  eventId: string,
-): UseMutationOptions<unknown, Error, AvailabilityAnswer> {
-  const path = { event_id: eventId };
+/** The only way that a screen reads and writes the user's answer. A queued answer shows at once. */
+export function useAvailability(event: TeamEvent): Availability {
+  const { mutate } = useMutation({
+    mutationFn: (answer: AvailabilityAnswer) =>
+      enqueueWrite({ kind: 'setAnswer', targetId: event.id, eventTitle: event.title, answer }),
+  });
+  const pendingAnswer = usePendingWrites(writes => {
+    const write = writes.filter(({ targetId }) => targetId === event.id).at(-1);
+    return write?.kind === 'setAnswer' ? write.answer : null;
+  });
   return {
-    mutationKey: ['availability', eventId],
-    // Quick successive answers reach the server in order.
-    scope: { id: `availability:${eventId}` },
-    mutationFn: answer =>
-      unwrapResponse(
-        api.PUT('/v1/events/{event_id}/availability', { params: { path }, body: { answer } }),
-      ),
-    meta: { invalidates: EVENT_RESOURCES },
+    ...(pendingAnswer ? applyAnswer(event, pendingAnswer) : event),
+    isPending: pendingAnswer !== null,
+    setAnswer: mutate,
   };
 }
 
-/** The only way that a screen reads and writes the user's answer. An answer in flight shows at once. */
-export function useAvailability(event: TeamEvent): Availability {
-  const mutation = buildAnswerMutation(event.id);
-  const { mutate } = useMutation(mutation);
-  const pendingAnswer = useMutationState({
-    filters: { mutationKey: mutation.mutationKey, status: 'pending' },
-    select: ({ state }) => AVAILABILITY_ANSWERS.find(answer => answer === state.variables),
-  }).at(-1);
-  return { ...(pendingAnswer ? applyAnswer(event, pendingAnswer) : event), setAnswer: mutate };
-}
-
-/** Runs the mutation of useAvailability outside React, for a notification's action. */
+/**
+ * Queues the answer of a notification's action and tries to send it. Offline, it stays queued.
+ * Throws ApiError if the server rejects it now, and the caller then tells the user.
+ */
 export async function submitAnswer(eventId: string, answer: AvailabilityAnswer): Promise<void> {
-  await new MutationObserver(queryClient, buildAnswerMutation(eventId)).mutate(answer);
+  const writeId = await storeWrite({ kind: 'setAnswer', targetId: eventId, answer });
+  await flushWriteQueue();
+  const code = useWriteStore.getState().writes.find(write => write.id === writeId)?.errorCode;
+  if (code) {
+    await removeWrite(writeId);
+    throw new ApiError(409, { code, detail: `answer for event ${eventId} was rejected` });
+  }
 }

@@ -1,14 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
-import { api } from '../api/client';
+import { api, buildAuthHeaders } from '../api/client';
 import { endSession, useSessionStore } from '../auth/session';
+import { updateWrites } from '../offline/writeStore';
 import type { Mutation } from './mutation';
 
-/** Signs this device out at once, also offline. A token that could not be revoked expires unused. */
+/**
+ * Signs this device out at once, also offline, and discards the user's queued writes.
+ * A token that could not be revoked expires unused.
+ */
 export async function signOut(): Promise<void> {
-  const headers = { Authorization: `Bearer ${useSessionStore.getState().credentials?.token}` };
-  const revocation = Promise.allSettled([api.POST('/v1/auth/sign-out', { headers })]);
+  const { credentials } = useSessionStore.getState();
+  if (!credentials) {
+    return;
+  }
+  await updateWrites(writes => writes.filter(write => write.userId !== credentials.userId));
   await endSession();
-  await revocation;
+  await Promise.allSettled([
+    api.POST('/v1/auth/sign-out', { headers: buildAuthHeaders(credentials) }),
+  ]);
 }
 
 export function useSignOut(): Mutation {

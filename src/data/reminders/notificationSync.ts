@@ -5,6 +5,7 @@ import type { LocalNotification, LocalNotifications } from '@platform/services/l
 import { api, unwrapResponse } from '../api/client';
 import { ApiError, OfflineError } from '../api/errors';
 import { getServerTime } from '../api/serverTime';
+import { flushWriteQueue } from '../offline/writeQueue';
 import { invalidateResources, queryClient } from '../queries/queryClient';
 import { socket } from '../realtime/socket';
 import { reconcileReminders, showNotificationOnce } from './deviceNotifications';
@@ -65,9 +66,10 @@ async function showMissedNotifications(device: LocalNotifications): Promise<void
   }
 }
 
-/** Reconciles reminders, and shows what was pushed while the app had no connection. */
+/** Sends queued writes, reconciles reminders, and shows what was pushed while the app had no connection. */
 export async function runBackgroundSync(services: SyncServices): Promise<void> {
   try {
+    await flushWriteQueue();
     await reconcileReminders(services.localNotifications);
     await showMissedNotifications(services.localNotifications);
   } catch (error) {

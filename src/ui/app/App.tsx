@@ -2,6 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import type { ReactNode } from 'react';
 import { persistOptions, queryClient } from '@data/queries/queryClient';
 import type { PlatformServices } from '@platform/services';
+import { RejectedWriteNotice } from '@ui/features/offline';
 import { AppEffects } from './AppEffects';
 import { AppProviders } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -18,6 +19,7 @@ export function App({ services, launchUrl }: AppProps): ReactNode {
       <AppProviders services={services}>
         <AppEffects />
         <RootNavigator launchUrl={launchUrl} />
+        <RejectedWriteNotice />
       </AppProviders>
     </PersistQueryClientProvider>
   );

@@ -1,5 +1,6 @@
 import type { FakeRouter } from '../FakeRouter';
 import { registerAccountRoutes } from './account';
+import { registerActivitiesRoutes } from './activities';
 import { registerBookingsRoutes } from './bookings';
 import { registerChatRoutes } from './chat';
 import { registerDreamTeamsRoutes } from './dreamTeams';
@@ -13,6 +14,7 @@ import { registerNotificationsRoutes } from './notifications';
 import { registerPlayerSearchRoutes } from './playerSearch';
 import { registerPlayersRoutes } from './players';
 import { registerRatingsRoutes } from './ratings';
+import { registerStatsRoutes } from './stats';
 import { registerTeamsRoutes } from './teams';
 import { registerVenuesRoutes } from './venues';
 
@@ -20,6 +22,7 @@ import { registerVenuesRoutes } from './venues';
 export function registerRoutes(router: FakeRouter) {
   return {
     ...registerAccountRoutes(router),
+    ...registerActivitiesRoutes(router),
     ...registerBookingsRoutes(router),
     ...registerChatRoutes(router),
     ...registerDreamTeamsRoutes(router),
@@ -33,6 +36,7 @@ export function registerRoutes(router: FakeRouter) {
     ...registerPlayerSearchRoutes(router),
     ...registerPlayersRoutes(router),
     ...registerRatingsRoutes(router),
+    ...registerStatsRoutes(router),
     ...registerTeamsRoutes(router),
     ...registerVenuesRoutes(router),
   };

@@ -1,22 +1,27 @@
-"""Saves and lists a player's activities."""
+"""Saves and deletes a player's activities."""
 
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from cornerflag.activities.errors import DuplicateActivityError
-from cornerflag.activities.schemas import ActivityRequest, ActivityResponse
+from cornerflag.access.visibility import select_friend_ids
+from cornerflag.activities.errors import ActivityDeletedError, DuplicateActivityError, FutureDateError
+from cornerflag.activities.schemas import ActivityRequest
 from cornerflag.appearances.service import ensure_own_appearance
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError, NotFoundError
-from cornerflag.core.pagination import Page, PageRequest, fetch_page
-from cornerflag.models.activity import Activity, ActivityType
+from cornerflag.models.activity import Activity, ActivityTombstone, ActivityType
 from cornerflag.models.fixture import Fixture
 
 # The phone's date can be this far ahead of UTC.
 MAX_UTC_OFFSET = timedelta(hours=14)
+
+
+async def publish_activity_change(tx: Transaction, *, user_id: UUID) -> None:
+    tx.publish_user_change([user_id], "activities", "stats", "players")
+    tx.publish_user_change(await tx.session.scalars(select_friend_ids(user_id)), "home")
 
 
 async def link_fixture(tx: Transaction, *, activity_id: UUID, fixture_id: UUID, user_id: UUID) -> None:
@@ -37,11 +42,11 @@ async def save_activity(tx: Transaction, *, activity_id: UUID, user_id: UUID, re
     """Create or replace an activity.
 
     Raises InvalidInputError, DuplicateActivityError, NotFoundError for another user's activity_id,
-    or an error of ensure_own_appearance.
+    FutureDateError, ActivityDeletedError, or an error of ensure_own_appearance.
     """
     latest_date = (tx.now + MAX_UTC_OFFSET).date()
     if request.date > latest_date:
-        raise InvalidInputError("date", f"date must not be after {latest_date}, got {request.date}")
+        raise FutureDateError("date", f"date must not be after {latest_date}, got {request.date}")
     if request.fixture_id:
         if request.type != ActivityType.MATCH:
             raise InvalidInputError("fixtureId", f"fixtureId requires type match, got {request.type}")
@@ -55,17 +60,20 @@ async def save_activity(tx: Transaction, *, activity_id: UUID, user_id: UUID, re
     )
     if activity is None:
         raise NotFoundError(f"caller has no activity {activity_id}")
-    tx.publish_user_change([user_id], "activities", "stats", "players")
+    # Checked after the insert, which waits for a concurrent deletion to commit.
+    if await tx.session.get(ActivityTombstone, activity_id):
+        raise ActivityDeletedError(f"activity {activity_id} was deleted")
+    await publish_activity_change(tx, user_id=user_id)
     return activity
 
 
-async def list_activities(tx: Transaction, *, user_id: UUID, page: PageRequest) -> Page[ActivityResponse]:
-    """List the user's activities, newest first."""
-    rows, next_cursor = await fetch_page(
-        tx.session,
-        select(Activity).where(Activity.user_id == user_id),
-        order_by=[Activity.date, Activity.created_at, Activity.id],
-        page=page,
-        descending=True,
+async def delete_activity(tx: Transaction, *, activity_id: UUID, user_id: UUID) -> None:
+    """Delete the activity, but not its appearance. Raises NotFoundError unless it is the user's or already deleted."""
+    deleted_id = await tx.session.scalar(
+        delete(Activity).where(Activity.id == activity_id, Activity.user_id == user_id).returning(Activity.id)
     )
-    return Page(items=[ActivityResponse.model_validate(activity) for (activity,) in rows], next_cursor=next_cursor)
+    if deleted_id:
+        tx.session.add(ActivityTombstone(activity_id=deleted_id))
+        await publish_activity_change(tx, user_id=user_id)
+    elif await tx.session.get(ActivityTombstone, activity_id) is None:
+        raise NotFoundError(f"caller has no activity {activity_id}")

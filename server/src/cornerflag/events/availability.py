@@ -26,7 +26,11 @@ async def lock_answerable_event(tx: Transaction, *, event: TeamEvent) -> None:
 
 
 async def set_availability(tx: Transaction, *, event: TeamEvent, user_id: UUID, answer: AvailabilityAnswer) -> None:
-    """Store the answer and derive the user's reminders. Raises AvailabilityLockedError."""
+    """Store the answer and derive the user's reminders. Raises AvailabilityLockedError for a change."""
+    stored = await tx.session.get(Availability, (event.id, user_id))
+    # A client that lost the response repeats the request, possibly after the event has started.
+    if stored and stored.answer == answer:
+        return
     await lock_answerable_event(tx, event=event)
     await tx.session.execute(
         insert(Availability)

@@ -37,3 +37,11 @@ class Activity(Base):
     fixture_id: Mapped[UUID | None] = mapped_column(ForeignKey("fixtures.id", ondelete="SET NULL"))
     note: Mapped[str | None]
     created_at: Mapped[datetime.datetime]
+
+
+class ActivityTombstone(Base):
+    """The id of a deleted activity. It stops a delayed or repeated save from restoring the activity."""
+
+    __tablename__ = "activity_tombstones"
+
+    activity_id: Mapped[UUID] = mapped_column(primary_key=True)

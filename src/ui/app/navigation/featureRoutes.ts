@@ -1,4 +1,5 @@
 import { accountRoutes } from '@ui/features/account';
+import { activitiesRoutes } from '@ui/features/activities';
 import { authRoutes } from '@ui/features/auth';
 import { chatRoutes } from '@ui/features/chat';
 import { eventsRoutes } from '@ui/features/events';
@@ -20,6 +21,7 @@ import type { RouteTable } from '@ui/shared/navigation/types';
 
 export const featureRoutes: RouteTable<FeatureRouteParams> = {
   ...accountRoutes,
+  ...activitiesRoutes,
   ...authRoutes,
   ...chatRoutes,
   ...eventsRoutes,

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ComponentRef, type ReactNode, useRef } from 'react';
-import { PixelRatio, Platform, View } from 'react-native';
+import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { usePlatform } from '../hooks/usePlatform';
 import { t } from '../i18n';
@@ -16,14 +16,39 @@ type ShareImageSheetProps = SheetStateProps & {
   fileName: string;
   /** Width divided by height. Without it, the image is as tall as its content. */
   aspectRatio?: number;
+  /** Lays the card out at this width on every phone, and scales it to the preview and the image. Needs aspectRatio. */
+  layoutWidth?: number;
   /** The card to capture. It needs an opaque background and square corners. */
   children: ReactNode;
 };
+
+type ScaledBoxProps = { layoutWidth: number; aspectRatio: number; children: ReactNode };
+
+/** Lays its children out at layoutWidth, and scales them to its own width. */
+function ScaledBox({ layoutWidth, aspectRatio, children }: ScaledBoxProps): ReactNode {
+  const [scale, setScale] = useState(1);
+  return (
+    <View
+      style={[styles.clipped, { aspectRatio }]}
+      onLayout={event => setScale(event.nativeEvent.layout.width / layoutWidth)}
+    >
+      <View
+        style={[
+          styles.scaled,
+          { width: layoutWidth, height: layoutWidth / aspectRatio, transform: [{ scale }] },
+        ]}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
 
 /** Previews a card, and shares it as a PNG that is 1080 pixels wide. */
 export function ShareImageSheet({
   fileName,
   aspectRatio,
+  layoutWidth,
   children,
   ...sheet
 }: ShareImageSheetProps): ReactNode {
@@ -47,18 +72,39 @@ export function ShareImageSheet({
     meta: { hasInlineError: true },
   });
 
+  const scaledCard = layoutWidth && aspectRatio && (
+    <ScaledBox layoutWidth={layoutWidth} aspectRatio={aspectRatio}>
+      {children}
+    </ScaledBox>
+  );
   return (
     <Sheet {...sheet}>
-      <View
-        ref={cardRef}
-        collapsable={false}
-        style={{ aspectRatio }}
-        onLayout={({ nativeEvent: { layout } }) => {
-          measuredAspectRatio.current = layout.width / layout.height;
-        }}
-      >
-        {children}
-      </View>
+      {scaledCard ? (
+        <>
+          {scaledCard}
+          {/* This copy is as many pixels wide as the image, so the capture is not enlarged. */}
+          <View aria-hidden style={styles.offscreen}>
+            <View
+              ref={cardRef}
+              collapsable={false}
+              style={{ width: IMAGE_WIDTH_PIXELS / PixelRatio.get() }}
+            >
+              {scaledCard}
+            </View>
+          </View>
+        </>
+      ) : (
+        <View
+          ref={cardRef}
+          collapsable={false}
+          style={{ aspectRatio }}
+          onLayout={({ nativeEvent: { layout } }) => {
+            measuredAspectRatio.current = layout.width / layout.height;
+          }}
+        >
+          {children}
+        </View>
+      )}
       {shareImage.error && <ErrorBanner message={getErrorMessage(shareImage.error)} />}
       <Button
         label={t('common.share')}
@@ -69,3 +115,9 @@ export function ShareImageSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  clipped: { overflow: 'hidden' },
+  scaled: { position: 'absolute', transformOrigin: 'top left' },
+  offscreen: { position: 'absolute', right: '100%', bottom: 0 },
+});

@@ -12,6 +12,11 @@ def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
+        "activity_tombstones",
+        sa.Column("activity_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("activity_id", name=op.f("pk_activity_tombstones")),
+    )
+    op.create_table(
         "cities",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -76,6 +81,27 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("content", sa.LargeBinary(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_table(
+        "pro_players",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(collation="C"), nullable=False),
+        sa.Column("team_name", sa.Text(), nullable=False),
+        sa.Column("competition", sa.Text(), nullable=False),
+        sa.Column("season", sa.Text(), nullable=False),
+        sa.Column(
+            "position",
+            sa.Enum("GK", "DEF", "MID", "FWD", name="position", native_enum=False, create_constraint=True, length=32),
+            nullable=False,
+        ),
+        sa.Column("matches", sa.Integer(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("goals", sa.Integer(), nullable=False),
+        sa.Column("assists", sa.Integer(), nullable=False),
+        sa.Column("saves", sa.Integer(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pro_players")),
+        sa.UniqueConstraint("name", name=op.f("uq_pro_players_name")),
     )
     op.create_table(
         "ranking_entries",

@@ -16,17 +16,25 @@ const ANSWER_TONES = { yes: 'accent', no: 'neutral', maybe: 'neutral', none: 'wa
 
 function EventRow({ event }: { event: TeamEvent }): ReactNode {
   const navigation = useAppNavigation();
-  const answer = useAvailability(event).myAnswer ?? 'none';
+  const { myAnswer, isPending } = useAvailability(event);
+  const answer = myAnswer ?? 'none';
   return (
     <ListRow
       icon={EVENT_TYPE_ICONS[event.type]}
       title={event.title}
-      subtitle={formatZonedDateTime(event.startsAt, event.timezone)}
+      subtitle={joinDetails(
+        formatZonedDateTime(event.startsAt, event.timezone),
+        isPending && t('offline.waiting'),
+      )}
       trailing={
         event.isAvailabilityLocked ? (
           <EventBadge event={event} />
         ) : (
-          <Badge label={t(`events.myAnswers.${answer}`)} tone={ANSWER_TONES[answer]} />
+          <Badge
+            label={t(`events.myAnswers.${answer}`)}
+            tone={ANSWER_TONES[answer]}
+            icon={isPending ? 'clock-outline' : undefined}
+          />
         )
       }
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}

@@ -66,7 +66,13 @@ export function AvailabilityButtons({
               { backgroundColor: colors[background] },
             ]}
           >
-            {isSelected && <Icon name="check-bold" size="xs" color={foreground} />}
+            {isSelected && (
+              <Icon
+                name={availability.isPending ? 'clock-outline' : 'check-bold'}
+                size="xs"
+                color={foreground}
+              />
+            )}
             <Text
               variant={isNarrow && !isOnHero ? 'captionStrong' : 'bodyBold'}
               color={foreground}

@@ -7,6 +7,7 @@ import { t } from '@ui/shared/i18n';
 import { useIsAvailabilityLocked } from '../hooks/useIsAvailabilityLocked';
 import { AvailabilityBar } from './AvailabilityBar';
 import { AvailabilityButtons } from './AvailabilityButtons';
+import { PendingAnswerNote } from './PendingAnswerNote';
 
 /** The answer buttons with the team's counts, or the attendance once answers are locked. */
 export function AvailabilityPanel({ event }: { event: TeamEvent }): ReactNode {
@@ -36,9 +37,13 @@ export function AvailabilityPanel({ event }: { event: TeamEvent }): ReactNode {
     <Column gap="sm">
       {!isLocked && <AvailabilityButtons availability={availability} />}
       <AvailabilityBar summary={availability} />
-      <Text variant="caption" color="secondaryText">
-        {isLocked ? joinDetails(attendance, t('events.availability.locked')) : replyStatus}
-      </Text>
+      {availability.isPending ? (
+        <PendingAnswerNote />
+      ) : (
+        <Text variant="caption" color="secondaryText">
+          {isLocked ? joinDetails(attendance, t('events.availability.locked')) : replyStatus}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -11,6 +11,7 @@ import { formatTimezoneLabel } from '../formatTimezoneLabel';
 import { useIsAvailabilityLocked } from '../hooks/useIsAvailabilityLocked';
 import { AvailabilityButtons } from './AvailabilityButtons';
 import { EventBadge } from './EventBadge';
+import { PendingAnswerNote } from './PendingAnswerNote';
 import { ReminderBadge } from './ReminderBadge';
 
 function TeamColumn({ team }: { team: TeamSummary }): ReactNode {
@@ -143,6 +144,7 @@ export function EventHero({ event, label, onPress }: EventHeroProps): ReactNode 
       ) : (
         <AvailabilityButtons availability={availability} isOnHero />
       )}
+      {availability.isPending && <PendingAnswerNote isOnHero />}
     </HeroCard>
   );
 }

@@ -1,5 +1,51 @@
-export const activities = {};
+export const activities = {
+  title: 'My activities',
+  log: 'Log activity',
+  edit: 'Edit activity',
+  emptyTitle: 'Nothing logged yet',
+  emptyMessage:
+    'Log your matches and training, even without a signal, and watch your numbers grow.',
+  types: { match: 'Match', training: 'Training' },
+  minuteCount: '{{count}} min',
+  fixture: '{{homeTeamName}} v {{awayTeamName}}',
+  result: '{{homeTeamName}} {{homeGoals}}–{{awayGoals}} {{awayTeamName}}',
+  form: {
+    date: 'Date',
+    fixture: 'Fixture (optional)',
+    noFixture: 'Not a league game',
+    noRecentFixtures: 'League games from the last 30 days that you haven’t logged show up here.',
+    fixturesUnavailable: 'Your fixtures didn’t load. You can link one later.',
+    note: 'Note (optional)',
+    notePlaceholder: 'How did it go?',
+    noteHint: 'Only you can see this.',
+  },
+  saved: 'Activity saved',
+  savedOffline: "Saved on this phone. It will send when you're back online.",
+  delete: {
+    action: 'Delete activity',
+    title: 'Delete this activity?',
+    message: 'It will no longer count in your stats. This can’t be undone.',
+    done: 'Activity deleted',
+  },
+  friends: {
+    title: 'Friends',
+    trained: '{{name}} trained',
+    played: '{{name}} played a match',
+    goals_one: '{{name}} scored',
+    goals_other: '{{name}} scored {{count}} goals',
+    twoGoals: '{{name}} scored twice',
+    threeGoals: '{{name}} scored a hat-trick',
+    assists_one: '{{name}} set up a goal',
+    assists_other: '{{name}} set up {{count}} goals',
+    saves_one: '{{name}} made a save',
+    saves_other: '{{name}} made {{count}} saves',
+    today: 'today',
+    yesterday: 'yesterday',
+  },
+} as const;
 
 export const activitiesErrors = {
+  activity_deleted: 'This activity has already been deleted.',
   duplicate_activity: "You've already logged that game.",
-};
+  future_date: 'That day hasn’t happened yet. Pick today or earlier.',
+} as const;

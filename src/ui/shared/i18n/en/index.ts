@@ -14,11 +14,13 @@ import { leagueAdmin } from './leagueAdmin';
 import { leagues, leaguesErrors } from './leagues';
 import { me } from './me';
 import { notifications } from './notifications';
+import { offline } from './offline';
 import { players } from './players';
 import { rankings } from './rankings';
 import { ratings, ratingsErrors } from './ratings';
 import { safety } from './safety';
 import { scouting, scoutingErrors } from './scouting';
+import { stats } from './stats';
 import { teams, teamsErrors } from './teams';
 import { venueAdmin, venueAdminErrors } from './venueAdmin';
 
@@ -54,11 +56,13 @@ export const en = {
   leagues,
   me,
   notifications,
+  offline,
   players,
   rankings,
   ratings,
   safety,
   scouting,
+  stats,
   teams,
   venueAdmin,
   errors,

@@ -1,4 +1,5 @@
 import type { AccountRouteParams } from './account';
+import type { ActivitiesRouteParams } from './activities';
 import type { AuthRouteParams } from './auth';
 import type { ChatRouteParams } from './chat';
 import type { EventsRouteParams } from './events';
@@ -17,6 +18,7 @@ import type { TeamsRouteParams } from './teams';
 import type { VenueAdminRouteParams } from './venueAdmin';
 
 export type FeatureRouteParams = AccountRouteParams &
+  ActivitiesRouteParams &
   AuthRouteParams &
   ChatRouteParams &
   EventsRouteParams &

@@ -1,4 +1,3 @@
 export type StatsRouteParams = {
   Stats: undefined;
-  LogActivity: undefined;
 };

@@ -1,0 +1,153 @@
+import type { ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useIsOnline } from '@data/offline/connectivity';
+import { type Activity, useDeleteActivity, useSaveActivity } from '@data/queries/activities';
+import { getDeviceCalendarDate } from '@domain/dates';
+import {
+  ConfirmRow,
+  DateField,
+  FormScreen,
+  FormTextField,
+  ListGroup,
+  SegmentedControl,
+  showToast,
+  StepperRow,
+} from '@ui/shared/components';
+import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
+import { useServerTime } from '@ui/shared/hooks/useServerTime';
+import { t } from '@ui/shared/i18n';
+import { useGoBack } from '@ui/shared/navigation/useAppNavigation';
+import { METRIC_ICONS } from '../metrics';
+import { FixtureField } from './FixtureField';
+
+const MAX_NOTE_LENGTH = 200;
+const TYPE_OPTIONS = (['match', 'training'] as const).map(value => ({
+  value,
+  label: t(`activities.types.${value}`),
+}));
+const STEPPERS = [
+  { name: 'minutes', min: 1, max: 180, step: 5 },
+  { name: 'goals', min: 0, max: 99 },
+  { name: 'assists', min: 0, max: 99 },
+  { name: 'saves', min: 0, max: 99 },
+] as const;
+
+type ActivityValues = Activity & { note: string };
+
+/** Each control admits only valid values, so the form needs no schema. */
+export function ActivityForm({
+  activity,
+  isNew,
+}: {
+  activity: Activity;
+  isNew?: boolean;
+}): ReactNode {
+  const goBack = useGoBack();
+  const isOnline = useIsOnline();
+  const today = getDeviceCalendarDate(useServerTime());
+  const saveActivity = useSaveActivity();
+  const deleteActivity = useDeleteActivity();
+  const form = useForm<ActivityValues>({
+    defaultValues: { ...activity, note: activity.note ?? '' },
+  });
+  const { control } = form;
+  const isMatch = useWatch({ control, name: 'type' }) === 'match';
+
+  const submitForm = useFormSubmit(form, async values => {
+    const fixture = isMatch ? values.fixture : null;
+    const note = values.note.trim() || null;
+    await saveActivity.mutateAsync({ ...values, fixture, fixtureId: fixture?.id ?? null, note });
+    showToast(t(isOnline ? 'activities.saved' : 'activities.savedOffline'));
+    goBack();
+  });
+  // As a submission, this leaves the screen without the question about unsaved changes.
+  const submitDeletion = useFormSubmit(form, async () => {
+    await deleteActivity.mutateAsync(activity);
+    showToast(t('activities.delete.done'));
+    goBack();
+  });
+
+  return (
+    <FormScreen
+      title={t(isNew ? 'activities.log' : 'activities.edit')}
+      form={form}
+      onSubmit={submitForm}
+    >
+      <Controller
+        control={control}
+        name="type"
+        render={({ field }) => (
+          <SegmentedControl options={TYPE_OPTIONS} value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="date"
+        render={({ field }) => (
+          <DateField
+            label={t('activities.form.date')}
+            value={field.value}
+            onChange={field.onChange}
+            maxDate={today}
+          />
+        )}
+      />
+      {isMatch && (
+        <Controller
+          control={control}
+          name="fixture"
+          render={({ field }) => (
+            <FixtureField
+              activityId={activity.id}
+              value={field.value}
+              onChange={fixture => {
+                field.onChange(fixture);
+                if (fixture) {
+                  form.setValue('date', fixture.date);
+                }
+              }}
+            />
+          )}
+        />
+      )}
+      <ListGroup>
+        {STEPPERS.map(({ name, ...limits }) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            render={({ field }) => (
+              <StepperRow
+                {...limits}
+                icon={METRIC_ICONS[name]}
+                label={t(`stats.metrics.${name}`)}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        ))}
+      </ListGroup>
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('activities.form.note')}
+        placeholder={t('activities.form.notePlaceholder')}
+        hint={t('activities.form.noteHint')}
+        maxLength={MAX_NOTE_LENGTH}
+        multiline
+      />
+      {!isNew && (
+        <ListGroup>
+          <ConfirmRow
+            icon="trash-can-outline"
+            label={t('activities.delete.action')}
+            title={t('activities.delete.title')}
+            message={t('activities.delete.message')}
+            onConfirm={submitDeletion}
+          />
+        </ListGroup>
+      )}
+    </FormScreen>
+  );
+}

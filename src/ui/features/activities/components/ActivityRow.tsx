@@ -1,0 +1,56 @@
+import { memo, type ReactNode } from 'react';
+import { getServerTime } from '@data/api/serverTime';
+import { usePendingWrites } from '@data/offline/useWrites';
+import type { Activity } from '@data/queries/activities';
+import { formatCalendarDate, getDeviceCalendarDate } from '@domain/dates';
+import { joinDetails } from '@domain/names';
+import { Badge, IconTile, ListRow } from '@ui/shared/components';
+import { t } from '@ui/shared/i18n';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { formatActivityFixture } from '../formatActivityFixture';
+import { formatMetricCount, METRICS } from '../metrics';
+
+function formatDetails(activity: Activity): string {
+  const currentYear = formatCalendarDate(getDeviceCalendarDate(getServerTime()), 'year');
+  const summary = joinDetails(
+    formatCalendarDate(activity.date, activity.date.startsWith(currentYear) ? 'short' : 'full'),
+    t('activities.minuteCount', { count: activity.minutes }),
+  );
+  const counts = METRICS.filter(metric => metric !== 'minutes' && activity[metric] > 0).map(
+    metric => formatMetricCount(metric, activity[metric]),
+  );
+  return counts.length > 0 ? `${summary}\n${joinDetails(...counts)}` : summary;
+}
+
+function ActivityRowView({ activity }: { activity: Activity }): ReactNode {
+  const navigation = useAppNavigation();
+  const isPending = usePendingWrites(writes =>
+    writes.some(write => write.targetId === activity.id),
+  );
+  const title = activity.fixture
+    ? formatActivityFixture(activity.fixture)
+    : t(`activities.types.${activity.type}`);
+  const details = formatDetails(activity);
+  return (
+    <ListRow
+      title={title}
+      subtitle={details}
+      accessibilityLabel={joinDetails(title, details, isPending && t('offline.waiting'))}
+      leading={
+        activity.type === 'match' ? (
+          <IconTile name="soccer" />
+        ) : (
+          <IconTile name="whistle-outline" tone="neutral" />
+        )
+      }
+      trailing={
+        isPending ? (
+          <Badge label={t('offline.waiting')} icon="clock-outline" tone="warning" />
+        ) : undefined
+      }
+      onPress={() => navigation.navigate('EditActivity', { activityId: activity.id })}
+    />
+  );
+}
+
+export const ActivityRow = memo(ActivityRowView);

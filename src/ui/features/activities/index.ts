@@ -1,0 +1,2 @@
+export { formatMetricCount, METRIC_ICONS, METRICS } from './metrics';
+export { activitiesRoutes } from './routes';

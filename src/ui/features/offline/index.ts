@@ -1,0 +1,1 @@
+export { RejectedWriteNotice } from './components/RejectedWriteNotice';

@@ -1,0 +1,147 @@
+import { type ReactNode, useState } from 'react';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  Column,
+  Row,
+  SegmentedControl,
+  SkeletonBlock,
+  Text,
+  TextButton,
+} from '@ui/shared/components';
+import { t } from '@ui/shared/i18n';
+import { getErrorMessage } from '@ui/shared/i18n/formatters';
+import { useTheme } from '@ui/shared/theme';
+import { statsSizes } from '@ui/shared/theme/features/stats';
+import {
+  type Comparison,
+  COMPARISON_KINDS,
+  type ComparisonKind,
+  type ComparisonSide,
+  type ComparisonState,
+} from '../hooks/useComparison';
+import { FriendPickerSheet } from './FriendPickerSheet';
+import { ProPickerSheet } from './ProPickerSheet';
+import { VersusRows } from './VersusRows';
+
+const KIND_OPTIONS = COMPARISON_KINDS.map(value => ({
+  value,
+  label: t(`stats.compare.kinds.${value}`),
+}));
+
+function SideColumn({ side, ringColor }: { side: ComparisonSide; ringColor: string }): ReactNode {
+  return (
+    <Column gap="xs" flex>
+      <Row justify="center">
+        <Avatar player={side.player} size="lg" ringColor={ringColor} />
+      </Row>
+      <Column>
+        <Text variant="bodyBold" align="center" numberOfLines={2}>
+          {side.name}
+        </Text>
+        <Text variant="caption" color="secondaryText" align="center">
+          {side.details}
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+function ComparisonCard({
+  comparison,
+  onChoose,
+}: {
+  comparison: Comparison;
+  onChoose(): void;
+}): ReactNode {
+  const { colors } = useTheme();
+  const { kind, own, other } = comparison;
+  return (
+    <Card>
+      <Row align="stretch">
+        <SideColumn side={own} ringColor={colors.primary} />
+        <Column justify="center">
+          <Text variant="captionStrong" color="secondaryText">
+            {t('stats.compare.versus')}
+          </Text>
+        </Column>
+        <SideColumn side={other} ringColor={colors.secondSeries} />
+      </Row>
+      <VersusRows comparison={comparison} />
+      <Row>
+        <Text variant="caption" color="secondaryText" flex>
+          {t('stats.per90.note')}
+        </Text>
+        {kind !== 'past' && (
+          <TextButton
+            label={t(`stats.compare.change.${kind}`)}
+            icon="swap-horizontal"
+            onPress={onChoose}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function ComparisonContent({
+  state,
+  onChoose,
+}: {
+  state: ComparisonState;
+  onChoose(): void;
+}): ReactNode {
+  const { kind, comparison, friendQuery } = state;
+  if (comparison) {
+    return <ComparisonCard comparison={comparison} onChoose={onChoose} />;
+  }
+  if (kind === 'past' || (kind === 'friend' && friendQuery.isLoading)) {
+    return <SkeletonBlock height={statsSizes.comparisonSkeleton} />;
+  }
+  return (
+    <Card>
+      {kind === 'friend' && friendQuery.error ? (
+        <Banner
+          icon="sync-alert"
+          tone="neutral"
+          message={getErrorMessage(friendQuery.error)}
+          action={{ label: t('common.tryAgain'), onPress: friendQuery.refetch }}
+        />
+      ) : (
+        <Text color="secondaryText" align="center">
+          {t(`stats.compare.prompts.${kind}`)}
+        </Text>
+      )}
+      <Button label={t(`stats.compare.choose.${kind}`)} variant="secondary" onPress={onChoose} />
+    </Card>
+  );
+}
+
+export function ComparisonSection({ state }: { state: ComparisonState }): ReactNode {
+  const [pickerKind, setPickerKind] = useState<ComparisonKind | null>(null);
+  const closePicker = (): void => setPickerKind(null);
+  const selectKind = (kind: ComparisonKind): void => {
+    state.setKind(kind);
+    if (!state.hasTarget(kind)) {
+      setPickerKind(kind);
+    }
+  };
+  return (
+    <>
+      <SegmentedControl options={KIND_OPTIONS} value={state.kind} onChange={selectKind} />
+      <ComparisonContent state={state} onChoose={() => setPickerKind(state.kind)} />
+      <FriendPickerSheet
+        isOpen={pickerKind === 'friend'}
+        onClose={closePicker}
+        onSelect={state.setFriend}
+      />
+      <ProPickerSheet
+        isOpen={pickerKind === 'pro'}
+        onClose={closePicker}
+        onSelect={state.setProPlayer}
+      />
+    </>
+  );
+}

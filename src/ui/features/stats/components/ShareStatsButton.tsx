@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import type { StatsPeriod } from '@data/queries/stats';
+import { Button, ShareImageSheet, Text } from '@ui/shared/components';
+import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
+import { t } from '@ui/shared/i18n';
+import { statsSizes } from '@ui/shared/theme/features/stats';
+import type { Comparison } from '../hooks/useComparison';
+import { ShareCard } from './ShareCard';
+
+type ShareStatsButtonProps = { comparison: Comparison | undefined; period: StatsPeriod };
+
+export function ShareStatsButton({ comparison, period }: ShareStatsButtonProps): ReactNode {
+  const sheet = useDisclosure();
+  const canShare = comparison !== undefined && comparison.own.stats.matches > 0;
+  return (
+    <>
+      {canShare ? (
+        <ShareImageSheet
+          title={t('stats.share.title')}
+          fileName="cornerflag-stats"
+          aspectRatio={statsSizes.shareCardAspectRatio}
+          layoutWidth={statsSizes.shareCardWidth}
+          isOpen={sheet.isOpen}
+          onClose={sheet.close}
+        >
+          <ShareCard comparison={comparison} period={period} />
+        </ShareImageSheet>
+      ) : (
+        <Text variant="caption" color="secondaryText" align="center">
+          {t(comparison ? 'stats.share.needsMatch' : 'stats.share.needsComparison')}
+        </Text>
+      )}
+      <Button
+        label={t('common.share')}
+        icon="share-variant"
+        isDisabled={!canShare}
+        onPress={sheet.open}
+      />
+    </>
+  );
+}

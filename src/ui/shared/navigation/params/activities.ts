@@ -1,0 +1,5 @@
+export type ActivitiesRouteParams = {
+  Activities: undefined;
+  LogActivity: undefined;
+  EditActivity: { activityId: string };
+};
