@@ -106,7 +106,7 @@ async def test_moved_game_posts_card(manager, player, team, connect_socket):
 
     message = await socket.receive_event("message:new")
     assert message["text"] == "Kick-off moved to 11:00"
-    assert message["card"] == {"subtitle": "Sun 7 Mar, 11:00 · Friendly · Marsh Athletic", "eventId": event["id"]}
+    assert message["card"] == {"subtitle": "Friendly · Sun 7 Mar, 11:00", "eventId": event["id"]}
 
 
 async def test_cancelled_event_posts_card(manager, team):

@@ -15,11 +15,15 @@ export type Conversation = Schemas['ConversationResponse'];
 export type ConversationDetail = Schemas['ConversationDetailResponse'];
 export type ConversationTarget = { playerId: string } | { teamId: string; otherTeamId: string };
 
+// A socket event updates only part of a cached response, but would mark all of it as fresh.
+const STALE_TIME_MS = 0;
+
 export const conversationListOptions = infiniteQueryOptions({
   queryKey: ['conversations', 'list'],
   queryFn: ({ pageParam: cursor }) =>
     unwrapResponse(api.GET('/v1/conversations', { params: { query: { cursor } } })),
   ...cursorPaging,
+  staleTime: STALE_TIME_MS,
   // Incoming messages update the cached pages in place, which leaves them out of order.
   select: data =>
     flattenPages(data).sort(
@@ -41,6 +45,7 @@ export function useConversation(conversationId: string): UseQueryResult<Conversa
   return useQuery({
     queryKey: getConversationKey(conversationId),
     queryFn: () => unwrapResponse(api.GET('/v1/conversations/{conversation_id}', { params })),
+    staleTime: STALE_TIME_MS,
   });
 }
 

@@ -11,6 +11,7 @@ from cornerflag.chat.cards import EventCard, post_event_cards
 from cornerflag.core.database import Transaction
 from cornerflag.events.change_text import ChangeKind, EventChange
 from cornerflag.models.event import EventType, TeamEvent
+from cornerflag.schedule.columns import EVENT_TITLE, join_event_details
 from cornerflag.schedule.text import format_date_time, format_time
 
 
@@ -28,12 +29,12 @@ def build_card_title(change: EventChange, *, is_game: bool) -> str:
     return f"{title} at {after.location_name}" if has_new_location else title
 
 
-def build_card(changes: Sequence[EventChange], *, game_ids: set[UUID], is_deletion: bool) -> EventCard:
+def build_card(changes: Sequence[EventChange], *, event_title: str, is_game: bool, is_deletion: bool) -> EventCard:
     first, *others = changes
     event = first.after
-    subtitle = f"{format_date_time(event.starts_at, event.timezone)} · {event.title}"
+    subtitle = f"{event_title} · {format_date_time(event.starts_at, event.timezone)}"
     return EventCard(
-        title=build_card_title(first, is_game=event.id in game_ids),
+        title=build_card_title(first, is_game=is_game),
         subtitle=f"{subtitle}, and {len(others)} more" if others else subtitle,
         event_id=None if is_deletion or others else event.id,
     )
@@ -50,10 +51,13 @@ async def post_change_cards(
     if not changes_by_team_id:
         return
     event_ids = [team_changes[0].after.id for team_changes in changes_by_team_id.values()]
-    game_query = select(TeamEvent.id).where(TeamEvent.id.in_(event_ids), TeamEvent.type == EventType.GAME)
-    game_ids = set(await tx.session.scalars(game_query))
-    cards = {
-        team_id: build_card(team_changes, game_ids=game_ids, is_deletion=is_deletion)
-        for team_id, team_changes in changes_by_team_id.items()
-    }
+    # A snapshot's title includes the team's name, which the team's own conversation does not need.
+    statement = join_event_details(select(TeamEvent.team_id, EVENT_TITLE, TeamEvent.type == EventType.GAME))
+    rows = await tx.session.execute(statement.where(TeamEvent.id.in_(event_ids)))
+    details = {team_id: (title, is_game) for team_id, title, is_game in rows}
+    cards = {}
+    for team_id, team_changes in changes_by_team_id.items():
+        # A deleted event has no row.
+        title, is_game = details.get(team_id, (team_changes[0].after.title, False))
+        cards[team_id] = build_card(team_changes, event_title=title, is_game=is_game, is_deletion=is_deletion)
     await post_event_cards(tx, cards_by_team_id=cards)

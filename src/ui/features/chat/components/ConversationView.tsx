@@ -15,6 +15,7 @@ import { avatarSizes } from '@ui/shared/theme';
 import { chatSizes } from '@ui/shared/theme/features/chat';
 import { LeagueToolbar } from './LeagueToolbar';
 import { MessageList } from './MessageList';
+import { TypingIndicator } from './TypingIndicator';
 
 function MessagesSkeleton(): ReactNode {
   return (
@@ -53,6 +54,9 @@ function ConversationContent({ conversation, history }: ConversationContentProps
             title={t('chat.noMessages')}
             message={t(`chat.introductions.${conversation.kind}`)}
           />
+          <Row>
+            <TypingIndicator conversationId={conversation.id} align="center" />
+          </Row>
         </ScrollContent>
       )}
     </>

@@ -7,6 +7,7 @@ import {
   Button,
   Chip,
   Column,
+  Divider,
   Icon,
   Pressable,
   Row,
@@ -94,14 +95,17 @@ function MessageAdminChip({ admins }: Pick<ConversationDetail, 'admins'>): React
 export function LeagueToolbar({ conversation }: { conversation: ConversationDetail }): ReactNode {
   const { pinnedMessage, canPin, admins } = conversation;
   // With the keyboard open, a small phone needs this space for messages.
-  if (useIsKeyboardVisible()) {
+  if (useIsKeyboardVisible() || (canPin && !pinnedMessage)) {
     return null;
   }
   return (
-    <Toolbar>
-      {pinnedMessage && <Announcement message={pinnedMessage} canPin={canPin} />}
-      {!canPin && <MessageAdminChip admins={admins} />}
-    </Toolbar>
+    <>
+      <Toolbar>
+        {pinnedMessage && <Announcement message={pinnedMessage} canPin={canPin} />}
+        {!canPin && <MessageAdminChip admins={admins} />}
+      </Toolbar>
+      <Divider />
+    </>
   );
 }
 

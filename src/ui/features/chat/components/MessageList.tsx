@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useCurrentUserId } from '@data/auth/session';
 import type { ConversationDetail } from '@data/queries/conversations';
@@ -61,12 +61,12 @@ export function MessageList({ conversation, history, messages }: MessageListProp
   const loadOlder = useLoadOlderMessages(conversation.id);
   const [selectedMessage, setSelectedMessage] = useState<ListedMessage | null>(null);
   const lastMessage = messages.at(-1);
-  const scroll = useMessageScroll<ListedMessage>(
-    getLastSequence(history),
-    lastMessage && 'failure' in lastMessage ? lastMessage.id : undefined,
-  );
+  const scroll = useMessageScroll(getLastSequence(history), lastMessage);
   useReadMark(conversation.id, useIsFocused() ? scroll.seenSequence : 0);
 
+  // A row's height depends on the message before it, so the oldest one stays hidden until that has loaded.
+  const hiddenCount = history.hasOlder ? 1 : 0;
+  const rows = useMemo(() => messages.slice(hiddenCount), [messages, hiddenCount]);
   const isOwn = (message: ListedMessage): boolean => message.sender?.id === userId;
   const readSequence = Math.max(
     ...conversation.readMarks.map(mark => (mark.userId === userId ? 0 : mark.sequence)),
@@ -76,7 +76,7 @@ export function MessageList({ conversation, history, messages }: MessageListProp
     <Column flex>
       <FlashList
         ref={scroll.listRef}
-        data={messages}
+        data={rows}
         keyExtractor={message => message.id}
         getItemType={message => (isOwn(message) ? 'own' : 'other')}
         renderItem={({ item, index }) => (
@@ -84,8 +84,9 @@ export function MessageList({ conversation, history, messages }: MessageListProp
             message={item}
             isOwn={isOwn(item)}
             isRead={isOwn(item) && 'sequence' in item && item.sequence <= readSequence}
-            isFirstOfDay={isFirstOfDay(item, messages[index - 1])}
-            isFirstOfGroup={isFirstOfGroup(item, messages[index - 1])}
+            isFirstOfDay={isFirstOfDay(item, messages[hiddenCount + index - 1])}
+            isFirstOfGroup={isFirstOfGroup(item, messages[hiddenCount + index - 1])}
+            isDirect={conversation.kind === 'direct'}
             today={today}
             onOpenMenu={setSelectedMessage}
           />

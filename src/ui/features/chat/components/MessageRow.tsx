@@ -28,6 +28,7 @@ type MessageRowProps = {
   message: ListedMessage;
   isOwn: boolean;
   isRead: boolean;
+  isDirect: boolean;
   isFirstOfDay: boolean;
   isFirstOfGroup: boolean;
   today: string;
@@ -111,6 +112,7 @@ function MessageContent({
   message,
   isOwn,
   isRead,
+  isDirect,
   isFirstOfGroup,
   onOpenMenu,
 }: MessageRowProps): ReactNode {
@@ -136,11 +138,16 @@ function MessageContent({
   }
   return (
     <Row align="flex-start">
-      <View style={styles.avatar}>{isFirstOfGroup && <Avatar player={sender} size="sm" />}</View>
+      {!isDirect && (
+        <View style={styles.avatar}>{isFirstOfGroup && <Avatar player={sender} size="sm" />}</View>
+      )}
       <MessageBubble
         message={message}
         isOwn={false}
-        header={isFirstOfGroup && <SenderName sender={sender} isAdmin={message.isFromAdmin} />}
+        header={
+          isFirstOfGroup &&
+          !isDirect && <SenderName sender={sender} isAdmin={message.isFromAdmin} />
+        }
         onOpenMenu={openMenu}
       />
     </Row>

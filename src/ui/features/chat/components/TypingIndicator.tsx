@@ -14,9 +14,11 @@ function formatTyping([name, otherName, ...remainingNames]: string[]): string {
   return name ? t('chat.typing.single', { name }) : '';
 }
 
-export function TypingIndicator({ conversationId }: { conversationId: string }): ReactNode {
+type TypingIndicatorProps = { conversationId: string; align?: 'center' };
+
+export function TypingIndicator({ conversationId, align }: TypingIndicatorProps): ReactNode {
   return (
-    <Text variant="caption" color="secondaryText" isCompact flex>
+    <Text variant="caption" color="secondaryText" align={align} isCompact flex>
       {formatTyping(useTypingNames(conversationId).map(getFirstName))}
     </Text>
   );

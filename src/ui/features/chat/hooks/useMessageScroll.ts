@@ -1,10 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { chatSizes } from '@ui/shared/theme/features/chat';
+import type { ListedMessage } from '../components/MessageRow';
 
-type MessageScroll<Item> = {
-  listRef: RefObject<FlashListRef<Item> | null>;
+type MessageScroll = {
+  listRef: RefObject<FlashListRef<ListedMessage> | null>;
   isAtEnd: boolean;
   /** The newest message at the time that the list was last at its end. */
   seenSequence: number;
@@ -12,30 +13,37 @@ type MessageScroll<Item> = {
   scrollToEnd(): void;
 };
 
-/** Tracks whether the newest message is on screen, and returns to it when the user sends one. */
-export function useMessageScroll<Item>(
+/** Follows new messages unless the user has scrolled back, and always follows the user's own. */
+export function useMessageScroll(
   lastSequence: number,
-  sendingId: string | undefined,
-): MessageScroll<Item> {
-  const listRef = useRef<FlashListRef<Item>>(null);
+  lastMessage: ListedMessage | undefined,
+): MessageScroll {
+  const listRef = useRef<FlashListRef<ListedMessage>>(null);
+  const lastOffset = useRef(0);
   const [sequenceAtScrollBack, setSequenceAtScrollBack] = useState<number | null>(null);
-  const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd({ animated: false }), []);
+  const isAtEnd = sequenceAtScrollBack === null;
+  const scrollToEnd = (): void => listRef.current?.scrollToEnd({ animated: false });
 
-  useEffect(() => {
-    if (sendingId) {
+  // FlashList's own autoscroll stops once a long message or a burst exceeds its threshold.
+  const followLastMessage = useEffectEvent(() => {
+    if (isAtEnd || (lastMessage && 'failure' in lastMessage)) {
       scrollToEnd();
     }
-  }, [sendingId, scrollToEnd]);
+  });
+  useEffect(() => followLastMessage(), [lastMessage?.id]);
 
   return {
     listRef,
-    isAtEnd: sequenceAtScrollBack === null,
+    isAtEnd,
     seenSequence: sequenceAtScrollBack ?? lastSequence,
     handleScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
       const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-      setSequenceAtScrollBack(
-        distanceToEnd > chatSizes.endThreshold ? (sequenceAtScrollBack ?? lastSequence) : null,
-      );
+      if (distanceToEnd <= chatSizes.endThreshold) {
+        setSequenceAtScrollBack(null);
+      } else if (isAtEnd && contentOffset.y < lastOffset.current) {
+        setSequenceAtScrollBack(lastSequence);
+      }
+      lastOffset.current = contentOffset.y;
     },
     scrollToEnd,
   };
