@@ -46,7 +46,7 @@ test('an older page loads without moving the visible messages', async ({ openApp
   );
   const page = await openApp(player, `chats/${team.id}`);
   await expect(getText(page, 'Message 60.')).toBeInViewport();
-  const olderRoute = new Promise<Route>(resolve => void page.route(/beforeId=/, resolve));
+  const olderRoute = new Promise<Route>(resolve => page.route(/beforeId=/, resolve));
   const anchor = getText(page, 'Message 12.');
 
   await getText(page, 'Message 60.').hover();
