@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Home } from '@data/queries/home';
 import { useMe } from '@data/queries/me';
 import { getFirstName } from '@domain/names';
+import { ChatsButton } from '@ui/features/chat';
 import { IconButton, TabHeader } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -14,11 +15,7 @@ export function HomeHeader({ home }: { home: Home | undefined }): ReactNode {
       title={t('home.greeting', { name })}
       actions={
         <>
-          <IconButton
-            icon="message-text-outline"
-            label={t('home.chats')}
-            onPress={() => navigation.navigate('Chats')}
-          />
+          <ChatsButton />
           <IconButton
             icon="bell-outline"
             label={t('notifications.title')}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type FixtureDetail, useFixture } from '@data/queries/fixtures';
 import { useTopicSubscription } from '@data/realtime/useTopicSubscription';
 import { joinDetails } from '@domain/names';
+import { MessageOpponentRow } from '@ui/features/chat';
 import { EventAvailability } from '@ui/features/events';
 import { FixtureLineupsSection } from '@ui/features/ratings';
 import {
@@ -61,6 +62,7 @@ function FixtureSections({ fixture }: { fixture: FixtureDetail }): ReactNode {
         <FixtureLineupsSection fixtureId={fixture.id} />
       )}
       <FixtureInfo fixture={fixture} />
+      <MessageOpponentRow fixture={fixture} />
       <FixtureComparison fixture={fixture} />
     </>
   );

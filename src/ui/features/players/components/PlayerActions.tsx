@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { PlayerProfile } from '@data/queries/players';
 import { getFirstName } from '@domain/names';
+import { MessageButton } from '@ui/features/chat';
 import { FriendButton } from '@ui/features/friends';
 import { InviteToTeamSheet } from '@ui/features/invites';
 import { IconNote } from '@ui/features/ratings';
@@ -17,6 +18,7 @@ export function PlayerActions({ profile }: { profile: PlayerProfile }): ReactNod
     <Column gap="sm">
       <Row>
         <FriendButton player={profile} />
+        <MessageButton playerId={profile.id} />
       </Row>
       <Row>
         <Button

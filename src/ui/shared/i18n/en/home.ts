@@ -1,6 +1,5 @@
 export const home = {
   greeting: 'Hi, {{name}}',
-  chats: 'Chats',
   upcoming: 'Coming up',
   nextGame: 'Next game',
   nextEvent: 'Next up',
