@@ -37,7 +37,8 @@ test('stats of a player', async ({ openApp }) => {
 });
 
 test('activities of a player', async ({ openApp }) => {
-  const page = await openApp(await getSeededUser('player'), 'activities');
+  const page = await openApp(await getSeededUser('player'), 'stats');
+  await getButton(page, 'Activities').click();
   await getButton(page, 'Log activity').click();
   await getButton(page, /^Fixture/).click();
   await captureScreen(page, 'stats/fixture-picker');
@@ -57,9 +58,7 @@ test('stats of a new goalkeeper with a long name', async ({ openApp }) => {
   const user = await createUser('Maximiliano Wolfeschlegelsteinhausen Jr.', { position: 'GK' });
   const page = await openApp(user, 'stats');
   await captureScreen(page, 'stats/empty');
-  await getButton(page, 'My activities').click();
-  await captureScreen(page, 'stats/history-empty');
-  await getButton(page, 'Back').click();
+  await captureScreen(await openApp(user, 'activities'), 'stats/history-empty');
   await createActivity(user, { saves: 7 });
   await page.getByRole('radio', { name: 'A friend' }).click();
   await captureScreen(page, 'stats/friend-picker-empty');
@@ -91,4 +90,12 @@ test('an answer made offline', async ({ openApp }) => {
   await reconnectToApi(page);
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'offline/rejected');
+});
+
+test("friends' activity on Home", async ({ openApp }) => {
+  const page = await openApp(await getSeededUser('player'));
+  await getButton(page, / \d+ min · /)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'stats/home-friends');
 });

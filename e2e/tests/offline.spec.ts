@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { listActivities, logMatchWithOneGoal } from '../support/activities';
 import { API_URL } from '../support/addresses';
-import { advanceClock, createTeam, createUser, getData } from '../support/api';
+import { advanceClock, createTeam, createUser, getData, PASSWORD } from '../support/api';
 import { createBookableVenue, createHold, payWithTestCard } from '../support/bookings';
 import { createEvent, HOUR_SECONDS } from '../support/events';
 import { createLeague } from '../support/leagues';
@@ -11,6 +11,7 @@ import {
   waitForEmptyWriteQueue,
   waitForStoredCache,
 } from '../support/offline';
+import { fillField } from '../support/onboarding';
 import { expect, getButton, getText, type OpenApp, test } from '../support/test';
 
 const DAY_MS = 24 * HOUR_SECONDS * 1000;
@@ -29,7 +30,7 @@ async function answerThreeTimesOffline(openApp: OpenApp) {
   await expect(getText(page, "Your answer will send when you're back online")).toBeVisible();
   const getStoredAnswer = async () =>
     (await getData(user.api.GET('/v1/events/{event_id}', { params }))).myAnswer;
-  return { page, getStoredAnswer };
+  return { user, page, getStoredAnswer };
 }
 
 /** Resolves when the app has sent an activity. The request gets no response. */
@@ -108,6 +109,20 @@ test('an answer sent after kick-off is rejected, and the user is told', async ({
   expect(await getStoredAnswer()).toBeNull();
 });
 
+test('an answer queued before a 401 is sent after the next sign-in', async ({ openApp }) => {
+  const { user, page } = await answerThreeTimesOffline(openApp);
+  await getData(user.api.POST('/v1/auth/sign-out'));
+  await reconnectToApi(page);
+
+  await fillField(page, 'Email', user.email);
+  await fillField(page, 'Password', PASSWORD);
+  await getButton(page, 'Sign in').click();
+
+  await waitForEmptyWriteQueue(page);
+  await page.goto('/');
+  await expect(page.getByRole('radio', { name: 'Maybe' })).toBeChecked();
+});
+
 test('signing out warns about unsent changes', async ({ openApp }) => {
   const { page } = await answerThreeTimesOffline(openApp);
   await waitForStoredCache(page, 'isProfileComplete');
@@ -136,6 +151,7 @@ test('visited screens open offline 31 days later, with their age', async ({ open
       queryKey: '"standings"',
     },
     { path: '/bookings', expectedText: 'Canalside Arena', queryKey: '["bookings","mine"' },
+    { path: '/me', expectedText: 'Sam Okafor', queryKey: '["players"' },
   ];
   for (const { path, expectedText, queryKey } of screens) {
     await page.goto(path);
@@ -174,5 +190,18 @@ test('a booking attempted offline is not queued', async ({ openApp }) => {
   await getButton(page, '19:00, £54').click();
 
   await expect(getText(page, "You're offline. Try again when you have a signal.")).toBeVisible();
+  expect(await page.evaluate(() => localStorage.getItem('cornerflag.writeQueue'))).toBeNull();
+});
+
+test('a payment attempted offline is not queued', async ({ openApp }) => {
+  const user = await createUser('Sam Okafor');
+  const hold = await createHold(user, await createBookableVenue());
+  const page = await openApp(user, `checkout/${hold.id}`);
+  await getButton(page, /^Pay /).waitFor();
+  await disconnectFromApi(page);
+
+  await getButton(page, /^Pay /).click();
+
+  await expect(getText(page, /^You're offline\./)).toBeVisible();
   expect(await page.evaluate(() => localStorage.getItem('cornerflag.writeQueue'))).toBeNull();
 });

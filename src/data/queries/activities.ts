@@ -15,6 +15,7 @@ import { cursorPaging, flattenPages, type PagedQuery } from './paging';
 
 export type Activity = Schemas['ActivityResponse'];
 export type ActivityFixture = Schemas['ActivityFixture'];
+export type FriendActivity = Schemas['FriendActivity'];
 
 type ActivityWrite = Exclude<Write, { kind: 'setAnswer' }>;
 

@@ -37,8 +37,12 @@ export function useAvailability(event: TeamEvent): Availability {
  * Queues the answer of a notification's action and tries to send it. Offline, it stays queued.
  * Throws ApiError if the server rejects it now, and the caller then tells the user.
  */
-export async function submitAnswer(eventId: string, answer: AvailabilityAnswer): Promise<void> {
-  const writeId = await storeWrite({ kind: 'setAnswer', targetId: eventId, answer });
+export async function submitAnswer(
+  eventId: string,
+  answer: AvailabilityAnswer,
+  eventTitle?: string,
+): Promise<void> {
+  const writeId = await storeWrite({ kind: 'setAnswer', targetId: eventId, eventTitle, answer });
   await flushWriteQueue();
   const code = useWriteStore.getState().writes.find(write => write.id === writeId)?.errorCode;
   if (code) {

@@ -8,6 +8,7 @@ export function registerHomeRoutes(router: FakeRouter) {
     schedule: { featured: null, upcoming: [] },
     invites: [],
     unratedFixtures: [],
+    friendActivities: [],
   };
   router.setHandler('get', '/v1/me/home', () => home);
   return { home };

@@ -1,3 +1,4 @@
+from cornerflag.activities.schemas import FriendActivity
 from cornerflag.core.schemas import ResponseModel
 from cornerflag.events.schemas import AgendaItem
 from cornerflag.invites.schemas import InviteResponse
@@ -18,3 +19,4 @@ class HomeResponse(ResponseModel):
     # The newest pending invites.
     invites: list[InviteResponse]
     unrated_fixtures: list[UnratedFixture]
+    friend_activities: list[FriendActivity]

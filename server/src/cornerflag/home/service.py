@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from cornerflag.access.team_roles import select_team_ids
+from cornerflag.activities.friend_feed import list_friend_activities
 from cornerflag.core.database import Transaction
 from cornerflag.core.pagination import PageRequest
 from cornerflag.home.schedule import get_home_schedule
@@ -28,4 +29,5 @@ async def get_home(tx: Transaction, *, user_id: UUID) -> HomeResponse:
         schedule=await get_home_schedule(tx, user_id=user_id),
         invites=invites.items,
         unrated_fixtures=await list_unrated_fixtures(tx, user_id=user_id),
+        friend_activities=await list_friend_activities(tx, user_id=user_id),
     )

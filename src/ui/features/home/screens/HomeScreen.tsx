@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useHome } from '@data/queries/home';
+import { FriendActivitySection } from '@ui/features/activities';
 import { InviteCard } from '@ui/features/invites';
 import { NotificationPermissionBanner } from '@ui/features/notifications';
 import { UnratedFixtureCard } from '@ui/features/ratings';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactNode {
             ))}
             <UpcomingSection home={home} />
             <FindTeamSection home={home} />
+            <FriendActivitySection activities={home.friendActivities} />
           </ScrollContent>
         )}
       </QueryView>

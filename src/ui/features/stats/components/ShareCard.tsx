@@ -51,7 +51,7 @@ function CardSide({ side, ringColor }: { side: ComparisonSide; ringColor: string
         <Avatar player={side.player} size="lg" ringColor={ringColor} />
       </Row>
       <Column>
-        <CardText variant="bodyBold" color="heroText">
+        <CardText variant="bodyBold" color="heroText" numberOfLines={2}>
           {side.name}
         </CardText>
         <CardText variant="small">{side.details}</CardText>
@@ -72,13 +72,15 @@ export function ShareCard({ comparison, period }: ShareCardProps): ReactNode {
       <CardText
         variant={headline.length > MAX_DISPLAY_HEADLINE_LENGTH ? 'title' : 'display'}
         color="heroText"
-        numberOfLines={2}
+        numberOfLines={3}
       >
         {headline}
       </CardText>
-      <Row gap="xs">
+      <Row gap="xs" align="stretch">
         <CardSide side={comparison.own} ringColor={shareCardColors.ownBar} />
-        <CardText variant="overline">{t('stats.compare.versus')}</CardText>
+        <Column justify="center">
+          <CardText variant="overline">{t('stats.compare.versus')}</CardText>
+        </Column>
         <CardSide side={comparison.other} ringColor={shareCardColors.otherBar} />
       </Row>
       <Column gap="sm">

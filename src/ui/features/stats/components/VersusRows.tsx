@@ -38,15 +38,11 @@ export function VersusRows({ comparison, isOnShareCard }: VersusRowsProps): Reac
         gap="xs"
       >
         <Row>
-          <Text {...valueProps} isTabular>
-            {formatPer90(own.value)}
-          </Text>
+          <Text {...valueProps}>{formatPer90(own.value)}</Text>
           <Text {...labelProps} variant="caption" align="center" flex>
             {t(`stats.per90.${metric}`)}
           </Text>
-          <Text {...valueProps} isTabular>
-            {formatPer90(other.value)}
-          </Text>
+          <Text {...valueProps}>{formatPer90(other.value)}</Text>
         </Row>
         <Row gap="xs">
           <Row justify="flex-end" flex style={[styles.bar, { backgroundColor: track }]}>

@@ -24,7 +24,7 @@ import { sizes } from '@ui/shared/theme';
 import { statsSizes } from '@ui/shared/theme/features/stats';
 import { ComparisonSection } from '../components/ComparisonSection';
 import { MetricChartCard } from '../components/MetricChartCard';
-import { ShareStatsButton } from '../components/ShareStatsButton';
+import { StatsFooter } from '../components/StatsFooter';
 import { StatsSummary } from '../components/StatsSummary';
 import { formatCurrentPeriod } from '../formatPeriod';
 import { useComparison } from '../hooks/useComparison';
@@ -53,33 +53,39 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactNode {
   const statsQuery = useOwnStats(period);
   const comparisonState = useComparison(statsQuery.data, period);
   const pendingCount = new Set(usePendingActivityWrites().map(write => write.targetId)).size;
-  const openHistory = (): void => navigation.navigate('Activities');
   const openForm = (): void => navigation.navigate('LogActivity');
 
-  const actions = (
-    <>
-      <IconButton icon="history" label={t('activities.title')} onPress={openHistory} />
-      <IconButton
-        icon="calendar-range"
-        label={t('stats.changePeriod')}
-        onPress={periodSheet.open}
-      />
-    </>
-  );
   return (
     <Screen
       header={
-        <Header title={t('stats.title')} subtitle={formatCurrentPeriod(period)} actions={actions} />
+        <Header
+          title={t('stats.title')}
+          subtitle={formatCurrentPeriod(period)}
+          actions={
+            <IconButton
+              icon="calendar-range"
+              label={t('stats.changePeriod')}
+              onPress={periodSheet.open}
+            />
+          }
+        />
       }
       footer={
         statsQuery.data?.hasActivities && (
-          <ShareStatsButton comparison={comparisonState.comparison} period={period} />
+          <StatsFooter comparison={comparisonState.comparison} period={period} />
         )
       }
     >
       {pendingCount > 0 && (
         <Toolbar>
-          <Banner icon="clock-outline" message={t('stats.pending', { count: pendingCount })} />
+          <Banner
+            icon="clock-outline"
+            message={t('stats.pending', { count: pendingCount })}
+            action={{
+              label: t('stats.viewPending'),
+              onPress: () => navigation.navigate('Activities'),
+            }}
+          />
         </Toolbar>
       )}
       <QueryView query={statsQuery} skeleton={<StatsSkeleton />}>

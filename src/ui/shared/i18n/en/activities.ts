@@ -30,7 +30,7 @@ export const activities = {
   friends: {
     title: 'Friends',
     trained: '{{name}} trained',
-    played: '{{name}} played a match',
+    played: '{{name}} played',
     goals_one: '{{name}} scored',
     goals_other: '{{name}} scored {{count}} goals',
     twoGoals: '{{name}} scored twice',

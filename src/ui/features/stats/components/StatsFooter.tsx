@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import type { StatsPeriod } from '@data/queries/stats';
-import { Button, ShareImageSheet, Text } from '@ui/shared/components';
+import { Button, Row, ShareImageSheet, Text } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { statsSizes } from '@ui/shared/theme/features/stats';
 import type { Comparison } from '../hooks/useComparison';
 import { ShareCard } from './ShareCard';
 
-type ShareStatsButtonProps = { comparison: Comparison | undefined; period: StatsPeriod };
+type StatsFooterProps = { comparison: Comparison | undefined; period: StatsPeriod };
 
-export function ShareStatsButton({ comparison, period }: ShareStatsButtonProps): ReactNode {
+export function StatsFooter({ comparison, period }: StatsFooterProps): ReactNode {
+  const navigation = useAppNavigation();
   const sheet = useDisclosure();
   const canShare = comparison !== undefined && comparison.own.stats.matches > 0;
   return (
@@ -30,12 +32,22 @@ export function ShareStatsButton({ comparison, period }: ShareStatsButtonProps):
           {t(comparison ? 'stats.share.needsMatch' : 'stats.share.needsComparison')}
         </Text>
       )}
-      <Button
-        label={t('common.share')}
-        icon="share-variant"
-        isDisabled={!canShare}
-        onPress={sheet.open}
-      />
+      <Row>
+        <Button
+          label={t('stats.history')}
+          icon="history"
+          variant="secondary"
+          flex
+          onPress={() => navigation.navigate('Activities')}
+        />
+        <Button
+          label={t('common.share')}
+          icon="share-variant"
+          isDisabled={!canShare}
+          flex
+          onPress={sheet.open}
+        />
+      </Row>
     </>
   );
 }
