@@ -4,8 +4,10 @@ from sqlalchemy import text
 from cornerflag.models.base import Base
 from tests.assertions import get_items, get_json
 from tests.factories.bookings import create_paid_booking, get_booking_status
+from tests.factories.chat import create_message
 from tests.factories.events import create_event, list_reminders
 from tests.factories.friends import create_friendship
+from tests.factories.ratings import put_activity
 from tests.factories.teams import create_team, join_team
 from tests.factories.users import LONDON_ID, sign_up
 from tests.factories.venues import create_pitch, create_venue
@@ -50,6 +52,8 @@ async def test_no_table_keeps_name_or_email(runtime, user, other_user):
     await user.post(f"/teams/{team['id']}/invites", json={"userIds": [other_user.id]})
     await other_user.post(f"/me/invites/{team['id']}/accept")
     await create_event(user, team)
+    await create_message(runtime, user, team["id"], "Quarshie here")
+    get_json(await put_activity(user, note="Quarshie scored"))
 
     get_json(await user.delete("/me"))
 

@@ -8,6 +8,7 @@ from cornerflag.access.team_roles import select_team_ids
 from cornerflag.accounts.sole_roles import list_sole_roles
 from cornerflag.auth.service import revoke_credentials
 from cornerflag.blocks.service import delete_user_blocks
+from cornerflag.chat.editing import erase_user_messages
 from cornerflag.core.database import Transaction
 from cornerflag.friends.service import delete_friendships, match_user
 from cornerflag.invites.service import cancel_pending_memberships
@@ -65,6 +66,7 @@ async def delete_account(tx: Transaction, *, user: User) -> None:
         await end_membership(tx, team_id=team_id, user_id=user.id, actor_id=user.id)
     await cancel_pending_memberships(tx, (Membership.user_id == user.id) | (Membership.invited_by_id == user.id))
     await delete_friendships(tx, match_user(user.id))
+    await erase_user_messages(tx, user_id=user.id)
     await delete_user_blocks(tx, user_id=user.id)
     for model in PERSONAL_MODELS:
         await tx.session.execute(delete(model).where(model.user_id == user.id))

@@ -1,4 +1,4 @@
-"""Collects everything stored about a user, apart from credentials."""
+"""Collects the data that a user entered or received. It holds no credentials."""
 
 from sqlalchemy import select
 
@@ -11,6 +11,7 @@ from cornerflag.models.dream_team import DreamTeam
 from cornerflag.models.event import Availability
 from cornerflag.models.friendship import Block, Friendship
 from cornerflag.models.league import LeagueAdmin
+from cornerflag.models.message import Message
 from cornerflag.models.notification import Notification
 from cornerflag.models.rating import Rating
 from cornerflag.models.report import Report
@@ -31,6 +32,7 @@ OWNER_COLUMNS = (
     Friendship.user_b_id,
     LeagueAdmin.user_id,
     Membership.user_id,
+    Message.sender_id,
     Notification.user_id,
     Rating.rater_id,
     Report.reporter_id,
