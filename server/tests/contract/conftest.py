@@ -4,7 +4,9 @@ import pytest
 
 from tests.assertions import get_json
 from tests.factories.bookings import create_paid_booking
+from tests.factories.chat import create_message
 from tests.factories.events import create_event
+from tests.factories.ratings import put_activity
 from tests.factories.teams import create_team
 from tests.factories.users import LONDON_ID, UserClient
 from tests.factories.venues import create_pitch, create_venue
@@ -44,7 +46,7 @@ async def create_league_resources(owner, team_id):
 
 
 @pytest.fixture
-async def resources(create_user, payment_gateway):
+async def resources(runtime, create_user, payment_gateway):
     owner, member = await create_user("Priya Shah"), await create_user("Leah Novak")
     team = await create_team(owner, members=[member])
     venue = await create_venue(owner)
@@ -53,7 +55,11 @@ async def resources(create_user, payment_gateway):
         "city_id": LONDON_ID,
         "user_id": member.id,
         "player_id": member.id,
+        "ratee_id": member.id,
+        "activity_id": get_json(await put_activity(owner))["id"],
         "team_id": team["id"],
+        "conversation_id": team["id"],
+        "message_id": await create_message(runtime, owner, team["id"]),
         "dream_team_id": get_json(
             await owner.post("/dream-teams", json={"name": "XI", "formation": "4-3-3", "slots": []})
         )["id"],

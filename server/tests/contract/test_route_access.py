@@ -25,6 +25,7 @@ ROUTES_WITHOUT_ROLE = {
     # Pages that any signed-in user may read.
     "GET /v1/cities/{city_id}/venues",
     "GET /v1/fixtures/{fixture_id}",
+    "GET /v1/fixtures/{fixture_id}/lineups",
     "GET /v1/leagues/{league_id}",
     "GET /v1/leagues/{league_id}/admins",
     "GET /v1/leagues/{league_id}/fixtures",
@@ -33,9 +34,18 @@ ROUTES_WITHOUT_ROLE = {
     "GET /v1/leagues/{league_id}/top-scorers",
     "GET /v1/pitches/{pitch_id}/alternatives",
     "GET /v1/pitches/{pitch_id}/slots",
+    "GET /v1/players/{player_id}",
+    "GET /v1/players/{player_id}/match-stats",
     "GET /v1/teams/{team_id}/profile",
     "GET /v1/venues/{venue_id}",
 }
+
+
+def build_valid_body(path_parameters):
+    """Return one body that passes validation in every route whose service checks the role."""
+    activity = {"date": "2027-02-28", "type": "match", "minutes": 90, "goals": 0, "assists": 0, "saves": 0}
+    rating = {"rateeId": path_parameters["ratee_id"], "score": 7}
+    return {**activity, **rating, "ratings": [rating], "teamId": path_parameters["team_id"]}
 
 
 async def test_only_listed_routes_work_without_token(client):
@@ -59,7 +69,7 @@ async def test_only_listed_resource_routes_accept_user_without_role(resources, c
     open_routes = set()
     for method, path in resource_routes:
         url = path.removeprefix("/v1").format(**resources.path_parameters)
-        response = await unrelated_user.request(method, url, json={"teamId": resources.path_parameters["team_id"]})
+        response = await unrelated_user.request(method, url, json=build_valid_body(resources.path_parameters))
         if response.status_code not in (403, 404):
             open_routes.add(f"{method} {path}")
 
