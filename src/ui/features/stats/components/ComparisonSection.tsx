@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import {
-  Avatar,
   Banner,
   Button,
   Card,
-  Column,
   Row,
   SegmentedControl,
   SkeletonBlock,
@@ -13,41 +11,22 @@ import {
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { getErrorMessage } from '@ui/shared/i18n/formatters';
-import { useTheme } from '@ui/shared/theme';
 import { statsSizes } from '@ui/shared/theme/features/stats';
 import {
   type Comparison,
   COMPARISON_KINDS,
   type ComparisonKind,
-  type ComparisonSide,
   type ComparisonState,
 } from '../hooks/useComparison';
 import { FriendPickerSheet } from './FriendPickerSheet';
 import { ProPickerSheet } from './ProPickerSheet';
+import { VersusHeader } from './VersusHeader';
 import { VersusRows } from './VersusRows';
 
 const KIND_OPTIONS = COMPARISON_KINDS.map(value => ({
   value,
   label: t(`stats.compare.kinds.${value}`),
 }));
-
-function SideColumn({ side, ringColor }: { side: ComparisonSide; ringColor: string }): ReactNode {
-  return (
-    <Column gap="xs" flex>
-      <Row justify="center">
-        <Avatar player={side.player} size="lg" ringColor={ringColor} />
-      </Row>
-      <Column>
-        <Text variant="bodyBold" align="center" numberOfLines={2}>
-          {side.name}
-        </Text>
-        <Text variant="caption" color="secondaryText" align="center">
-          {side.details}
-        </Text>
-      </Column>
-    </Column>
-  );
-}
 
 function ComparisonCard({
   comparison,
@@ -56,19 +35,10 @@ function ComparisonCard({
   comparison: Comparison;
   onChoose(): void;
 }): ReactNode {
-  const { colors } = useTheme();
-  const { kind, own, other } = comparison;
+  const { kind } = comparison;
   return (
     <Card>
-      <Row align="stretch">
-        <SideColumn side={own} ringColor={colors.primary} />
-        <Column justify="center">
-          <Text variant="captionStrong" color="secondaryText">
-            {t('stats.compare.versus')}
-          </Text>
-        </Column>
-        <SideColumn side={other} ringColor={colors.secondSeries} />
-      </Row>
+      <VersusHeader comparison={comparison} />
       <VersusRows comparison={comparison} />
       <Row>
         <Text variant="caption" color="secondaryText" flex>

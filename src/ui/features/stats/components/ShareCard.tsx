@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import type { StatsPeriod } from '@data/queries/stats';
 import { buildComparisonRows } from '@domain/comparison';
 import { joinDetails } from '@domain/names';
-import { Avatar, Column, HeroCard, Logo, Row, Text, type TextProps } from '@ui/shared/components';
+import { Column, HeroCard, Logo, Row, Text, type TextProps } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { radius, spacing } from '@ui/shared/theme';
 import { shareCardColors, shareCardFootnote } from '@ui/shared/theme/features/stats';
 import { formatCurrentPeriod, formatPeriodLength } from '../formatPeriod';
-import type { Comparison, ComparisonSide } from '../hooks/useComparison';
+import type { Comparison } from '../hooks/useComparison';
+import { VersusHeader } from './VersusHeader';
 import { VersusRows } from './VersusRows';
 
 // A longer headline does not fit two lines at the display size.
@@ -44,22 +45,6 @@ function CardText(props: TextProps): ReactNode {
   );
 }
 
-function CardSide({ side, ringColor }: { side: ComparisonSide; ringColor: string }): ReactNode {
-  return (
-    <Column gap="xs" flex>
-      <Row justify="center">
-        <Avatar player={side.player} size="lg" ringColor={ringColor} />
-      </Row>
-      <Column>
-        <CardText variant="bodyBold" color="heroText" numberOfLines={2}>
-          {side.name}
-        </CardText>
-        <CardText variant="small">{side.details}</CardText>
-      </Column>
-    </Column>
-  );
-}
-
 /** The comparison as an image to post. It fills a box of statsSizes.shareCardWidth. */
 export function ShareCard({ comparison, period }: ShareCardProps): ReactNode {
   const headline = formatHeadline({ comparison, period });
@@ -76,13 +61,7 @@ export function ShareCard({ comparison, period }: ShareCardProps): ReactNode {
       >
         {headline}
       </CardText>
-      <Row gap="xs" align="stretch">
-        <CardSide side={comparison.own} ringColor={shareCardColors.ownBar} />
-        <Column justify="center">
-          <CardText variant="overline">{t('stats.compare.versus')}</CardText>
-        </Column>
-        <CardSide side={comparison.other} ringColor={shareCardColors.otherBar} />
-      </Row>
+      <VersusHeader comparison={comparison} isOnShareCard />
       <Column gap="sm">
         <Column gap="sm" style={styles.panel}>
           <VersusRows comparison={comparison} isOnShareCard />

@@ -3,24 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { buildComparisonRows, formatPer90 } from '@domain/comparison';
 import { Column, Row, Text, type TextProps } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import { radius, sizes, useTheme } from '@ui/shared/theme';
-import { shareCardColors } from '@ui/shared/theme/features/stats';
+import { radius, sizes } from '@ui/shared/theme';
 import type { Comparison } from '../hooks/useComparison';
+import { useVersusTheme } from '../hooks/useVersusTheme';
 
 type VersusRowsProps = { comparison: Comparison; isOnShareCard?: boolean };
 
 /** Per-90 figures with bars that grow outwards from the centre. */
 export function VersusRows({ comparison, isOnShareCard }: VersusRowsProps): ReactNode {
-  const { colors } = useTheme();
-  const { ownBar, otherBar, track } = isOnShareCard
-    ? { ...shareCardColors, track: colors.heroFill }
-    : { ownBar: colors.primary, otherBar: colors.secondSeries, track: colors.raised };
-  const valueProps: TextProps = isOnShareCard
-    ? { variant: 'title', color: 'heroText', allowFontScaling: false }
-    : { variant: 'bodyBold' };
-  const labelProps: TextProps = isOnShareCard
-    ? { color: 'heroSecondaryText', allowFontScaling: false }
-    : { color: 'secondaryText' };
+  const { sideColors, trackColor, primaryText, secondaryText } = useVersusTheme(isOnShareCard);
+  const valueProps: TextProps = { ...primaryText, variant: isOnShareCard ? 'title' : 'bodyBold' };
 
   return buildComparisonRows(comparison.own.stats.per90, comparison.other.stats.per90).map(
     ({ metric, own, other }) => (
@@ -39,18 +31,26 @@ export function VersusRows({ comparison, isOnShareCard }: VersusRowsProps): Reac
       >
         <Row>
           <Text {...valueProps}>{formatPer90(own.value)}</Text>
-          <Text {...labelProps} variant="caption" align="center" flex>
+          <Text {...secondaryText} variant="caption" align="center" flex>
             {t(`stats.per90.${metric}`)}
           </Text>
           <Text {...valueProps}>{formatPer90(other.value)}</Text>
         </Row>
         <Row gap="xs">
-          <Row justify="flex-end" flex style={[styles.bar, { backgroundColor: track }]}>
-            <View style={[styles.bar, { width: `${100 * own.share}%`, backgroundColor: ownBar }]} />
-          </Row>
-          <Row flex style={[styles.bar, { backgroundColor: track }]}>
+          <Row justify="flex-end" flex style={[styles.bar, { backgroundColor: trackColor }]}>
             <View
-              style={[styles.bar, { width: `${100 * other.share}%`, backgroundColor: otherBar }]}
+              style={[
+                styles.bar,
+                { width: `${100 * own.share}%`, backgroundColor: sideColors.own },
+              ]}
+            />
+          </Row>
+          <Row flex style={[styles.bar, { backgroundColor: trackColor }]}>
+            <View
+              style={[
+                styles.bar,
+                { width: `${100 * other.share}%`, backgroundColor: sideColors.other },
+              ]}
             />
           </Row>
         </Row>
