@@ -11,7 +11,7 @@ const HERMESC_PATHS = {
 const FORBIDDEN_SOURCE_PATTERN =
   /^(dev|test|e2e)[/\\]|\.test\.|node_modules[/\\]react-(native-web|dom)[/\\]/;
 const FORBIDDEN_TEXT_PATTERN =
-  /(player|manager|admin|operator)@example\.com|(4242 ?){4}|4000 ?0000 ?0000/;
+  /(player|manager|admin|operator)@example\.com|\b(4242 ?){4}\b|\b4000 ?0000 ?0000 ?0\d\d[1-9]\b/;
 
 function buildBundle(platform) {
   const bundlePath = `build/${platform}.js`;

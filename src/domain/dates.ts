@@ -1,6 +1,6 @@
 // An instant is an ISO 8601 string with an offset, or epoch milliseconds.
 // A calendar date is "YYYY-MM-DD" and never passes through a time zone. A local time is "HH:mm".
-import moment from 'moment-timezone';
+import { moment } from './moment';
 
 export type Instant = string | number;
 

@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import { moment } from './moment';
 import { getCalendarDate, type Instant } from './dates';
 
 const MINUTES_PER_DAY = 24 * 60;

@@ -1,5 +1,5 @@
 // Messages are dated in the device's time zone, because a conversation has no venue.
-import moment from 'moment-timezone';
+import { moment } from './moment';
 import { getDeviceCalendarDate, type Instant } from './dates';
 
 const GROUP_INTERVAL_MS = 5 * 60 * 1000;

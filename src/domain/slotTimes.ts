@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import { moment } from './moment';
 import { formatTime, type Instant } from './dates';
 
 export const MINUTE_MS = 60_000;
