@@ -1,6 +1,5 @@
 """Stores profile photos, crests and venue photos."""
 
-import asyncio
 from uuid import UUID
 
 from fastapi import UploadFile
@@ -10,7 +9,7 @@ from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.models.photo import Photo
 from cornerflag.photos.errors import ImageTooLargeError
-from cornerflag.photos.processing import process_image
+from cornerflag.photos.processing import convert_image
 
 MAX_UPLOAD_BYTES = 15 * 1024 * 1024
 AVATAR_EDGE_PIXELS = 512
@@ -19,10 +18,14 @@ AVATAR_EDGE_PIXELS = 512
 async def replace_photo(
     tx: Transaction, *, previous_id: UUID | None, upload: UploadFile, max_edge_pixels: int = AVATAR_EDGE_PIXELS
 ) -> UUID:
-    """Store upload, delete previous_id and return the new id. Raises ImageTooLargeError or InvalidImageError."""
+    """Commit, then store upload, delete previous_id and return the new id.
+
+    Raises ImageTooLargeError or InvalidImageError.
+    """
     if upload.size and upload.size > MAX_UPLOAD_BYTES:
         raise ImageTooLargeError(f"file must not exceed {MAX_UPLOAD_BYTES} bytes, got {upload.size}")
-    photo = Photo(content=await asyncio.to_thread(process_image, upload.file, max_edge_pixels=max_edge_pixels))
+    async with tx.release_connection():
+        photo = Photo(content=await convert_image(upload.file, max_edge_pixels=max_edge_pixels))
     tx.session.add(photo)
     await tx.session.flush()
     await delete_photo(tx, photo_id=previous_id)
