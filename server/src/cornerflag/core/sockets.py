@@ -1,9 +1,12 @@
 """The Socket.IO server, its room names and the resources that change events name."""
 
-from typing import Literal, TypeAlias
+import logging
+from typing import Literal, TypeAlias, get_args
 from uuid import UUID
 
 import socketio
+
+from cornerflag.core.redis_manager import RedisClientManager
 
 SocketServer: TypeAlias = socketio.AsyncServer
 
@@ -40,10 +43,18 @@ Resource = Literal[
 TopicKind = Literal["league", "venue"]
 
 
+def create_redis_manager(redis_url: str) -> RedisClientManager:
+    recovery_change = {"resources": list(get_args(Resource))}
+    return RedisClientManager(redis_url, recovery_room=AUTHENTICATED_ROOM, recovery_change=recovery_change)
+
+
 def create_socket_server(redis_url: str | None) -> SocketServer:
     return socketio.AsyncServer(
         async_mode="asgi",
-        client_manager=socketio.AsyncRedisManager(redis_url) if redis_url else None,
+        client_manager=create_redis_manager(redis_url) if redis_url else None,
+        # The default loggers add plain-text handlers of their own.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
         # HTTP polling needs sticky sessions when several workers share a port.
         transports=["websocket"],
         # Connections authenticate with a bearer token, not a cookie, so the origin grants nothing.
