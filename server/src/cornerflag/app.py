@@ -5,12 +5,14 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 import socketio
+import structlog
 from fastapi import FastAPI
+from starlette.middleware.errors import ServerErrorMiddleware
 
 from cornerflag import health
 from cornerflag.core.body_limit import BodyLimitMiddleware
 from cornerflag.core.database import Database
-from cornerflag.core.error_handlers import ErrorResponse, register_error_handlers
+from cornerflag.core.error_handlers import ErrorResponse, handle_unexpected_error, register_error_handlers
 from cornerflag.core.logging import RequestContextMiddleware
 from cornerflag.core.settings import Settings
 from cornerflag.gateways import Gateways
@@ -18,12 +20,15 @@ from cornerflag.routers import API_ROUTERS, PAGE_ROUTERS, SOCKET_HANDLER_REGISTR
 from cornerflag.runtime import Runtime
 from cornerflag.scheduler import create_scheduler
 
+logger = structlog.get_logger()
+
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     scheduler = create_scheduler(runtime)
     scheduler.start()
+    logger.info("worker_started", version=app.version)
     yield
     scheduler.shutdown()
     await runtime.database.engine.dispose()
@@ -42,6 +47,8 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     runtime = Runtime(settings, gateways, Database(settings, gateways.clock, gateways.socket_server))
     app.state.runtime = runtime
     app.add_middleware(BodyLimitMiddleware)
+    # Inside RequestContextMiddleware, so that a 500 also has a request id and a log line.
+    app.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)
     app.add_middleware(RequestContextMiddleware, clock=gateways.clock)
     register_error_handlers(app)
 

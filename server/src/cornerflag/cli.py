@@ -16,12 +16,15 @@ from cornerflag.app import create_app
 from cornerflag.core.clock import SystemClock
 from cornerflag.core.database import Database, Transaction
 from cornerflag.core.errors import ApiError
+from cornerflag.core.logging import configure_logging
 from cornerflag.core.settings import DatabaseSettings, Settings
 from cornerflag.core.sockets import create_socket_server
 from cornerflag.main import create_production_gateways
 from cornerflag.migration import migrate_database
 from cornerflag.moderation import service as moderation
 from cornerflag.openapi import build_openapi_document
+
+SHUTDOWN_TIMEOUT_SECONDS = 20
 
 ResultT = TypeVar("ResultT")
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
@@ -67,13 +70,16 @@ def run_server(host: str, port: int, worker_count: int) -> None:
     settings = load_settings(Settings)
     if worker_count > 1 and not settings.redis_url:
         raise click.ClickException(f"REDIS_URL is required when --workers is above 1, got {worker_count}")
+    configure_logging()
     uvicorn.run(
         "cornerflag.main:create_production_app",
         factory=True,
         host=host,
         port=port,
         workers=worker_count,
-        log_level="warning",
+        log_config=None,
+        access_log=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
 
 

@@ -7,7 +7,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import BaseModel
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import DBAPIError, OperationalError
 from starlette.exceptions import HTTPException
 
 from cornerflag.core.errors import (
@@ -33,6 +33,22 @@ def build_error_response(
     status_code: int, body: ErrorResponse, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
     return JSONResponse(body.model_dump(exclude_none=True), status_code, headers)
+
+
+def is_dependency_failure(error: Exception) -> bool:
+    """Return whether a service is unreachable or overloaded, so that the same request may succeed later."""
+    return isinstance(error, OSError | OperationalError) or (
+        isinstance(error, DBAPIError) and error.connection_invalidated
+    )
+
+
+def convert_dependency_failure(error: Exception) -> ServiceUnavailableError:
+    logger.warning("dependency_unavailable", error_type=type(error).__name__)
+    return ServiceUnavailableError("a dependency is unreachable")
+
+
+async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    return build_error_response(500, ErrorResponse(code=ApiError.code, detail="unexpected server error"))
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -61,11 +77,6 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OSError)
     @app.exception_handler(DBAPIError)
     async def handle_connection_error(request: Request, error: Exception) -> JSONResponse:
-        if isinstance(error, DBAPIError) and not error.connection_invalidated:
+        if not is_dependency_failure(error):
             raise error
-        logger.warning("dependency_unavailable", error_type=type(error).__name__)
-        return await handle_api_error(request, ServiceUnavailableError("a dependency is unreachable"))
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
-        return await handle_api_error(request, ApiError("unexpected server error"))
+        return await handle_api_error(request, convert_dependency_failure(error))

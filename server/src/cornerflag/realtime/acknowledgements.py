@@ -9,6 +9,7 @@ from uuid import UUID
 import structlog
 from pydantic import ValidationError
 
+from cornerflag.core.error_handlers import convert_dependency_failure, is_dependency_failure
 from cornerflag.core.errors import ApiError, InvalidInputError
 from cornerflag.core.schemas import RequestModel
 from cornerflag.core.sockets import SocketServer
@@ -32,6 +33,16 @@ def build_error_acknowledgement(code: str, detail: str) -> Acknowledgement:
     return {"ok": False, "code": code, "detail": detail}
 
 
+def convert_event_error(error: Exception, *, event: str) -> ApiError:
+    """Return the error to report to the client, and log any other cause."""
+    if isinstance(error, ApiError):
+        return error
+    if is_dependency_failure(error):
+        return convert_dependency_failure(error)
+    logger.exception("socket_event_failed", socket_event=event)
+    return ApiError("unexpected server error")
+
+
 def register_event_handler(
     server: SocketServer,
     event: str,
@@ -48,10 +59,8 @@ def register_event_handler(
             session: SocketSession = await server.get_session(socket_id)
             async with session.lock:
                 return {"ok": True, **(await handle_payload(session, payload) or {})}
-        except ApiError as error:
-            return build_error_acknowledgement(error.code, error.detail)
-        except Exception:
-            logger.exception("socket_event_failed", socket_event=event)
-            return build_error_acknowledgement(ApiError.code, "unexpected server error")
+        except Exception as error:
+            api_error = convert_event_error(error, event=event)
+            return build_error_acknowledgement(api_error.code, api_error.detail)
 
     server.on(event, handle_event)

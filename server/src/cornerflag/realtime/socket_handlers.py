@@ -16,6 +16,7 @@ from cornerflag.realtime.acknowledgements import (
     Acknowledgement,
     SocketSession,
     build_error_acknowledgement,
+    convert_event_error,
     register_event_handler,
 )
 from cornerflag.runtime import Runtime
@@ -49,6 +50,12 @@ def register_socket_handlers(runtime: Runtime) -> None:
                 tx.session.add(SocketConnection(socket_id=socket_id, user_id=user_id, auth_session_id=auth_session.id))
         except (ValidationError, UnauthorizedError) as error:
             raise socketio.exceptions.ConnectionRefusedError(UnauthorizedError.code) from error
+        except Exception as error:
+            api_error = convert_event_error(error, event="connect")
+            # A client reconnects with backoff after its transport closes, but never after a refusal alone.
+            if transport_id := server.manager.eio_sid_from_sid(socket_id, "/"):
+                await server.eio.disconnect(transport_id)
+            raise socketio.exceptions.ConnectionRefusedError(api_error.code) from error
         await server.save_session(socket_id, SocketSession(socket_id, user_id))
         await server.enter_room(socket_id, AUTHENTICATED_ROOM)
         await server.enter_room(socket_id, get_user_room(user_id))
