@@ -20,7 +20,7 @@ class OwnedResources:
     path_parameters: dict[str, str]
 
 
-async def create_league_resources(owner, team_id):
+async def create_league_resources(owner, team_id, players):
     league = get_json(
         await owner.post("/leagues", json={"name": "Sunday League", "season": "2027", "cityId": LONDON_ID})
     )
@@ -35,11 +35,17 @@ async def create_league_resources(owner, team_id):
     }
     fixture = get_json(await owner.post(f"{league_path}/fixtures", json=fixture_request))
     get_json(await owner.put(f"/fixtures/{fixture['id']}/result", json={"homeGoals": 2, "awayGoals": 1}))
+    for player in players:
+        get_json(await owner.put(f"/fixtures/{fixture['id']}/appearances/{player.id}", json={"teamId": team_id}))
+    scheduled_request = {**fixture_request, "round": 2, "startsAt": "2027-03-14T10:00:00Z"}
+    scheduled_fixture = get_json(await owner.post(f"{league_path}/fixtures", json=scheduled_request))
     adjustment_request = {"teamId": team_id, "points": -1, "reason": "Late fee"}
     adjustment = get_json(await owner.post(f"{league_path}/points-adjustments", json=adjustment_request))
     return {
         "league_id": league["id"],
+        "opponent_team_id": opponent["teamId"],
         "fixture_id": fixture["id"],
+        "scheduled_fixture_id": scheduled_fixture["id"],
         "adjustment_id": adjustment["id"],
         "round_number": 1,
     }
@@ -67,6 +73,6 @@ async def resources(runtime, create_user, payment_gateway):
         "venue_id": venue["id"],
         "pitch_id": pitch["id"],
         "booking_id": (await create_paid_booking(owner, pitch, payment_gateway))["id"],
-        **await create_league_resources(owner, team["id"]),
+        **await create_league_resources(owner, team["id"], [owner, member]),
     }
     return OwnedResources(owner, path_parameters)
