@@ -25,6 +25,8 @@ from cornerflag.moderation import service as moderation
 from cornerflag.openapi import build_openapi_document
 
 SHUTDOWN_TIMEOUT_SECONDS = 20
+# A worker answers only after its imports. At uvicorn's default of 5 s, a slow machine restarts it endlessly.
+WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 120
 
 ResultT = TypeVar("ResultT")
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
@@ -80,6 +82,7 @@ def run_server(host: str, port: int, worker_count: int) -> None:
         log_config=None,
         access_log=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SECONDS,
     )
 
 

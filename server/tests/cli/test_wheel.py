@@ -25,7 +25,9 @@ pytestmark = pytest.mark.wheel
 SERVER_DIRECTORY = Path(__file__).parents[2]
 EMAIL = "sam@example.com"
 SECRET_KEY = "secret-key-for-the-installed-wheel"
-STARTUP_TIMEOUT_SECONDS = 90
+STARTUP_TIMEOUT_SECONDS = 150
+# Makes each worker start more slowly than uvicorn's default health check allows, as it does on a busy machine.
+SITECUSTOMIZE = "import sys, time\nif '--multiprocessing-fork' in sys.orig_argv: time.sleep(6)"
 
 
 @dataclass
@@ -59,7 +61,9 @@ def command_path(wheel_path, tmp_path_factory):
 
 
 @pytest.fixture(scope="module")
-async def environment():
+async def environment(tmp_path_factory):
+    site_directory = tmp_path_factory.mktemp("site")
+    (site_directory / "sitecustomize.py").write_text(SITECUSTOMIZE)
     database_url, smtp_sink = get_database_url(f"_wheel_{os.getpid()}"), SmtpSink()
     with socket.create_server(("127.0.0.1", 0)) as listener:
         port = listener.getsockname()[1]
@@ -72,6 +76,7 @@ async def environment():
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(await smtp_sink.start()),
         "PORT": str(port),
+        "PYTHONPATH": str(site_directory),
     }
     smtp_sink.stop()
     await drop_database(database_url)
