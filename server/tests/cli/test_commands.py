@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 from click.testing import CliRunner
+from sqlalchemy import make_url
 
 from cornerflag.cli import cli
 from tests.assertions import get_error, get_json
@@ -82,3 +83,11 @@ async def test_suspension_closes_socket_at_next_job_run(run_command, create_user
     await run_jobs()
 
     assert await socket_client.receive_event("disconnect") == "server disconnect"
+
+
+async def test_database_url_accepts_libpq_sslmode(run_command, database_url):
+    url = make_url(database_url).update_query_dict({"sslmode": "prefer"})
+
+    result = await run_command("list-reports", DATABASE_URL=url.render_as_string(hide_password=False))
+
+    assert result.exception is None

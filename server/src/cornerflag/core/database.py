@@ -20,7 +20,10 @@ logger = structlog.get_logger()
 
 
 def build_asyncpg_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+asyncpg")
+    url = make_url(database_url)
+    # libpq's `sslmode`, which hosted databases and pg_dump use, is asyncpg's `ssl`.
+    query = {"ssl" if name == "sslmode" else name: value for name, value in url.query.items()}
+    return url.set(drivername="postgresql+asyncpg", query=query)
 
 
 class Database:
