@@ -25,7 +25,7 @@ try:
 except ValueError:
     structlog.get_logger().exception("request_failed")
     for logger in (*map(logging.getLogger, ["uvicorn.error", "apscheduler"]), server.logger, server.eio.logger):
-        logger.exception("handler failed")
+        logger.exception("Invalid session sam@example.com")
 asyncio.run(abandon_task())
 warnings.warn("deprecated")
 asyncio.run(raise_error())
@@ -51,7 +51,7 @@ def test_every_logger_writes_one_json_line(output):
     ]
 
 
-def test_exception_messages_are_omitted(output):
+def test_emails_in_exceptions_and_library_messages_are_omitted(output):
     assert "sam@example.com" not in output
 
 

@@ -1,6 +1,7 @@
 """Structured logs, with one line and one id per request."""
 
 import logging
+import re
 import sys
 import time
 import traceback
@@ -17,6 +18,8 @@ logger = structlog.get_logger()
 
 MAX_STACK_DEPTH = 40
 MAX_CHAIN_LENGTH = 5
+MAX_MESSAGE_LENGTH = 500
+EMAIL_PATTERN = re.compile(r"[^\s@]+@\S+")
 
 
 def add_exceptions(_logger: WrappedLogger, _method_name: str, entry: EventDict) -> EventDict:
@@ -34,9 +37,10 @@ def add_exceptions(_logger: WrappedLogger, _method_name: str, entry: EventDict) 
     return {**entry, "exceptions": exceptions}
 
 
-def truncate_to_first_line(_logger: WrappedLogger, _method_name: str, entry: EventDict) -> EventDict:
-    """asyncio and pydantic quote values in the later lines of a message."""
-    return {**entry, "event": entry["event"].partition("\n")[0]}
+def redact_library_message(_logger: WrappedLogger, _method_name: str, entry: EventDict) -> EventDict:
+    """asyncio and pydantic quote values in a message's later lines, and Engine.IO quotes query parameters."""
+    first_line = entry["event"][:MAX_MESSAGE_LENGTH].partition("\n")[0]
+    return {**entry, "event": EMAIL_PATTERN.sub("[redacted]", first_line)}
 
 
 def configure_logging() -> None:
@@ -55,7 +59,7 @@ def configure_logging() -> None:
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
-            foreign_pre_chain=[structlog.stdlib.add_logger_name, truncate_to_first_line, *processors],
+            foreign_pre_chain=[structlog.stdlib.add_logger_name, redact_library_message, *processors],
             processors=[structlog.stdlib.ProcessorFormatter.remove_processors_meta, renderer],
         )
     )
