@@ -2,11 +2,15 @@
 
 from uuid import UUID
 
+from sqlalchemy.orm import load_only
+
 from cornerflag.access.visibility import PlayerAccess
 from cornerflag.core.schemas import ResponseModel
 from cornerflag.models.user import Position, User
 
 PRIVATE_DISPLAY_NAME = "Private player"
+# A loader option for long lists: the columns that build_player_summary reads.
+PLAYER_SUMMARY_COLUMNS = load_only(User.display_name, User.photo_id, User.position, User.deleted_at, raiseload=True)
 
 
 class CitySummary(ResponseModel):

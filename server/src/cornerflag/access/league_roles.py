@@ -13,31 +13,37 @@ from sqlalchemy.orm import joinedload
 from cornerflag.access.current_user import CurrentUser
 from cornerflag.core.database import RequestTransaction, Transaction
 from cornerflag.core.errors import ForbiddenError, NotFoundError
+from cornerflag.core.parameters import FIXTURE_ID, LEAGUE_ID, IdExpression
 from cornerflag.models.fixture import Fixture
 from cornerflag.models.league import League, LeagueAdmin
 
 
-def select_admin_ids(league_id: UUID) -> Select[UUID]:
+def select_admin_ids(league_id: IdExpression) -> Select[UUID]:
     return select(LeagueAdmin.user_id).where(LeagueAdmin.league_id == league_id).correlate(None)
 
 
-def build_is_league_admin(user_id: UUID) -> ColumnElement[bool]:
+def build_is_league_admin(user_id: IdExpression) -> ColumnElement[bool]:
     """Return a SQL expression for whether user_id administers each `League` row of a query."""
     return exists().where(LeagueAdmin.league_id == League.id, LeagueAdmin.user_id == user_id)
 
 
+ADMIN_IDS_QUERY = select_admin_ids(LEAGUE_ID)
+FIXTURE_LEAGUE_ID_QUERY = select(Fixture.league_id).where(Fixture.id == FIXTURE_ID)
+OPEN_LEAGUE_LOCK_QUERY = (
+    select(League)
+    .options(joinedload(League.city, innerjoin=True))
+    .where(League.id == LEAGUE_ID, League.closed_at.is_(None))
+    .with_for_update(of=League, key_share=True)
+)
+
+
 async def is_league_admin(tx: Transaction, *, league_id: UUID, user_id: UUID) -> bool:
-    return user_id in await tx.session.scalars(select_admin_ids(league_id))
+    return user_id in await tx.session.scalars(ADMIN_IDS_QUERY, {"league_id": league_id})
 
 
 async def lock_open_league(tx: RequestTransaction, league_id: UUID) -> League:
     """Return the league with its city. Raises NotFoundError if it is missing or closed."""
-    league = await tx.session.scalar(
-        select(League)
-        .options(joinedload(League.city, innerjoin=True))
-        .where(League.id == league_id, League.closed_at.is_(None))
-        .with_for_update(of=League, key_share=True)
-    )
+    league = await tx.session.scalar(OPEN_LEAGUE_LOCK_QUERY, {"league_id": league_id})
     if league is None:
         raise NotFoundError(f"league {league_id} does not exist or is closed")
     return league
@@ -53,7 +59,7 @@ async def require_league_admin(tx: RequestTransaction, current_user: CurrentUser
 
 async def require_fixture_admin(tx: RequestTransaction, current_user: CurrentUser, fixture_id: UUID) -> Fixture:
     """Return the fixture as it is once its league is locked. Raises NotFoundError or ForbiddenError."""
-    league_id = await tx.session.scalar(select(Fixture.league_id).where(Fixture.id == fixture_id))
+    league_id = await tx.session.scalar(FIXTURE_LEAGUE_ID_QUERY, {"fixture_id": fixture_id})
     if league_id is not None:
         await require_league_admin(tx, current_user, league_id)
         if fixture := await tx.session.get(Fixture, fixture_id):

@@ -11,17 +11,24 @@ from sqlalchemy.orm.attributes import set_committed_value
 from cornerflag.access.current_user import CurrentUser
 from cornerflag.core.database import RequestTransaction
 from cornerflag.core.errors import ForbiddenError, NotFoundError
+from cornerflag.core.parameters import TEAM_ID, USER_ID, IdExpression
 from cornerflag.models.team import Membership, MembershipStatus, Team, TeamRole
 
 IS_ACTIVE_MEMBERSHIP = Membership.status == MembershipStatus.ACTIVE
+TEAM_MEMBERSHIP_QUERY = (
+    select(Team, Membership)
+    .outerjoin(Membership, and_(Membership.team_id == Team.id, Membership.user_id == USER_ID, IS_ACTIVE_MEMBERSHIP))
+    .options(joinedload(Team.city, innerjoin=True))
+    .where(Team.id == TEAM_ID, Team.closed_at.is_(None))
+)
 
 
-def select_team_ids(user_id: UUID) -> Select[UUID]:
+def select_team_ids(user_id: IdExpression) -> Select[UUID]:
     """Select the teams in which user_id is an active member."""
     return select(Membership.team_id).where(Membership.user_id == user_id, IS_ACTIVE_MEMBERSHIP).correlate(None)
 
 
-def select_member_ids(*team_ids: UUID) -> Select[UUID]:
+def select_member_ids(*team_ids: IdExpression) -> Select[UUID]:
     return select(Membership.user_id).where(Membership.team_id.in_(team_ids), IS_ACTIVE_MEMBERSHIP).correlate(None)
 
 
@@ -31,13 +38,7 @@ def select_manager_ids(*team_ids: UUID) -> Select[UUID]:
 
 async def require_team_member(tx: RequestTransaction, current_user: CurrentUser, team_id: UUID) -> Membership:
     """Return the caller's membership, with its team and city. Raises NotFoundError or ForbiddenError."""
-    is_own_membership = and_(Membership.team_id == Team.id, Membership.user_id == current_user.id)
-    result = await tx.session.execute(
-        select(Team, Membership)
-        .outerjoin(Membership, and_(is_own_membership, IS_ACTIVE_MEMBERSHIP))
-        .options(joinedload(Team.city, innerjoin=True))
-        .where(Team.id == team_id, Team.closed_at.is_(None))
-    )
+    result = await tx.session.execute(TEAM_MEMBERSHIP_QUERY, {"team_id": team_id, "user_id": current_user.id})
     row = result.one_or_none()
     if row is None:
         raise NotFoundError(f"team {team_id} does not exist")

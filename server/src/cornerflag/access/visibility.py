@@ -3,12 +3,13 @@
 from enum import IntEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, case, exists, or_, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, Select, case, or_, select, union_all
 from sqlalchemy.orm import aliased
 
 from cornerflag.access.team_roles import select_team_ids
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
+from cornerflag.core.parameters import PLAYER_ID, VIEWER_ID, IdExpression
 from cornerflag.models.appearance import Appearance
 from cornerflag.models.booking import Booking
 from cornerflag.models.friendship import Block, Friendship, FriendshipStatus
@@ -28,7 +29,7 @@ class PlayerAccess(IntEnum):
     FULL = 2
 
 
-def select_friend_ids(user_id: UUID) -> CompoundSelect[UUID]:
+def select_friend_ids(user_id: IdExpression) -> CompoundSelect[UUID]:
     is_accepted = Friendship.status == FriendshipStatus.ACCEPTED
     return union_all(
         select(Friendship.user_b_id).where(Friendship.user_a_id == user_id, is_accepted).correlate(None),
@@ -36,7 +37,7 @@ def select_friend_ids(user_id: UUID) -> CompoundSelect[UUID]:
     )
 
 
-def select_blocked_ids(user_id: UUID) -> CompoundSelect[UUID]:
+def select_blocked_ids(user_id: IdExpression) -> CompoundSelect[UUID]:
     """Select the users whom user_id has blocked, and those who have blocked user_id."""
     return union_all(
         select(Block.blocked_id).where(Block.blocker_id == user_id).correlate(None),
@@ -44,7 +45,7 @@ def select_blocked_ids(user_id: UUID) -> CompoundSelect[UUID]:
     )
 
 
-def build_player_access(viewer_id: UUID) -> ColumnElement[int]:
+def build_player_access(viewer_id: IdExpression) -> ColumnElement[int]:
     """Return a SQL expression for the viewer's PlayerAccess to each `User` row of a query."""
     # A player who asks to join a team, or to be a friend, shows their name to those who decide.
     is_member_or_applicant = Membership.status.in_([MembershipStatus.ACTIVE, MembershipStatus.REQUESTED])
@@ -58,12 +59,11 @@ def build_player_access(viewer_id: UUID) -> ColumnElement[int]:
         .where(Membership.team_id.in_(select_team_ids(viewer_id)), is_member_or_applicant)
         .correlate(None)
     )
-    has_shared_fixture = exists().where(
-        PlayerAppearance.user_id == User.id,
-        ViewerAppearance.user_id == viewer_id,
-        ViewerAppearance.fixture_id == PlayerAppearance.fixture_id,
-        ~ViewerAppearance.is_removed,
-        ~PlayerAppearance.is_removed,
+    fixture_peer_ids = (
+        select(PlayerAppearance.user_id)
+        .join(ViewerAppearance, ViewerAppearance.fixture_id == PlayerAppearance.fixture_id)
+        .where(ViewerAppearance.user_id == viewer_id, ~ViewerAppearance.is_removed, ~PlayerAppearance.is_removed)
+        .correlate(None)
     )
     operated_venue_ids = select(VenueOperator.venue_id).where(VenueOperator.user_id == viewer_id).correlate(None)
     venue_contact_ids = (
@@ -73,26 +73,35 @@ def build_player_access(viewer_id: UUID) -> ColumnElement[int]:
         .correlate(None)
         .union_all(select(VenueOperator.user_id).where(VenueOperator.venue_id.in_(operated_venue_ids)).correlate(None))
     )
+    # No subquery refers to the `User` row, so PostgreSQL runs each at most once per statement.
     return case(
         (or_(User.deleted_at.is_not(None), User.suspended_at.is_not(None)), PlayerAccess.NONE.value),
         (or_(User.visibility == Visibility.PUBLIC, User.id == viewer_id), PlayerAccess.FULL.value),
         (User.id.in_(select_friend_ids(viewer_id)), PlayerAccess.FULL.value),
-        (or_(User.id.in_(teammate_ids), User.id.in_(requester_ids), has_shared_fixture), PlayerAccess.BASIC.value),
-        (User.id.in_(venue_contact_ids), PlayerAccess.BASIC.value),
+        (or_(User.id.in_(teammate_ids), User.id.in_(requester_ids)), PlayerAccess.BASIC.value),
+        (or_(User.id.in_(fixture_peer_ids), User.id.in_(venue_contact_ids)), PlayerAccess.BASIC.value),
         else_=PlayerAccess.NONE.value,
     )
 
 
+# Takes the parameter viewer_id.
+PLAYER_ACCESS = build_player_access(VIEWER_ID)
+HAS_BASIC_ACCESS = PLAYER_ACCESS > PlayerAccess.NONE
+# For an equality, PostgreSQL would expect almost no row to match, and would not page from an index.
+HAS_FULL_ACCESS = PLAYER_ACCESS > PlayerAccess.BASIC
+PLAYER_QUERY = select(User, PLAYER_ACCESS).where(User.id == PLAYER_ID)
+
+
 async def get_visible_player(tx: Transaction, *, viewer_id: UUID, player_id: UUID) -> tuple[User, PlayerAccess]:
     """Return the player and the viewer's access. Raises NotFoundError if that access is NONE."""
-    result = await tx.session.execute(select(User, build_player_access(viewer_id)).where(User.id == player_id))
+    result = await tx.session.execute(PLAYER_QUERY, {"viewer_id": viewer_id, "player_id": player_id})
     row = result.one_or_none()
     if row is None or row[1] == PlayerAccess.NONE:
         raise NotFoundError(f"player {player_id} does not exist")
     return row[0], PlayerAccess(row[1])
 
 
-def select_contactable_users(sender_id: UUID) -> Select[User]:
+def select_contactable_users(sender_id: IdExpression) -> Select[User]:
     return select(User).where(
         User.deleted_at.is_(None), User.suspended_at.is_(None), User.id.not_in(select_blocked_ids(sender_id))
     )

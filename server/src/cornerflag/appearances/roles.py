@@ -10,8 +10,13 @@ from cornerflag.access.league_roles import is_league_admin
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import ForbiddenError
+from cornerflag.core.parameters import USER_ID, match_bound_ids
 from cornerflag.models.fixture import Fixture, FixtureStatus
 from cornerflag.models.team import Membership, TeamRole
+
+TEAM_ROLE_QUERY = select(Membership.team_id, Membership.role).where(
+    match_bound_ids(Membership.team_id, "team_ids"), Membership.user_id == USER_ID, IS_ACTIVE_MEMBERSHIP
+)
 
 
 @dataclass(frozen=True)
@@ -29,11 +34,8 @@ class FixtureRoles:
 
 
 async def get_fixture_roles(tx: Transaction, *, fixture: Fixture, user_id: UUID) -> FixtureRoles:
-    memberships = await tx.session.execute(
-        select(Membership.team_id, Membership.role).where(
-            Membership.team_id.in_(fixture.team_ids), Membership.user_id == user_id, IS_ACTIVE_MEMBERSHIP
-        )
-    )
+    parameters = {"team_ids": list(fixture.team_ids), "user_id": user_id}
+    memberships = await tx.session.execute(TEAM_ROLE_QUERY, parameters)
     return FixtureRoles(
         is_league_admin=await is_league_admin(tx, league_id=fixture.league_id, user_id=user_id),
         team_roles={row.team_id: row.role for row in memberships},

@@ -70,7 +70,7 @@ async def add_appearance(tx: Transaction, *, fixture_id: UUID, team_id: UUID, us
 
     await publish_lineup_change(tx, fixture=fixture)
     if user_id != actor_id:
-        await create_rating_notifications(tx, Appearance.fixture_id == fixture_id, Appearance.user_id == user_id)
+        await create_rating_notifications(tx, fixture_ids=[fixture_id], player_id=user_id)
 
 
 async def ensure_own_appearance(tx: Transaction, *, fixture_id: UUID, user_id: UUID) -> None:

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, or_, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 
-from cornerflag.access.visibility import build_player_access
+from cornerflag.access.visibility import PLAYER_QUERY
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.core.pagination import Page, PageRequest, fetch_page
@@ -19,11 +19,8 @@ from cornerflag.summaries import PlayerSummary, build_player_summary
 
 async def block_player(tx: Transaction, *, user_id: UUID, player_id: UUID) -> None:
     """Block the player, and end the friendship, requests and invites between the two. Raises NotFoundError."""
-    result = await tx.session.execute(
-        select(User, build_player_access(user_id)).where(
-            User.id == player_id, User.id != user_id, User.deleted_at.is_(None)
-        )
-    )
+    statement = PLAYER_QUERY.where(User.id != user_id, User.deleted_at.is_(None))
+    result = await tx.session.execute(statement, {"viewer_id": user_id, "player_id": player_id})
     row = result.one_or_none()
     if row is None:
         raise NotFoundError(f"player {player_id} does not exist, or is the caller")

@@ -2,13 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import or_
-
-from cornerflag.access.venue_roles import build_is_operator
 from cornerflag.bookings.errors import CancellationDeadlineError, PaymentInProgressError
 from cornerflag.bookings.notices import send_refund_notice
-from cornerflag.bookings.queries import get_cancel_deadline
-from cornerflag.bookings.state import find_payment, lock_booking, schedule_settlement, set_booking_status
+from cornerflag.bookings.queries import IS_VISIBLE_BOOKING, get_cancel_deadline
+from cornerflag.bookings.state import (
+    BOOKING_LOCK_QUERY,
+    find_payment,
+    lock_booking,
+    schedule_settlement,
+    set_booking_status,
+)
 from cornerflag.core.database import Transaction
 from cornerflag.events.booking_sync import sync_booking_event
 from cornerflag.models.booking import Booking, BookingStatus
@@ -38,7 +41,7 @@ async def cancel_booking(tx: Transaction, *, booking_id: UUID, actor_id: UUID) -
 
     Raises NotFoundError, and for the player CancellationDeadlineError or PaymentInProgressError.
     """
-    booking = await lock_booking(tx, booking_id, or_(Booking.user_id == actor_id, build_is_operator(actor_id)))
+    booking = await lock_booking(tx, booking_id, BOOKING_LOCK_QUERY.where(IS_VISIBLE_BOOKING), viewer_id=actor_id)
     is_own_booking = booking.user_id == actor_id
     if is_own_booking and booking.is_capture_pending:
         raise PaymentInProgressError(f"booking {booking_id} cannot be cancelled while its capture is pending")

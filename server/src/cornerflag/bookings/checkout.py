@@ -11,7 +11,8 @@ from cornerflag.bookings.settlement import build_idempotency_key, capture_paymen
 from cornerflag.bookings.state import (
     SETTLEMENT_RETRY_DELAY,
     find_payment,
-    lock_booking,
+    lock_own_booking,
+    refresh_payment,
     schedule_settlement,
     set_booking_status,
 )
@@ -20,6 +21,8 @@ from cornerflag.gateways.payment import IntentStatus, PaymentGateway
 from cornerflag.models.booking import Booking, BookingStatus
 from cornerflag.models.payment import Payment, PaymentStatus
 from cornerflag.runtime import Runtime
+
+INSERT_PAYMENT = insert(Payment).on_conflict_do_nothing().execution_options(dml_strategy="raw")
 
 
 def require_payment_gateway(runtime: Runtime) -> PaymentGateway:
@@ -31,7 +34,7 @@ def require_payment_gateway(runtime: Runtime) -> PaymentGateway:
 
 async def lock_payable_booking(tx: Transaction, gateway: PaymentGateway, *, booking_id: UUID, user_id: UUID) -> Booking:
     """Lock the user's booking. If its hold ended unpaid, void any authorisation and raise HoldExpiredError."""
-    booking = await lock_booking(tx, booking_id, Booking.user_id == user_id)
+    booking = await lock_own_booking(tx, booking_id, user_id)
     if booking.get_status(tx.now) in (BookingStatus.EXPIRED, BookingStatus.CANCELLED):
         await settle_payment(tx, gateway, booking_id=booking_id)
         await tx.commit()
@@ -60,9 +63,13 @@ async def start_payment(
             )
     # With settle_at, the job voids an authorisation that is never confirmed.
     await tx.session.execute(
-        insert(Payment)
-        .values(booking_id=booking_id, intent_id=intent.id, status=PaymentStatus.CREATED, settle_at=booking.held_until)
-        .on_conflict_do_nothing()
+        INSERT_PAYMENT,
+        {
+            "booking_id": booking_id,
+            "intent_id": intent.id,
+            "status": PaymentStatus.CREATED,
+            "settle_at": booking.held_until,
+        },
     )
     return PaymentSessionResponse(
         public_key=gateway.public_key,
@@ -78,7 +85,7 @@ async def begin_capture(tx: Transaction, gateway: PaymentGateway, payment: Payme
     booking = await lock_payable_booking(tx, gateway, booking_id=payment.booking_id, user_id=user_id)
     if intent.status == IntentStatus.UNAUTHORIZED:
         raise PaymentDeclinedError(f"booking {booking.id} has no authorised card")
-    await tx.session.refresh(payment)
+    await refresh_payment(tx, payment)
     if payment.status == PaymentStatus.CREATED:
         set_booking_status(tx, booking, BookingStatus.HELD)
         schedule_settlement(tx, payment, PaymentStatus.CAPTURING, delay=SETTLEMENT_RETRY_DELAY)

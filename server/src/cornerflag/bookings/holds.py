@@ -3,15 +3,16 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import Update, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.access.team_roles import require_team_manager
 from cornerflag.access.venue_roles import get_listed_pitch
 from cornerflag.bookings.errors import HoldExpiredError, InvalidSlotError, SlotUnavailableError
 from cornerflag.bookings.schemas import HoldRequest
-from cornerflag.bookings.state import lock_booking, lock_bookings, publish_booking_change, set_booking_status
+from cornerflag.bookings.state import lock_bookings, lock_own_booking, publish_booking_change, set_booking_status
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import NOW, USER_ID, match_bound_ids
 from cornerflag.models.booking import Booking, BookingStatus
 from cornerflag.models.user import User
 from cornerflag.models.venue import Pitch
@@ -20,49 +21,54 @@ from cornerflag.venues.slots import TimeRange, calculate_slot_price, find_bookab
 
 HOLD_DURATION = timedelta(minutes=10)
 
+USER_LOCK_QUERY = select(User.id).where(User.id == USER_ID).with_for_update(key_share=True)
+IS_HELD = Booking.status == BookingStatus.HELD
+HELD_PITCH_IDS_QUERY = select(Booking.pitch_id).where(Booking.user_id == USER_ID, IS_HELD)
+INSERT_HOLD = insert(Booking).on_conflict_do_nothing().returning(Booking.id).execution_options(dml_strategy="raw")
+BOOKING_VENUE_ID = select(Pitch.venue_id).where(Pitch.id == Booking.pitch_id).correlate(Booking).scalar_subquery()
+EXPIRE_HOLDS = (
+    update(Booking)
+    .where(Booking.held_until <= NOW)
+    .values(status=BookingStatus.EXPIRED, held_until=None)
+    .returning(BOOKING_VENUE_ID, Booking.user_id)
+    .execution_options(synchronize_session=False)
+)
+EXPIRE_PITCH_HOLDS = EXPIRE_HOLDS.where(match_bound_ids(Booking.pitch_id, "pitch_ids"))
 
-async def expire_booking_holds(tx: Transaction, condition: ColumnElement[bool]) -> None:
-    """Store `expired` for the matching lapsed holds, which takes them out of the exclusion constraint."""
-    venue_id = select(Pitch.venue_id).where(Pitch.id == Booking.pitch_id).correlate(Booking).scalar_subquery()
-    rows = await tx.session.execute(
-        update(Booking)
-        .where(condition, Booking.held_until <= tx.now)
-        .values(status=BookingStatus.EXPIRED, held_until=None)
-        .returning(venue_id, Booking.user_id)
-        .execution_options(synchronize_session=False)
-    )
-    for expired_venue_id, user_id in rows:
-        publish_booking_change(tx, venue_id=expired_venue_id, user_id=user_id)
+
+async def expire_booking_holds(tx: Transaction, statement: Update, **parameters: object) -> None:
+    """Run EXPIRE_HOLDS with further conditions. The stored status takes a hold out of the exclusion constraint."""
+    for venue_id, user_id in await tx.session.execute(statement, {"now": tx.now, **parameters}):
+        publish_booking_change(tx, venue_id=venue_id, user_id=user_id)
+
+
+async def expire_pitch_holds(tx: Transaction, *, pitch_ids: list[UUID]) -> None:
+    await expire_booking_holds(tx, EXPIRE_PITCH_HOLDS, pitch_ids=pitch_ids)
 
 
 async def lock_own_holds(tx: Transaction, *, user_id: UUID, pitch_id: UUID) -> list[Booking]:
     """Lock the user, then the pitches, then the user's live holds. Every hold request uses this order."""
-    await tx.session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
-    is_own_hold = (Booking.user_id == user_id) & (Booking.status == BookingStatus.HELD)
-    held_pitch_ids = list(await tx.session.scalars(select(Booking.pitch_id).where(is_own_hold)))
+    await tx.session.execute(USER_LOCK_QUERY, {"user_id": user_id})
+    held_pitch_ids = list(await tx.session.scalars(HELD_PITCH_IDS_QUERY, {"user_id": user_id}))
     pitch_ids = [pitch_id, *held_pitch_ids]
-    await lock_pitches(tx, Pitch.id.in_(pitch_ids))
-    await expire_booking_holds(tx, Booking.pitch_id.in_(pitch_ids))
-    return await lock_bookings(tx, is_own_hold) if held_pitch_ids else []
+    await lock_pitches(tx, pitch_ids=pitch_ids)
+    await expire_pitch_holds(tx, pitch_ids=pitch_ids)
+    return await lock_bookings(tx, Booking.user_id == user_id, IS_HELD) if held_pitch_ids else []
 
 
 async def insert_hold(tx: Transaction, *, pitch: Pitch, slot: TimeRange, user_id: UUID, team_id: UUID | None) -> UUID:
-    booking_id = await tx.session.scalar(
-        insert(Booking)
-        .values(
-            pitch_id=pitch.id,
-            user_id=user_id,
-            team_id=team_id,
-            starts_at=slot.starts_at,
-            ends_at=slot.ends_at,
-            status=BookingStatus.HELD,
-            amount=calculate_slot_price(pitch, slot.starts_at, pitch.venue.timezone),
-            currency=pitch.currency,
-            held_until=tx.now + HOLD_DURATION,
-        )
-        .on_conflict_do_nothing()
-        .returning(Booking.id)
-    )
+    values = {
+        "pitch_id": pitch.id,
+        "user_id": user_id,
+        "team_id": team_id,
+        "starts_at": slot.starts_at,
+        "ends_at": slot.ends_at,
+        "status": BookingStatus.HELD,
+        "amount": calculate_slot_price(pitch, slot.starts_at, pitch.venue.timezone),
+        "currency": pitch.currency,
+        "held_until": tx.now + HOLD_DURATION,
+    }
+    booking_id = await tx.session.scalar(INSERT_HOLD, values)
     if booking_id is None:
         raise SlotUnavailableError(f"pitch {pitch.id} is held or booked at {slot.starts_at.isoformat()}")
     publish_booking_change(tx, venue_id=pitch.venue_id, user_id=user_id)
@@ -95,7 +101,7 @@ async def create_booking_hold(tx: Transaction, *, user: User, request: HoldReque
 
 async def set_hold_team(tx: Transaction, *, booking_id: UUID, user: User, team_id: UUID | None) -> None:
     """Raises HoldExpiredError, NotFoundError, or ForbiddenError for a team that the user does not manage."""
-    booking = await lock_booking(tx, booking_id, Booking.user_id == user.id)
+    booking = await lock_own_booking(tx, booking_id, user.id)
     if team_id:
         await require_team_manager(tx, user, team_id)
     if booking.get_status(tx.now) != BookingStatus.HELD:
@@ -108,6 +114,6 @@ async def release_hold(tx: Transaction, *, booking_id: UUID, user_id: UUID) -> N
 
     Raises NotFoundError.
     """
-    booking = await lock_booking(tx, booking_id, Booking.user_id == user_id)
+    booking = await lock_own_booking(tx, booking_id, user_id)
     if booking.is_live_hold(tx.now):
         set_booking_status(tx, booking, BookingStatus.CANCELLED)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
-from cornerflag.bookings.holds import expire_booking_holds
+from cornerflag.bookings.holds import EXPIRE_HOLDS, expire_booking_holds
 from cornerflag.bookings.settlement import settle_payment
 from cornerflag.bookings.state import SETTLEMENT_RETRY_DELAY
 from cornerflag.models.booking import Booking
@@ -16,7 +16,7 @@ SETTLEMENT_BATCH_SIZE = 10
 async def expire_lapsed_holds(runtime: Runtime) -> None:
     async with runtime.database.begin() as tx:
         lapsed_ids = select(Booking.id).where(Booking.held_until <= tx.now).with_for_update(skip_locked=True)
-        await expire_booking_holds(tx, Booking.id.in_(lapsed_ids.correlate(None)))
+        await expire_booking_holds(tx, EXPIRE_HOLDS.where(Booking.id.in_(lapsed_ids.correlate(None))))
 
 
 async def claim_due_payments(runtime: Runtime) -> list[UUID]:

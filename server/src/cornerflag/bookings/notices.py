@@ -8,12 +8,15 @@ from babel.dates import format_datetime
 from cornerflag.access.venue_roles import select_operator_ids
 from cornerflag.bookings.queries import format_reference, get_cancel_deadline
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import VENUE_ID
 from cornerflag.models.booking import Booking
 from cornerflag.models.notification import NotificationKind
 from cornerflag.models.payment import Payment
 from cornerflag.notifications.service import create_notifications, enqueue_mail
 from cornerflag.venues.money import format_amount
 from cornerflag.venues.slots import get_local_date
+
+OPERATOR_IDS_QUERY = select_operator_ids(VENUE_ID)
 
 
 def format_venue_time(booking: Booking, instant: datetime) -> str:
@@ -26,7 +29,7 @@ def format_booking_summary(booking: Booking) -> str:
 
 async def notify_operators(tx: Transaction, booking: Booking, *, title: str) -> None:
     venue = booking.pitch.venue
-    operator_ids = await tx.session.scalars(select_operator_ids(venue.id))
+    operator_ids = await tx.session.scalars(OPERATOR_IDS_QUERY, {"venue_id": venue.id})
     await create_notifications(
         tx,
         user_ids=[operator_id for operator_id in operator_ids if operator_id != booking.user_id],

@@ -12,6 +12,7 @@ from cornerflag.bookings.schemas import BookingReminder, BookingResponse
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.core.parameters import BOOKING_ID, VIEWER_ID
 from cornerflag.models.booking import Booking, BookingStatus, build_is_active_booking
 from cornerflag.models.payment import Payment, PaymentStatus
 from cornerflag.models.reminder import Reminder
@@ -38,6 +39,8 @@ BOOKING_DETAILS: Select[Booking, Team | None, Payment | None] = (
     .outerjoin(Team, Team.id == Booking.team_id)
     .outerjoin(Payment, Payment.booking_id == Booking.id)
 )
+IS_VISIBLE_BOOKING = or_(Booking.user_id == VIEWER_ID, build_is_operator(VIEWER_ID))
+BOOKING_QUERY = BOOKING_DETAILS.where(Booking.id == BOOKING_ID, IS_VISIBLE_BOOKING)
 
 
 def get_cancel_deadline(booking: Booking) -> datetime:
@@ -79,8 +82,7 @@ def build_booking_response(
 
 async def get_booking(tx: Transaction, *, booking_id: UUID, viewer_id: UUID) -> BookingResponse:
     """Raises NotFoundError unless the viewer made the booking or operates its venue."""
-    is_visible = or_(Booking.user_id == viewer_id, build_is_operator(viewer_id))
-    row = (await tx.session.execute(BOOKING_DETAILS.where(Booking.id == booking_id, is_visible))).one_or_none()
+    row = (await tx.session.execute(BOOKING_QUERY, {"booking_id": booking_id, "viewer_id": viewer_id})).one_or_none()
     if row is None:
         raise NotFoundError(f"booking {booking_id} does not exist")
     return build_booking_response(*row, now=tx.now)

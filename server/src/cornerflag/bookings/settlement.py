@@ -11,7 +11,13 @@ import structlog
 
 from cornerflag.bookings.cancellation import refund_booking
 from cornerflag.bookings.notices import send_receipt
-from cornerflag.bookings.state import find_payment, lock_booking, schedule_settlement, set_booking_status
+from cornerflag.bookings.state import (
+    find_payment,
+    lock_booking,
+    refresh_payment,
+    schedule_settlement,
+    set_booking_status,
+)
 from cornerflag.core.database import Transaction
 from cornerflag.events.booking_sync import sync_booking_event
 from cornerflag.gateways.payment import IntentStatus, PaymentGateway, PaymentTimeoutError
@@ -32,7 +38,7 @@ async def capture_payment(tx: Transaction, gateway: PaymentGateway, payment: Pay
             payment.intent_id, idempotency_key=build_idempotency_key(payment.booking_id, "capture")
         )
     booking = await lock_booking(tx, payment.booking_id)
-    await tx.session.refresh(payment)
+    await refresh_payment(tx, payment)
     if payment.status != PaymentStatus.CAPTURING:
         return
     if intent.status != IntentStatus.CAPTURED:

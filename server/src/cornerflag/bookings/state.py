@@ -3,34 +3,50 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, Select, select
 
 from cornerflag.bookings.queries import BOOKINGS_WITH_VENUE
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
+from cornerflag.core.parameters import BOOKING_ID, USER_ID
 from cornerflag.models.booking import Booking, BookingStatus
 from cornerflag.models.payment import Payment, PaymentStatus
 
 # Longer than a gateway call, so that the job leaves a payment to the request that is settling it.
 SETTLEMENT_RETRY_DELAY = timedelta(seconds=30)
 
+LOCKED_BOOKINGS = BOOKINGS_WITH_VENUE.order_by(Booking.id).with_for_update(of=Booking, key_share=True)
+BOOKING_LOCK_QUERY = LOCKED_BOOKINGS.where(Booking.id == BOOKING_ID)
+OWN_BOOKING_LOCK_QUERY = BOOKING_LOCK_QUERY.where(Booking.user_id == USER_ID)
+PAYMENT_QUERY = select(Payment).where(Payment.booking_id == BOOKING_ID).execution_options(populate_existing=True)
+
 
 async def lock_bookings(tx: Transaction, *conditions: ColumnElement[bool]) -> list[Booking]:
     """Lock the matching bookings, and return them with their pitch and venue."""
-    statement = BOOKINGS_WITH_VENUE.where(*conditions).order_by(Booking.id).with_for_update(of=Booking, key_share=True)
-    return list(await tx.session.scalars(statement))
+    return list(await tx.session.scalars(LOCKED_BOOKINGS.where(*conditions)))
 
 
-async def lock_booking(tx: Transaction, booking_id: UUID, *conditions: ColumnElement[bool]) -> Booking:
-    """Raises NotFoundError unless the booking exists and meets the conditions."""
-    bookings = await lock_bookings(tx, Booking.id == booking_id, *conditions)
-    if not bookings:
+async def lock_booking(
+    tx: Transaction, booking_id: UUID, statement: Select[Booking] = BOOKING_LOCK_QUERY, **parameters: object
+) -> Booking:
+    """statement is BOOKING_LOCK_QUERY with any further conditions. Raises NotFoundError unless it selects a row."""
+    booking = await tx.session.scalar(statement, {"booking_id": booking_id, **parameters})
+    if booking is None:
         raise NotFoundError(f"booking {booking_id} does not exist")
-    return bookings[0]
+    return booking
+
+
+async def lock_own_booking(tx: Transaction, booking_id: UUID, user_id: UUID) -> Booking:
+    return await lock_booking(tx, booking_id, OWN_BOOKING_LOCK_QUERY, user_id=user_id)
 
 
 async def find_payment(tx: Transaction, booking_id: UUID) -> Payment | None:
-    return await tx.session.get(Payment, booking_id, populate_existing=True)
+    return await tx.session.scalar(PAYMENT_QUERY, {"booking_id": booking_id})
+
+
+async def refresh_payment(tx: Transaction, payment: Payment) -> None:
+    """PAYMENT_QUERY overwrites the attributes of the instance that the session holds."""
+    await find_payment(tx, payment.booking_id)
 
 
 def publish_booking_change(tx: Transaction, *, venue_id: UUID, user_id: UUID | None) -> None:

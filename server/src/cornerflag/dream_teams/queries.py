@@ -2,21 +2,35 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, and_, select
+from sqlalchemy import and_, select
 
 from cornerflag.access.team_roles import select_team_ids
-from cornerflag.access.visibility import PlayerAccess, build_player_access
+from cornerflag.access.visibility import HAS_BASIC_ACCESS
 from cornerflag.core.database import Transaction
 from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.core.parameters import VIEWER_ID, match_bound_ids
 from cornerflag.dream_teams.schemas import DreamTeamResponse, DreamTeamSlotResponse
 from cornerflag.models.dream_team import DreamTeam, DreamTeamSlot
 from cornerflag.models.team import Membership, MembershipStatus
 from cornerflag.models.user import User
-from cornerflag.player_search.service import build_search_result, select_search_results
+from cornerflag.player_search.service import SEARCH_RESULTS, build_search_result
 
-
-def select_eligible_players(owner_id: UUID) -> Select[User, int, str, float | None]:
-    return select_search_results(owner_id).where(build_player_access(owner_id) > PlayerAccess.NONE)
+# Takes the owner's id as the parameter viewer_id.
+ELIGIBLE_PLAYERS = SEARCH_RESULTS.where(HAS_BASIC_ACCESS)
+IS_INVITED_OR_ACTIVE = and_(
+    Membership.team_id == DreamTeam.team_id,
+    Membership.team_id.in_(select_team_ids(VIEWER_ID)),
+    Membership.user_id == User.id,
+    Membership.status.in_([MembershipStatus.INVITED, MembershipStatus.ACTIVE]),
+)
+SLOT_QUERY = (
+    ELIGIBLE_PLAYERS.add_columns(DreamTeamSlot, Membership.status)
+    .join(DreamTeamSlot, DreamTeamSlot.user_id == User.id)
+    .join(DreamTeam, DreamTeam.id == DreamTeamSlot.dream_team_id)
+    .outerjoin(Membership, IS_INVITED_OR_ACTIVE)
+    .where(match_bound_ids(DreamTeam.id, "dream_team_ids"))
+    .order_by(DreamTeamSlot.slot)
+)
 
 
 async def build_dream_team_responses(
@@ -28,21 +42,7 @@ async def build_dream_team_responses(
         )
         for dream_team in dream_teams
     }
-    is_invited_or_active = and_(
-        Membership.team_id == DreamTeam.team_id,
-        Membership.team_id.in_(select_team_ids(owner_id)),
-        Membership.user_id == User.id,
-        Membership.status.in_([MembershipStatus.INVITED, MembershipStatus.ACTIVE]),
-    )
-    rows = await tx.session.execute(
-        select_eligible_players(owner_id)
-        .add_columns(DreamTeamSlot, Membership.status)
-        .join(DreamTeamSlot, DreamTeamSlot.user_id == User.id)
-        .join(DreamTeam, DreamTeam.id == DreamTeamSlot.dream_team_id)
-        .outerjoin(Membership, is_invited_or_active)
-        .where(DreamTeam.id.in_(responses))
-        .order_by(DreamTeamSlot.slot)
-    )
+    rows = await tx.session.execute(SLOT_QUERY, {"viewer_id": owner_id, "dream_team_ids": list(responses)})
     for *player_columns, slot, status in rows:
         player = build_search_result(*player_columns)
         responses[slot.dream_team_id].slots.append(

@@ -7,7 +7,7 @@ from sqlalchemy import delete, select
 from cornerflag.access.team_roles import require_team_manager
 from cornerflag.core.database import Transaction
 from cornerflag.dream_teams.errors import PlayerUnavailableError
-from cornerflag.dream_teams.queries import select_eligible_players
+from cornerflag.dream_teams.queries import ELIGIBLE_PLAYERS
 from cornerflag.dream_teams.schemas import DreamTeamRequest, DreamTeamSlotRequest
 from cornerflag.invites.schemas import InviteResult
 from cornerflag.invites.service import invite_players
@@ -17,7 +17,9 @@ from cornerflag.models.user import User
 
 async def insert_slots(tx: Transaction, *, dream_team: DreamTeam, slots: list[DreamTeamSlotRequest]) -> None:
     user_ids = {slot.user_id for slot in slots}
-    players = await tx.session.scalars(select_eligible_players(dream_team.owner_id).where(User.id.in_(user_ids)))
+    players = await tx.session.scalars(
+        ELIGIBLE_PLAYERS.where(User.id.in_(user_ids)), {"viewer_id": dream_team.owner_id}
+    )
     if missing_ids := user_ids - {player.id for player in players}:
         raise PlayerUnavailableError("slots", f"players do not exist: {', '.join(map(str, sorted(missing_ids)))}")
     tx.session.add_all(DreamTeamSlot(dream_team_id=dream_team.id, **dict(slot)) for slot in slots)

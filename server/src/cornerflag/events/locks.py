@@ -2,19 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, select
+from sqlalchemy import select
 
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.models.event import TeamEvent
 from cornerflag.models.team import Team
 
+LOCKED_TEAMS = select(Team.id).order_by(Team.id).with_for_update(key_share=True)
 
-async def lock_teams(tx: Transaction, *, team_ids: list[UUID] | CompoundSelect[UUID]) -> None:
+
+async def lock_teams(tx: Transaction, *, team_ids: list[UUID]) -> None:
     """Serialise schedule and membership changes, so that reminders are derived from settled rows."""
-    await tx.session.execute(
-        select(Team.id).where(Team.id.in_(team_ids)).order_by(Team.id).with_for_update(key_share=True)
-    )
+    await tx.session.execute(LOCKED_TEAMS.where(Team.id.in_(team_ids)))
 
 
 async def lock_event(tx: Transaction, *, event: TeamEvent) -> None:

@@ -5,13 +5,14 @@ from datetime import datetime
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Row, Uuid, and_, any_, bindparam, func, or_, select, true
+from sqlalchemy import ColumnElement, Row, and_, func, or_, select, true
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
-from cornerflag.access.visibility import build_player_access
+from cornerflag.access.visibility import PLAYER_ACCESS
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
-from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.core.pagination import Page, PagedQuery, PageRequest
+from cornerflag.core.parameters import EVENT_ID, NOW, TEAM_ID, USER_ID, InstantExpression, match_bound_ids
 from cornerflag.events.availability import is_availability_locked
 from cornerflag.events.availability_requests import calculate_next_manual_request_time
 from cornerflag.events.roles import EventAccess
@@ -27,7 +28,7 @@ from cornerflag.models.venue import Venue
 from cornerflag.reminders.queries import select_reminder_lead_hours
 from cornerflag.schedule import columns
 from cornerflag.schedule.columns import IS_MEMBER_AVAILABILITY, Opponent
-from cornerflag.summaries import TeamSummary, VenueSummary, build_player_summary
+from cornerflag.summaries import PLAYER_SUMMARY_COLUMNS, TeamSummary, VenueSummary, build_player_summary
 
 EventPeriod = Literal["upcoming", "past"]
 
@@ -44,7 +45,7 @@ ANSWER_SUMMARY = (
     select(
         *(func.count().filter(Availability.answer == answer).label(answer.value) for answer in AvailabilityAnswer),
         func.count().filter(Availability.answer.is_(None)).label("no_reply_count"),
-        func.max(Availability.answer).filter(Membership.user_id == bindparam("user_id")).label("my_answer"),
+        func.max(Availability.answer).filter(Membership.user_id == USER_ID).label("my_answer"),
     )
     .outerjoin_from(Membership, Availability, IS_MEMBER_AVAILABILITY)
     .where(IS_ON_ROSTER)
@@ -52,7 +53,6 @@ ANSWER_SUMMARY = (
     .lateral("answer_summary")
 )
 
-# Built once, because Home, the agenda and every schedule run it.
 EVENT_QUERY = (
     columns.join_event_details(
         select(
@@ -71,12 +71,22 @@ EVENT_QUERY = (
             Opponent.crest_photo_id.label("opponent_photo_id"),
             Venue.name.label("venue_name"),
             League.name.label("league_name"),
-            select_reminder_lead_hours(columns.EVENT_TARGET_ID, bindparam("user_id")),
+            select_reminder_lead_hours(columns.EVENT_TARGET_ID, USER_ID),
             ANSWER_SUMMARY,
         )
     )
     .join(ANSWER_SUMMARY, true())
-    .where(TeamEvent.id == any_(bindparam("event_ids", type_=ARRAY(Uuid))))
+    .where(match_bound_ids(TeamEvent.id, "event_ids"))
+)
+EVENT_MEMBER_QUERY = (
+    select(User, PLAYER_ACCESS, Availability.answer)
+    .options(PLAYER_SUMMARY_COLUMNS)
+    .select_from(TeamEvent)
+    .join(Membership, Membership.team_id == TeamEvent.team_id)
+    .join(User, User.id == Membership.user_id)
+    .outerjoin(Availability, IS_MEMBER_AVAILABILITY)
+    .where(TeamEvent.id == EVENT_ID, IS_ON_ROSTER)
+    .order_by(User.search_name, User.id)
 )
 
 
@@ -113,36 +123,30 @@ async def get_events_by_id(tx: Transaction, *, event_ids: Iterable[UUID], user_i
     return {event_id: events[event_id] for event_id in ordered_ids if event_id in events}
 
 
-def match_unfinished_events(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+def match_unfinished_events(now: InstantExpression) -> ColumnElement[bool]:
     # The bound on starts_at lets the index skip a team's history.
     return and_(TeamEvent.ends_at > now, TeamEvent.starts_at > now - MAX_EVENT_DURATION)
+
+
+TEAM_EVENT_IDS = select(TeamEvent.id).where(TeamEvent.team_id == TEAM_ID)
+EVENT_ORDER = (TeamEvent.starts_at, TeamEvent.id)
+EVENT_IDS_BY_PERIOD = {
+    "upcoming": PagedQuery(TEAM_EVENT_IDS.where(match_unfinished_events(NOW)), EVENT_ORDER),
+    "past": PagedQuery(TEAM_EVENT_IDS.where(~match_unfinished_events(NOW)), EVENT_ORDER, descending=True),
+}
 
 
 async def list_team_events(
     tx: Transaction, *, team_id: UUID, user_id: UUID, period: EventPeriod, page: PageRequest
 ) -> Page[EventResponse]:
     """List the unfinished events from the earliest, or the finished ones from the latest."""
-    is_unfinished = match_unfinished_events(tx.now)
-    statement = select(TeamEvent.id).where(
-        TeamEvent.team_id == team_id, ~is_unfinished if period == "past" else is_unfinished
-    )
-    rows, next_cursor = await fetch_page(
-        tx.session, statement, order_by=[TeamEvent.starts_at, TeamEvent.id], page=page, descending=period == "past"
-    )
+    rows, next_cursor = await EVENT_IDS_BY_PERIOD[period].fetch_page(tx.session, page, team_id=team_id, now=tx.now)
     events = await get_events_by_id(tx, event_ids=(row[0] for row in rows), user_id=user_id)
     return Page(items=list(events.values()), next_cursor=next_cursor)
 
 
 async def list_event_members(tx: Transaction, *, event_id: UUID, viewer_id: UUID) -> list[EventMember]:
-    rows = await tx.session.execute(
-        select(User, build_player_access(viewer_id), Availability.answer)
-        .select_from(TeamEvent)
-        .join(Membership, Membership.team_id == TeamEvent.team_id)
-        .join(User, User.id == Membership.user_id)
-        .outerjoin(Availability, IS_MEMBER_AVAILABILITY)
-        .where(TeamEvent.id == event_id, IS_ON_ROSTER)
-        .order_by(User.search_name, User.id)
-    )
+    rows = await tx.session.execute(EVENT_MEMBER_QUERY, {"event_id": event_id, "viewer_id": viewer_id})
     return [EventMember(player=build_player_summary(user, access), answer=answer) for user, access, answer in rows]
 
 

@@ -10,9 +10,16 @@ from sqlalchemy import and_, select
 from cornerflag.access.current_user import CurrentUser
 from cornerflag.core.database import RequestTransaction
 from cornerflag.core.errors import ForbiddenError, NotFoundError
+from cornerflag.core.parameters import EVENT_ID, USER_ID
 from cornerflag.models.event import TeamEvent
 from cornerflag.models.team import Membership, TeamRole
 from cornerflag.schedule.columns import IS_EVENT_MEMBERSHIP
+
+EVENT_ROLE_QUERY = (
+    select(TeamEvent, Membership.role)
+    .outerjoin(Membership, and_(IS_EVENT_MEMBERSHIP, Membership.user_id == USER_ID))
+    .where(TeamEvent.id == EVENT_ID)
+)
 
 
 @dataclass(frozen=True)
@@ -24,11 +31,7 @@ class EventAccess:
 
 async def require_event_member(tx: RequestTransaction, current_user: CurrentUser, event_id: UUID) -> EventAccess:
     """Raises NotFoundError, or ForbiddenError for a caller outside the event's team."""
-    result = await tx.session.execute(
-        select(TeamEvent, Membership.role)
-        .outerjoin(Membership, and_(IS_EVENT_MEMBERSHIP, Membership.user_id == current_user.id))
-        .where(TeamEvent.id == event_id)
-    )
+    result = await tx.session.execute(EVENT_ROLE_QUERY, {"event_id": event_id, "user_id": current_user.id})
     row = result.one_or_none()
     if row is None:
         raise NotFoundError(f"event {event_id} does not exist")

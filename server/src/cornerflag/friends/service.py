@@ -3,14 +3,15 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, delete, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, case, delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.access.rate_limits import RateLimit, enforce_rate_limit
-from cornerflag.access.visibility import build_player_access, get_contactable_user
+from cornerflag.access.visibility import PLAYER_ACCESS, get_contactable_user
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError
-from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.core.pagination import Page, PagedQuery, PageRequest
+from cornerflag.core.parameters import VIEWER_ID, IdExpression
 from cornerflag.friends.schemas import FriendResponse, RelationshipStatus
 from cornerflag.models.friendship import Block, Friendship, FriendshipStatus
 from cornerflag.models.notification import NotificationKind
@@ -25,7 +26,7 @@ def match_pair(*user_ids: UUID) -> ColumnElement[bool]:
     return and_(Friendship.user_a_id == min(user_ids), Friendship.user_b_id == max(user_ids))
 
 
-def match_user(user_id: UUID) -> ColumnElement[bool]:
+def match_user(user_id: IdExpression) -> ColumnElement[bool]:
     return or_(Friendship.user_a_id == user_id, Friendship.user_b_id == user_id)
 
 
@@ -92,18 +93,23 @@ async def delete_friendships(tx: Transaction, condition: ColumnElement[bool]) ->
     tx.publish_user_change([user_id for pair in pairs for user_id in pair], "friends", "players", "home")
 
 
+FRIEND_ID = case((Friendship.user_a_id == VIEWER_ID, Friendship.user_b_id), else_=Friendship.user_a_id)
+FRIEND_QUERY = (
+    select(Friendship, User, PLAYER_ACCESS)
+    .join(User, User.id == FRIEND_ID)
+    .where(match_user(VIEWER_ID), Friendship.status == bindparam("status"), User.suspended_at.is_(None))
+)
+FRIENDS_BY_STATUS = {
+    FriendshipStatus.ACCEPTED: PagedQuery(FRIEND_QUERY, order_by=[User.search_name, User.id]),
+    # Requests are not ordered by name, because the cursor would then reveal a private player's name.
+    FriendshipStatus.PENDING: PagedQuery(FRIEND_QUERY, order_by=[Friendship.created_at, User.id]),
+}
+
+
 async def list_friends(
     tx: Transaction, *, user_id: UUID, status: FriendshipStatus, page: PageRequest
 ) -> Page[FriendResponse]:
-    friend_id = case((Friendship.user_a_id == user_id, Friendship.user_b_id), else_=Friendship.user_a_id)
-    statement = (
-        select(Friendship, User, build_player_access(user_id))
-        .join(User, User.id == friend_id)
-        .where(match_user(user_id), Friendship.status == status, User.suspended_at.is_(None))
-    )
-    # Requests are not ordered by name, because the cursor would then reveal a private player's name.
-    sort_column = User.search_name if status == FriendshipStatus.ACCEPTED else Friendship.created_at
-    rows, next_cursor = await fetch_page(tx.session, statement, order_by=[sort_column, User.id], page=page)
+    rows, next_cursor = await FRIENDS_BY_STATUS[status].fetch_page(tx.session, page, viewer_id=user_id, status=status)
     friends = [
         FriendResponse(player=build_player_summary(user, access), status=get_friendship_status(friendship, user_id))
         for friendship, user, access in rows

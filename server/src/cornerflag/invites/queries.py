@@ -6,9 +6,10 @@ from sqlalchemy import Select, and_, exists, select
 from sqlalchemy.orm import aliased
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
-from cornerflag.access.visibility import build_player_access, select_blocked_ids
+from cornerflag.access.visibility import PLAYER_ACCESS, select_blocked_ids
 from cornerflag.core.database import Transaction
-from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.core.pagination import Page, PagedQuery, PageRequest, fetch_page
+from cornerflag.core.parameters import TEAM_ID, USER_ID
 from cornerflag.invites.schemas import InviteResponse, PendingMemberResponse, RecruitingTeamResponse
 from cornerflag.models.team import Membership, MembershipStatus, Team, TeamRole
 from cornerflag.models.user import User
@@ -18,6 +19,22 @@ from cornerflag.teams.queries import MEMBER_COUNT
 IS_PENDING_MEMBERSHIP = Membership.status.in_([MembershipStatus.INVITED, MembershipStatus.REQUESTED])
 
 OwnMembership = aliased(Membership)
+
+OWN_INVITES = PagedQuery(
+    select(Team, User.display_name)
+    .join(Membership, Membership.team_id == Team.id)
+    .join(User, User.id == Membership.invited_by_id)
+    .where(Membership.user_id == USER_ID, Membership.status == MembershipStatus.INVITED),
+    order_by=[Membership.status_changed_at, Team.id],
+    descending=True,
+)
+PENDING_MEMBERS = PagedQuery(
+    select(User, PLAYER_ACCESS, Membership.status)
+    .join(Membership, Membership.user_id == User.id)
+    .where(Membership.team_id == TEAM_ID, IS_PENDING_MEMBERSHIP),
+    order_by=[Membership.status, Membership.status_changed_at, User.id],
+    descending=True,
+)
 
 
 def select_recruiting_teams(user_id: UUID) -> Select[Team]:
@@ -55,15 +72,7 @@ async def list_recruiting_teams(tx: Transaction, *, user: User, page: PageReques
 
 
 async def list_invites(tx: Transaction, *, user_id: UUID, page: PageRequest) -> Page[InviteResponse]:
-    statement = (
-        select(Team, User.display_name)
-        .join(Membership, Membership.team_id == Team.id)
-        .join(User, User.id == Membership.invited_by_id)
-        .where(Membership.user_id == user_id, Membership.status == MembershipStatus.INVITED)
-    )
-    rows, next_cursor = await fetch_page(
-        tx.session, statement, order_by=[Membership.status_changed_at, Team.id], page=page, descending=True
-    )
+    rows, next_cursor = await OWN_INVITES.fetch_page(tx.session, page, user_id=user_id)
     invites = [InviteResponse(team=TeamSummary.model_validate(team), inviter_name=name) for team, name in rows]
     return Page(items=invites, next_cursor=next_cursor)
 
@@ -72,18 +81,7 @@ async def list_pending_members(
     tx: Transaction, *, team_id: UUID, viewer_id: UUID, page: PageRequest
 ) -> Page[PendingMemberResponse]:
     """List join requests, then invites, each newest first."""
-    statement = (
-        select(User, build_player_access(viewer_id), Membership.status)
-        .join(Membership, Membership.user_id == User.id)
-        .where(Membership.team_id == team_id, IS_PENDING_MEMBERSHIP)
-    )
-    rows, next_cursor = await fetch_page(
-        tx.session,
-        statement,
-        order_by=[Membership.status, Membership.status_changed_at, User.id],
-        page=page,
-        descending=True,
-    )
+    rows, next_cursor = await PENDING_MEMBERS.fetch_page(tx.session, page, team_id=team_id, viewer_id=viewer_id)
     members = [
         PendingMemberResponse(
             player=build_player_summary(user, access), is_join_request=status == MembershipStatus.REQUESTED

@@ -9,8 +9,9 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from cornerflag.access.league_roles import build_is_league_admin
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
 from cornerflag.core.database import Transaction
-from cornerflag.core.pagination import Page, PageRequest, fetch_page
-from cornerflag.fixtures.queries import build_team_filter, list_fixtures
+from cornerflag.core.pagination import Page, PagedQuery, PageRequest, fetch_page
+from cornerflag.core.parameters import NOW, USER_ID, IdExpression, match_bound_ids, match_selected_ids
+from cornerflag.fixtures.queries import ORDERED_FIXTURES, list_fixtures
 from cornerflag.fixtures.schemas import FixtureResponse
 from cornerflag.league_directory.schemas import LeagueSearchResult, MyLeagueResponse
 from cornerflag.league_entries.queries import IS_CURRENT_ENTRY
@@ -36,7 +37,7 @@ SELECT_OPEN_LEAGUES = (
 )
 
 
-def select_own_league_ids(user_id: UUID) -> CompoundSelect[UUID]:
+def select_own_league_ids(user_id: IdExpression) -> CompoundSelect[UUID]:
     return union_all(
         select(LeagueAdmin.league_id).where(LeagueAdmin.user_id == user_id),
         select(LeagueTeam.league_id)
@@ -67,43 +68,57 @@ async def search_leagues(
     return Page(items=[build_search_result(*row) for row in rows], next_cursor=next_cursor)
 
 
+OWN_LEAGUES = PagedQuery(
+    SELECT_OPEN_LEAGUES.add_columns(build_is_league_admin(USER_ID), REQUEST_COUNT).where(
+        League.id.in_(select_own_league_ids(USER_ID))
+    ),
+    order_by=[League.search_name, League.id],
+)
+OWN_ENTRY_QUERY = select_entries(USER_ID).where(
+    match_bound_ids(LeagueTeam.league_id, "league_ids"), Membership.user_id == USER_ID, IS_VISIBLE_ENTRY
+)
+NEXT_FIXTURE_IDS = (
+    select(Fixture.id)
+    .ext(distinct_on(Fixture.league_id))
+    .where(
+        match_bound_ids(Fixture.league_id, "league_ids"),
+        Fixture.status == FixtureStatus.SCHEDULED,
+        Fixture.ends_at > NOW,
+        or_(
+            match_bound_ids(Fixture.home_team_id, "own_team_ids"),
+            match_bound_ids(Fixture.away_team_id, "own_team_ids"),
+            match_bound_ids(Fixture.league_id, "entered_league_ids").is_(False),
+        ),
+    )
+    .order_by(Fixture.league_id, Fixture.starts_at, Fixture.id)
+    .correlate(None)
+)
+NEXT_FIXTURE_QUERY = ORDERED_FIXTURES.where(match_selected_ids(Fixture.id, NEXT_FIXTURE_IDS))
+
+
 async def get_next_fixtures(
     tx: Transaction, *, league_ids: Sequence[UUID], own_entries: Sequence[LeagueEntryResponse]
 ) -> dict[UUID, FixtureResponse]:
     """Return by league id the next fixture of an own team, or of any team in a league without one."""
     accepted_entries = [entry for entry in own_entries if entry.status == LeagueTeamStatus.ACCEPTED]
-    fixture_ids = (
-        select(Fixture.id)
-        .ext(distinct_on(Fixture.league_id))
-        .where(
-            Fixture.league_id.in_(league_ids),
-            Fixture.status == FixtureStatus.SCHEDULED,
-            Fixture.ends_at > tx.now,
-            or_(
-                build_team_filter(*(entry.team_id for entry in accepted_entries)),
-                Fixture.league_id.not_in([entry.league_id for entry in accepted_entries]),
-            ),
-        )
-        .order_by(Fixture.league_id, Fixture.starts_at, Fixture.id)
-        .correlate(None)
+    fixtures = await list_fixtures(
+        tx,
+        NEXT_FIXTURE_QUERY,
+        league_ids=league_ids,
+        own_team_ids=[entry.team_id for entry in accepted_entries],
+        entered_league_ids=[entry.league_id for entry in accepted_entries],
+        now=tx.now,
     )
-    return {fixture.league_id: fixture for fixture in await list_fixtures(tx, Fixture.id.in_(fixture_ids))}
+    return {fixture.league_id: fixture for fixture in fixtures}
 
 
 async def list_own_leagues(tx: Transaction, *, user_id: UUID, page: PageRequest) -> Page[MyLeagueResponse]:
     """List the leagues that user_id administers or plays in, or where a team they manage has a pending entry."""
-    statement = SELECT_OPEN_LEAGUES.add_columns(build_is_league_admin(user_id), REQUEST_COUNT).where(
-        League.id.in_(select_own_league_ids(user_id))
-    )
-    rows, next_cursor = await fetch_page(tx.session, statement, order_by=[League.search_name, League.id], page=page)
+    rows, next_cursor = await OWN_LEAGUES.fetch_page(tx.session, page, user_id=user_id)
     if not rows:
         return Page(items=[])
     league_ids = [league.id for league, *_ in rows]
-    entry_rows = await tx.session.execute(
-        select_entries(user_id).where(
-            LeagueTeam.league_id.in_(league_ids), Membership.user_id == user_id, IS_VISIBLE_ENTRY
-        )
-    )
+    entry_rows = await tx.session.execute(OWN_ENTRY_QUERY, {"league_ids": league_ids, "user_id": user_id})
     entries = [build_entry_response(entry, my_role, is_admin=False) for entry, my_role in entry_rows]
     standings = await get_team_standings(tx, league_ids=[entry.league_id for entry in entries])
     next_fixtures = await get_next_fixtures(tx, league_ids=league_ids, own_entries=entries)

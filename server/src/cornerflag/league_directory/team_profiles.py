@@ -6,8 +6,9 @@ from sqlalchemy import select, union_all
 
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
+from cornerflag.core.parameters import NOW, TEAM_ID, VIEWER_ID
 from cornerflag.fixtures.details import select_latest_result_ids
-from cornerflag.fixtures.queries import IS_UNPLAYED, build_team_filter, list_fixtures
+from cornerflag.fixtures.queries import IS_UNPLAYED, ORDERED_FIXTURES, build_team_filter, list_fixtures
 from cornerflag.league_directory.schemas import TeamLeagueResponse, TeamProfileResponse
 from cornerflag.leagues.schemas import LeagueSummary
 from cornerflag.models.city import City
@@ -19,16 +20,31 @@ from cornerflag.teams.queries import MEMBER_COUNT
 
 PROFILE_FIXTURE_COUNT = 10
 
+OWN_STATUS = select(Membership.status).where(Membership.team_id == TEAM_ID, Membership.user_id == VIEWER_ID)
+PROFILE_QUERY = (
+    select(Team, City.name, MEMBER_COUNT, OWN_STATUS.scalar_subquery())
+    .join(City, City.id == Team.city_id)
+    .where(Team.id == TEAM_ID)
+)
+TEAM_LEAGUE_QUERY = (
+    select(League)
+    .join(LeagueTeam, LeagueTeam.league_id == League.id)
+    .where(LeagueTeam.team_id == TEAM_ID, League.closed_at.is_(None))
+    .order_by(League.search_name, League.id)
+)
+UPCOMING_FIXTURE_IDS = (
+    select(Fixture.id)
+    .where(build_team_filter(TEAM_ID), IS_UNPLAYED, Fixture.ends_at > NOW)
+    .order_by(Fixture.starts_at)
+    .limit(PROFILE_FIXTURE_COUNT)
+    .correlate(None)
+)
+LATEST_RESULT_IDS = select_latest_result_ids(build_team_filter(TEAM_ID), limit=PROFILE_FIXTURE_COUNT)
+PROFILE_FIXTURE_QUERY = ORDERED_FIXTURES.where(Fixture.id.in_(union_all(UPCOMING_FIXTURE_IDS, LATEST_RESULT_IDS)))
+
 
 async def list_team_leagues(tx: Transaction, *, team_id: UUID) -> list[TeamLeagueResponse]:
-    leagues = list(
-        await tx.session.scalars(
-            select(League)
-            .join(LeagueTeam, LeagueTeam.league_id == League.id)
-            .where(LeagueTeam.team_id == team_id, League.closed_at.is_(None))
-            .order_by(League.search_name, League.id)
-        )
-    )
+    leagues = list(await tx.session.scalars(TEAM_LEAGUE_QUERY, {"team_id": team_id}))
     standings = await get_team_standings(tx, league_ids=[league.id for league in leagues])
     return [
         TeamLeagueResponse(league=LeagueSummary.model_validate(league), standing=standing)
@@ -39,26 +55,12 @@ async def list_team_leagues(tx: Transaction, *, team_id: UUID) -> list[TeamLeagu
 
 async def get_team_profile(tx: Transaction, *, team_id: UUID, viewer_id: UUID) -> TeamProfileResponse:
     """A closed team keeps its page, because league tables link to it. Raises NotFoundError."""
-    own_status = select(Membership.status).where(Membership.team_id == team_id, Membership.user_id == viewer_id)
-    result = await tx.session.execute(
-        select(Team, City.name, MEMBER_COUNT, own_status.scalar_subquery())
-        .join(City, City.id == Team.city_id)
-        .where(Team.id == team_id)
-    )
+    result = await tx.session.execute(PROFILE_QUERY, {"team_id": team_id, "viewer_id": viewer_id})
     row = result.one_or_none()
     if row is None:
         raise NotFoundError(f"team {team_id} does not exist")
     team, city_name, member_count, membership_status = row
-    has_team = build_team_filter(team_id)
-    upcoming_ids = (
-        select(Fixture.id)
-        .where(has_team, IS_UNPLAYED, Fixture.ends_at > tx.now)
-        .order_by(Fixture.starts_at)
-        .limit(PROFILE_FIXTURE_COUNT)
-        .correlate(None)
-    )
-    result_ids = select_latest_result_ids(has_team, limit=PROFILE_FIXTURE_COUNT)
-    fixtures = await list_fixtures(tx, Fixture.id.in_(union_all(upcoming_ids, result_ids)))
+    fixtures = await list_fixtures(tx, PROFILE_FIXTURE_QUERY, team_id=team_id, now=tx.now)
     return TeamProfileResponse(
         id=team.id,
         name=team.name,

@@ -9,6 +9,7 @@ from cornerflag.access.league_roles import select_admin_ids
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
 from cornerflag.chat_rooms.service import sync_participants
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import LEAGUE_ID, IdExpression
 from cornerflag.core.sockets import Resource
 from cornerflag.models.league import League, LeagueTeam, LeagueTeamStatus
 from cornerflag.models.notification import NotificationKind
@@ -18,7 +19,7 @@ from cornerflag.notifications.service import create_notifications
 LEAGUE_RESOURCES: tuple[Resource, ...] = ("leagues", "fixtures")
 
 
-def select_league_player_ids(league_id: UUID) -> Select[UUID]:
+def select_league_player_ids(league_id: IdExpression) -> Select[UUID]:
     """Select the active members of the league's accepted teams."""
     return (
         select(Membership.user_id)
@@ -27,9 +28,12 @@ def select_league_player_ids(league_id: UUID) -> Select[UUID]:
     )
 
 
+LEAGUE_USER_IDS_QUERY = union_all(select_league_player_ids(LEAGUE_ID), select_admin_ids(LEAGUE_ID))
+
+
 async def publish_league_change(tx: Transaction, *, league_id: UUID) -> None:
     """Refresh the league's open screens, and the league lists of its players and admins."""
-    user_ids = await tx.session.scalars(union_all(select_league_player_ids(league_id), select_admin_ids(league_id)))
+    user_ids = await tx.session.scalars(LEAGUE_USER_IDS_QUERY, {"league_id": league_id})
     tx.publish_user_change(user_ids, *LEAGUE_RESOURCES)
     tx.publish_topic_change("league", league_id, *LEAGUE_RESOURCES)
 

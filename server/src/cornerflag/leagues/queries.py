@@ -7,9 +7,10 @@ from sqlalchemy.orm import contains_eager, joinedload
 
 from cornerflag.access.league_roles import build_is_league_admin, select_admin_ids
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
-from cornerflag.access.visibility import build_player_access
+from cornerflag.access.visibility import PLAYER_ACCESS
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
+from cornerflag.core.parameters import LEAGUE_ID, IdExpression
 from cornerflag.leagues.schemas import LeagueEntryResponse, LeagueResponse
 from cornerflag.models.league import League, LeagueTeam, LeagueTeamStatus
 from cornerflag.models.team import Membership, Team, TeamRole
@@ -20,6 +21,9 @@ IS_ACCEPTED_ENTRY = LeagueTeam.status == LeagueTeamStatus.ACCEPTED
 IS_PENDING_ENTRY = LeagueTeam.status == LeagueTeamStatus.PENDING
 # Filters select_entries for a viewer who is not an admin.
 IS_VISIBLE_ENTRY = ~IS_PENDING_ENTRY | (Membership.role == TeamRole.MANAGER)
+ADMIN_QUERY = (
+    select(User, PLAYER_ACCESS).where(User.id.in_(select_admin_ids(LEAGUE_ID))).order_by(User.search_name, User.id)
+)
 
 
 async def require_existing_league(tx: Transaction, *, league_id: UUID) -> None:
@@ -39,7 +43,7 @@ async def list_accepted_team_ids(tx: Transaction, *, league_id: UUID) -> list[UU
     return list(team_ids)
 
 
-def select_entries(viewer_id: UUID) -> Select[LeagueTeam, TeamRole]:
+def select_entries(viewer_id: IdExpression) -> Select[LeagueTeam, TeamRole]:
     """Select entries with their teams, and the viewer's role in each team, which is null for a non-member."""
     is_own_membership = and_(Membership.team_id == Team.id, Membership.user_id == viewer_id, IS_ACTIVE_MEMBERSHIP)
     return (
@@ -92,9 +96,5 @@ async def get_league(tx: Transaction, *, league_id: UUID, viewer_id: UUID) -> Le
 async def list_admins(tx: Transaction, *, league_id: UUID, viewer_id: UUID) -> list[PlayerSummary]:
     """Raises NotFoundError."""
     await require_existing_league(tx, league_id=league_id)
-    rows = await tx.session.execute(
-        select(User, build_player_access(viewer_id))
-        .where(User.id.in_(select_admin_ids(league_id)))
-        .order_by(User.search_name, User.id)
-    )
+    rows = await tx.session.execute(ADMIN_QUERY, {"league_id": league_id, "viewer_id": viewer_id})
     return [build_player_summary(user, access) for user, access in rows]

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cornerflag.core.codes import generate_code
+from cornerflag.core.parameters import InstantExpression
 from cornerflag.models.base import Base, UuidPrimaryKey
 from cornerflag.models.venue import Pitch
 
@@ -89,7 +90,7 @@ class Booking(Base):
         return BookingStatus.EXPIRED if self.held_until and self.held_until <= now else self.status
 
 
-def build_is_active_booking(now: datetime) -> ColumnElement[bool]:
+def build_is_active_booking(now: InstantExpression) -> ColumnElement[bool]:
     """Return the condition that a booking occupies its pitch."""
     return and_(
         Booking.status.in_([BookingStatus.HELD, BookingStatus.PAID]),

@@ -1,7 +1,20 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, text, true
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    Computed,
+    Double,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    case,
+    cast,
+    column,
+    text,
+    true,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cornerflag.models.base import Base, UuidPrimaryKey
@@ -12,6 +25,16 @@ MAX_SCORE = 10
 MIN_RATING_COUNT = 3
 # Measured from kick-off.
 RATING_WINDOW = timedelta(days=14)
+# The Bayesian prior: every player starts with this many ratings of this score.
+PRIOR_RATING_COUNT = 5
+PRIOR_SCORE = 6
+
+
+def build_ranking_score(score_sum: ColumnElement[int], rating_count: ColumnElement[int]) -> ColumnElement[float]:
+    """Return a SQL expression for the score by which players are ranked. It is null below MIN_RATING_COUNT."""
+    # One division of two integers, so that equal fractions give equal scores and tie.
+    score = cast(score_sum + PRIOR_RATING_COUNT * PRIOR_SCORE, Double) / cast(rating_count + PRIOR_RATING_COUNT, Double)
+    return case((rating_count >= MIN_RATING_COUNT, score))
 
 
 class Rating(Base):
@@ -43,11 +66,15 @@ class RatingTotal(Base):
     """The sum of a player's counted ratings. A player who was never rated has no row."""
 
     __tablename__ = "rating_totals"
+    __table_args__ = (Index(None, "negated_score", postgresql_include=["user_id", "rating_avg"]),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     rating_count: Mapped[int] = mapped_column(server_default=text("0"))
     score_sum: Mapped[int] = mapped_column(server_default=text("0"))
     rating_avg: Mapped[float | None] = mapped_column(
-        Computed(f"CASE WHEN rating_count >= {MIN_RATING_COUNT} THEN score_sum::float8 / rating_count END", True),
-        index=True,
+        Computed(f"CASE WHEN rating_count >= {MIN_RATING_COUNT} THEN score_sum::float8 / rating_count END", True)
+    )
+    # Negated, because a keyset cursor needs every sort column in the same direction.
+    negated_score: Mapped[float | None] = mapped_column(
+        Computed(-build_ranking_score(column("score_sum"), column("rating_count")), True)
     )

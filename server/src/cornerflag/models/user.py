@@ -34,6 +34,7 @@ class User(Base):
     __table_args__ = (
         CheckConstraint("(email IS NULL) = (deleted_at IS NOT NULL)", name="email_until_deleted"),
         Index(None, "search_name", postgresql_using="gin", postgresql_ops={"search_name": "gin_trgm_ops"}),
+        Index(None, "search_name", "id"),
     )
 
     id: Mapped[UuidPrimaryKey]

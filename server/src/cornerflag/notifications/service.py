@@ -3,12 +3,29 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Text, Uuid, func, literal, select
+from sqlalchemy import ARRAY, Text, Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import NOW, bind_id
 from cornerflag.models.notification import Notification, NotificationKind, OutboundMail
 from cornerflag.notifications.schemas import NotificationContent
+
+CONTENT_TYPES = {"id": Uuid, "kind": Text, "title": Text, "body": Text, "link": Text, "answer_event_id": Uuid}
+# One array parameter per column, so that any number of rows shares one prepared statement.
+NOTIFICATION_ROWS = select(
+    *(func.unnest(bindparam(f"{name}_values", type_=ARRAY(item_type))) for name, item_type in CONTENT_TYPES.items()),
+    func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))),
+    NOW,
+    bind_id("acting_user_id"),
+)
+INSERT_NOTIFICATIONS = (
+    insert(Notification)
+    .from_select([*CONTENT_TYPES, "user_id", "created_at", "actor_id"], NOTIFICATION_ROWS)
+    .on_conflict_do_nothing()
+    .execution_options(dml_strategy="raw")
+)
+INSERT_MAIL = insert(OutboundMail).execution_options(dml_strategy="raw")
 
 
 async def insert_notifications(
@@ -16,18 +33,9 @@ async def insert_notifications(
 ) -> None:
     """Insert (user_id, content) pairs in one statement. A content id that already exists is skipped."""
     user_ids, contents = zip(*notifications, strict=True)
-    arrays = {
-        "id": literal([content.id for content in contents], ARRAY(Uuid)),
-        "user_id": literal(list(user_ids), ARRAY(Uuid)),
-        "kind": literal([content.kind.value for content in contents], ARRAY(Text)),
-        "title": literal([content.title for content in contents], ARRAY(Text)),
-        "body": literal([content.body for content in contents], ARRAY(Text)),
-        "link": literal([content.link for content in contents], ARRAY(Text)),
-        "answer_event_id": literal([content.answer_event_id for content in contents], ARRAY(Uuid)),
-    }
-    rows = select(*map(func.unnest, arrays.values()), literal(tx.now), literal(actor_id, Uuid))
+    parameters = {f"{name}_values": [getattr(content, name) for content in contents] for name in CONTENT_TYPES}
     await tx.session.execute(
-        insert(Notification).from_select([*arrays, "created_at", "actor_id"], rows).on_conflict_do_nothing()
+        INSERT_NOTIFICATIONS, {**parameters, "user_ids": list(user_ids), "now": tx.now, "acting_user_id": actor_id}
     )
 
 
@@ -65,4 +73,4 @@ async def enqueue_mail(tx: Transaction, *, user_ids: Iterable[UUID], subject: st
         {"user_id": user_id, "subject": subject, "body": body, "next_attempt_at": tx.now} for user_id in set(user_ids)
     ]
     if rows:
-        await tx.session.execute(insert(OutboundMail), rows)
+        await tx.session.execute(INSERT_MAIL, rows)

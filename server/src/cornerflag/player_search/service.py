@@ -2,28 +2,44 @@
 
 from uuid import UUID
 
-from sqlalchemy import Double, Select, case
+from sqlalchemy import ColumnElement, Double, Select, literal, select, true
 
-from cornerflag.access.visibility import PlayerAccess, build_player_access, select_contactable_users
+from cornerflag.access.visibility import (
+    HAS_BASIC_ACCESS,
+    HAS_FULL_ACCESS,
+    PLAYER_ACCESS,
+    PlayerAccess,
+    select_contactable_users,
+)
 from cornerflag.core.database import Transaction
-from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.core.pagination import Page, PagedQuery, PageRequest
+from cornerflag.core.parameters import VIEWER_ID
 from cornerflag.core.text import normalize_search_text
 from cornerflag.models.city import City
 from cornerflag.models.rating import RatingTotal
 from cornerflag.models.user import User
 from cornerflag.player_search.schemas import PlayerFilters, PlayerSearchResult
-from cornerflag.rankings.calculation import PRIOR_RATING_COUNT, PRIOR_SCORE
-from cornerflag.summaries import build_player_summary
+from cornerflag.summaries import PLAYER_SUMMARY_COLUMNS, build_player_summary
+
+HAS_VISIBLE_SCORE = RatingTotal.negated_score.is_not(None) & HAS_FULL_ACCESS
 
 
-def select_search_results(viewer_id: UUID) -> Select[User, int, str, float | None]:
-    """Select the arguments of build_search_result, for every player whom the viewer may contact."""
+def select_search_results(access: ColumnElement[int]) -> Select[User, int, str, float | None]:
+    """Select the arguments of build_search_result, for every player whom the parameter viewer_id may contact."""
     return (
-        select_contactable_users(viewer_id)
-        .with_only_columns(User, build_player_access(viewer_id), City.name, RatingTotal.rating_avg)
-        .join(City, City.id == User.city_id)
+        select_contactable_users(VIEWER_ID)
+        .with_only_columns(
+            User, access, select(City.name).where(City.id == User.city_id).scalar_subquery(), RatingTotal.rating_avg
+        )
+        .options(PLAYER_SUMMARY_COLUMNS)
         .outerjoin(RatingTotal, RatingTotal.user_id == User.id)
+        .where(User.city_id.is_not(None))
     )
+
+
+SEARCH_RESULTS = select_search_results(PLAYER_ACCESS)
+SCORED_RESULTS = select_search_results(literal(PlayerAccess.FULL.value)).where(HAS_VISIBLE_SCORE)
+UNSCORED_RESULTS = SEARCH_RESULTS.where(~HAS_VISIBLE_SCORE)
 
 
 def build_search_result(user: User, access: int, city_name: str, rating_avg: float | None) -> PlayerSearchResult:
@@ -35,33 +51,41 @@ def build_search_result(user: User, access: int, city_name: str, rating_avg: flo
     )
 
 
+def build_search_conditions(filters: PlayerFilters) -> list[ColumnElement[bool]]:
+    if "@" in filters.query:
+        conditions = [User.email == filters.query.strip().lower()]
+    else:
+        words = normalize_search_text(filters.query).split()
+        conditions = [User.search_name.contains(word, autoescape=True) for word in words]
+    if filters.position:
+        conditions.append(User.position == filters.position)
+    if filters.city_id:
+        conditions.append(User.city_id == filters.city_id)
+    if filters.min_rating:
+        conditions.append(RatingTotal.rating_avg >= filters.min_rating)
+    return conditions
+
+
+def get_access_condition(filters: PlayerFilters) -> ColumnElement[bool]:
+    """A filter must not reveal a value that the viewer may not see."""
+    if filters.city_id or filters.min_rating:
+        return HAS_FULL_ACCESS
+    return true() if "@" in filters.query and not filters.position else HAS_BASIC_ACCESS
+
+
 async def search_players(
     tx: Transaction, *, viewer_id: UUID, filters: PlayerFilters, page: PageRequest
 ) -> Page[PlayerSearchResult]:
-    """List the matches by ranking score, with unrated players last.
+    """List the matches by ranking score, then those without a visible score by name. Each part has its own index.
 
     A player whom the viewer may not see matches only by exact email, and is returned without their name.
     """
-    access = build_player_access(viewer_id)
-    has_full_access = access == PlayerAccess.FULL
-    statement = select_search_results(viewer_id)
-    if "@" in filters.query:
-        statement = statement.where(User.email == filters.query.strip().lower())
-    else:
-        words = normalize_search_text(filters.query).split()
-        statement = statement.where(
-            access > PlayerAccess.NONE, *(User.search_name.contains(word, autoescape=True) for word in words)
-        )
-    # A filter or the order must not reveal a value that the viewer may not see.
-    if filters.position:
-        statement = statement.where(User.position == filters.position, access > PlayerAccess.NONE)
-    if filters.city_id:
-        statement = statement.where(User.city_id == filters.city_id, has_full_access)
-    if filters.min_rating:
-        statement = statement.where(RatingTotal.rating_avg >= filters.min_rating, has_full_access)
-    score = (RatingTotal.score_sum + PRIOR_RATING_COUNT * PRIOR_SCORE) / (RatingTotal.rating_count + PRIOR_RATING_COUNT)
-    sort_score = case((RatingTotal.rating_avg.is_not(None) & has_full_access, -score), else_=0).cast(Double)
-    rows, next_cursor = await fetch_page(
-        tx.session, statement, order_by=[sort_score, User.search_name, User.id], page=page
-    )
+    conditions = build_search_conditions(filters)
+    scored = PagedQuery(SCORED_RESULTS.where(*conditions), [RatingTotal.negated_score, User.search_name, User.id])
+    keyed_rows = await scored.fetch_keyed_rows(tx.session, page, viewer_id=viewer_id)
+    if len(keyed_rows) <= page.limit:
+        statement = UNSCORED_RESULTS.where(*conditions, get_access_condition(filters))
+        unscored = PagedQuery(statement, [literal(0.0, Double), User.search_name, User.id])
+        keyed_rows += await unscored.fetch_keyed_rows(tx.session, page, viewer_id=viewer_id)
+    rows, next_cursor = scored.split_page(keyed_rows, page.limit)
     return Page(items=[build_search_result(*row) for row in rows], next_cursor=next_cursor)

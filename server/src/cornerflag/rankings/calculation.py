@@ -3,15 +3,12 @@
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Double, Label, Select, Subquery, and_, case, cast, func, literal, select, true
+from sqlalchemy import ColumnElement, Label, Select, Subquery, and_, case, func, literal, select, true
 
 from cornerflag.models.ranking import RankingEntry, RankingPeriod, RankingSnapshot
-from cornerflag.models.rating import MIN_RATING_COUNT, Rating
+from cornerflag.models.rating import MIN_RATING_COUNT, Rating, build_ranking_score
 from cornerflag.models.user import User
 
-# The Bayesian prior: every player starts with this many ratings of this score.
-PRIOR_RATING_COUNT = 5
-PRIOR_SCORE = 6
 MOVEMENT_INTERVAL = timedelta(days=7)
 PERIOD_LENGTHS = {
     RankingPeriod.LAST_12_MONTHS: timedelta(days=365),
@@ -32,12 +29,10 @@ def build_aggregates(condition: ColumnElement[bool], *, prefix: str) -> list[Lab
     """Aggregate the ratings that match condition. The score is null below MIN_RATING_COUNT."""
     rating_count = func.count().filter(condition)
     score_sum = func.sum(Rating.score).filter(condition)
-    # One division of two integers, so that equal fractions give equal scores and tie.
-    score = cast(score_sum + PRIOR_RATING_COUNT * PRIOR_SCORE, Double) / cast(rating_count + PRIOR_RATING_COUNT, Double)
     return [
         rating_count.label(f"{prefix}rating_count"),
         score_sum.label(f"{prefix}score_sum"),
-        case((rating_count >= MIN_RATING_COUNT, score)).label(f"{prefix}score"),
+        build_ranking_score(score_sum, rating_count).label(f"{prefix}score"),
     ]
 
 
@@ -83,4 +78,6 @@ def select_ranking_entries(snapshot: RankingSnapshot) -> Select[*tuple[Any, ...]
     """Select the snapshot's entries, in the column order of RankingEntry."""
     ranked = add_rank_columns(add_rank_columns(select_scores(snapshot), prefix="previous_"), prefix="")
     columns = {"snapshot_id": literal(snapshot.id), **dict(ranked.c.items())}
-    return select(*(columns[column.name] for column in RankingEntry.__table__.c)).where(ranked.c.score.is_not(None))
+    entries = select(*(columns[column.name] for column in RankingEntry.__table__.c))
+    # In rank order, inserts append to both rank indexes, and the rows of a board's page are adjacent on disk.
+    return entries.where(ranked.c.score.is_not(None)).order_by(ranked.c.global_rank)

@@ -5,21 +5,20 @@ import re
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
+from sqlalchemy import func, select
 
-from cornerflag.access.visibility import PlayerAccess, build_player_access
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError
 from cornerflag.core.pagination import PageRequest
-from cornerflag.models.city import City
 from cornerflag.models.photo import build_photo_url
-from cornerflag.models.ranking import RankingEntry, RankingPeriod, RankingSnapshot
+from cornerflag.models.ranking import RankingPeriod, RankingSnapshot
 from cornerflag.models.rating import MIN_RATING_COUNT, Rating
-from cornerflag.models.user import Position, User
-from cornerflag.rankings.calculation import IS_ACTIVE_USER, build_period_filter
+from cornerflag.models.user import Position
+from cornerflag.rankings.calculation import build_period_filter
 from cornerflag.rankings.errors import RankingCursorExpiredError
 from cornerflag.rankings.schemas import OwnRanking, RankingResponse, RankingRow
 from cornerflag.rankings.service import select_snapshots
+from cornerflag.rankings.statements import CURRENT_SNAPSHOT_QUERIES, BoardScope, select_board_page, select_own_entry
 from cornerflag.summaries import PlayerSummary
 
 # A snapshot id and a global rank. A cursor holds no user id, because the last row may be a private player's.
@@ -32,25 +31,12 @@ class Board:
     city_id: int | None = None
     position: Position | None = None
 
+    @property
+    def scope(self) -> BoardScope:
+        return BoardScope(has_city=self.city_id is not None, has_position=self.position is not None)
 
-def build_board_filter(board: Board, snapshot_id: int) -> ColumnElement[bool]:
-    conditions = [RankingEntry.snapshot_id == snapshot_id]
-    if board.city_id:
-        conditions.append(RankingEntry.city_id == board.city_id)
-    if board.position:
-        conditions.append(RankingEntry.position == board.position)
-    return and_(*conditions)
-
-
-def get_rank_columns(board: Board) -> tuple[SQLColumnExpression[int], SQLColumnExpression[int | None]]:
-    """Return the columns of the board's current and previous rank."""
-    if board.city_id and board.position:
-        return RankingEntry.city_position_rank, RankingEntry.previous_city_position_rank
-    if board.city_id:
-        return RankingEntry.city_rank, RankingEntry.previous_city_rank
-    if board.position:
-        return RankingEntry.position_rank, RankingEntry.previous_position_rank
-    return RankingEntry.global_rank, RankingEntry.previous_global_rank
+    def build_parameters(self, *, snapshot_id: int, viewer_id: UUID) -> dict[str, object]:
+        return {"snapshot_id": snapshot_id, "viewer_id": viewer_id, "city_id": self.city_id, "position": self.position}
 
 
 def calculate_movement(rank: int, previous_rank: int | None) -> int | None:
@@ -70,7 +56,7 @@ async def resolve_cursor(
 ) -> tuple[RankingSnapshot | None, int]:
     """Return the snapshot to read, and the global rank after which the page starts."""
     if not cursor:
-        return await tx.session.scalar(select_snapshots(period).limit(1)), 0
+        return await tx.session.scalar(CURRENT_SNAPSHOT_QUERIES[period]), 0
     match = CURSOR_PATTERN.fullmatch(cursor)
     if match is None:
         raise InvalidInputError("cursor", "cursor is not a nextCursor of this list")
@@ -82,14 +68,8 @@ async def resolve_cursor(
 
 
 async def find_own_ranking(tx: Transaction, *, board: Board, snapshot_id: int, user_id: UUID) -> OwnRanking | None:
-    rank_column, previous_rank_column = get_rank_columns(board)
-    is_on_board = build_board_filter(board, snapshot_id)
-    last_rank = select(rank_column).where(is_on_board).order_by(RankingEntry.global_rank.desc()).limit(1)
-    result = await tx.session.execute(
-        select(
-            RankingEntry, is_on_board, rank_column, previous_rank_column, last_rank.correlate(None).scalar_subquery()
-        ).where(RankingEntry.snapshot_id == snapshot_id, RankingEntry.user_id == user_id)
-    )
+    parameters = board.build_parameters(snapshot_id=snapshot_id, viewer_id=user_id)
+    result = await tx.session.execute(select_own_entry(board.scope), parameters)
     row = result.one_or_none()
     if row is None:
         return None
@@ -119,17 +99,9 @@ async def list_ranking_rows(
     tx: Transaction, *, board: Board, snapshot_id: int, after_global_rank: int, limit: int, viewer_id: UUID
 ) -> tuple[list[RankingRow], str | None]:
     """Return one page of rows and the next cursor. Names, visibility and deletions are read live."""
-    rank_column, previous_rank_column = get_rank_columns(board)
+    parameters = board.build_parameters(snapshot_id=snapshot_id, viewer_id=viewer_id)
     result = await tx.session.execute(
-        select(rank_column.label("rank"), previous_rank_column.label("previous_rank"))
-        .add_columns(RankingEntry.global_rank, RankingEntry.score, RankingEntry.rating_count, RankingEntry.position)
-        .add_columns(User.id, User.display_name, User.photo_id, City.name.label("city_name"))
-        .add_columns((build_player_access(viewer_id) == PlayerAccess.FULL.value).label("is_visible"))
-        .join(User, User.id == RankingEntry.user_id)
-        .join(City, City.id == RankingEntry.city_id)
-        .where(build_board_filter(board, snapshot_id), RankingEntry.global_rank > after_global_rank, IS_ACTIVE_USER)
-        .order_by(RankingEntry.global_rank)
-        .limit(limit + 1)
+        select_board_page(board.scope), {**parameters, "after_global_rank": after_global_rank, "row_limit": limit + 1}
     )
     rows = result.all()
     items = []
@@ -163,12 +135,3 @@ async def get_ranking(tx: Transaction, *, board: Board, viewer_id: UUID, page: P
         tx, board=board, snapshot_id=snapshot.id, after_global_rank=after_rank, limit=page.limit, viewer_id=viewer_id
     )
     return RankingResponse(items=items, next_cursor=next_cursor, computed_at=snapshot.computed_at, me=own_ranking)
-
-
-async def find_all_time_entry(tx: Transaction, *, user_id: UUID) -> RankingEntry | None:
-    snapshot_id = select_snapshots(RankingPeriod.ALL_TIME).with_only_columns(RankingSnapshot.id).limit(1)
-    return await tx.session.scalar(
-        select(RankingEntry).where(
-            RankingEntry.snapshot_id == snapshot_id.scalar_subquery(), RankingEntry.user_id == user_id
-        )
-    )

@@ -2,8 +2,7 @@ from datetime import datetime
 
 from cornerflag.core.pagination import Page
 from cornerflag.core.schemas import ResponseModel
-from cornerflag.models.rating import MIN_RATING_COUNT
-from cornerflag.rankings.calculation import PRIOR_RATING_COUNT, PRIOR_SCORE
+from cornerflag.models.rating import MIN_RATING_COUNT, PRIOR_RATING_COUNT, PRIOR_SCORE
 from cornerflag.summaries import PlayerSummary
 
 

@@ -4,9 +4,10 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import match_bound_ids
 from cornerflag.models.rating import MIN_RATING_COUNT, Rating
 
 MEAN_SCORE = func.avg(Rating.score)
@@ -15,12 +16,12 @@ RANK_IN_FIXTURE = func.row_number().over(
 )
 AVERAGES = (
     select(Rating.fixture_id, Rating.ratee_id, func.round(MEAN_SCORE, 1), RANK_IN_FIXTURE)
-    .where(Rating.fixture_id.in_(bindparam("fixture_ids")), Rating.is_counted)
+    .where(match_bound_ids(Rating.fixture_id, "fixture_ids"), Rating.is_counted)
     .group_by(Rating.fixture_id, Rating.ratee_id)
     .having(func.count() >= MIN_RATING_COUNT)
     .subquery()
 )
-AVERAGES_QUERY = select(AVERAGES).where(AVERAGES.c.ratee_id.in_(bindparam("user_ids")))
+AVERAGES_QUERY = select(AVERAGES).where(match_bound_ids(AVERAGES.c.ratee_id, "user_ids"))
 
 
 @dataclass(frozen=True)

@@ -2,24 +2,45 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import Select, and_, func, select
 
-from cornerflag.access.visibility import PlayerAccess, build_player_access
-from cornerflag.appearances.queries import load_fixture
+from cornerflag.access.visibility import PLAYER_ACCESS, PlayerAccess
 from cornerflag.appearances.roles import FixtureRoles, accepts_appearances, get_fixture_roles
 from cornerflag.core.database import Transaction
+from cornerflag.core.errors import NotFoundError
+from cornerflag.core.parameters import FIXTURE_ID, VIEWER_ID
 from cornerflag.fixtures.queries import get_fixture
 from cornerflag.models.activity import Activity
 from cornerflag.models.appearance import Appearance
-from cornerflag.models.fixture import FixtureScorer
+from cornerflag.models.fixture import Fixture, FixtureScorer
 from cornerflag.models.rating import RATING_WINDOW, Rating
 from cornerflag.models.user import Position, User
 from cornerflag.ratings.averages import FixtureAverage, get_fixture_averages
 from cornerflag.ratings.eligibility import get_rating_status
 from cornerflag.ratings.schemas import FixtureLineupsResponse, Lineup, LineupEntry, RatingStatus
-from cornerflag.summaries import build_player_summary
+from cornerflag.summaries import PLAYER_SUMMARY_COLUMNS, build_player_summary
 
 POSITION_ORDER = [*Position, None]
+
+OWN_SCORE = select(Rating.score).where(
+    Rating.fixture_id == FIXTURE_ID, Rating.rater_id == VIEWER_ID, Rating.ratee_id == User.id
+)
+SCORER_GOALS = select(func.sum(FixtureScorer.goals)).where(
+    FixtureScorer.fixture_id == FIXTURE_ID, FixtureScorer.user_id == User.id
+)
+LINEUP_QUERY = (
+    select(User, Appearance.team_id, Activity, PLAYER_ACCESS)
+    .add_columns(OWN_SCORE.scalar_subquery(), SCORER_GOALS.scalar_subquery())
+    .options(PLAYER_SUMMARY_COLUMNS)
+    .join_from(User, Appearance, Appearance.user_id == User.id)
+    .outerjoin(Activity, and_(Activity.fixture_id == FIXTURE_ID, Activity.user_id == User.id))
+    .where(Appearance.fixture_id == FIXTURE_ID, ~Appearance.is_removed)
+)
+OWN_APPEARANCE_QUERY: Select[Fixture, Appearance | None] = (
+    select(Fixture, Appearance)
+    .outerjoin(Appearance, and_(Appearance.fixture_id == Fixture.id, Appearance.user_id == VIEWER_ID))
+    .where(Fixture.id == FIXTURE_ID)
+)
 
 
 def get_entry_sort_key(entry: LineupEntry) -> tuple[int, str]:
@@ -33,20 +54,7 @@ async def list_lineup_entries(
     tx: Transaction, *, fixture_id: UUID, viewer_id: UUID, roles: FixtureRoles, rating_status: RatingStatus
 ) -> list[tuple[UUID, LineupEntry]]:
     """Return (team_id, entry) for the players of both sides."""
-    my_score = select(Rating.score).where(
-        Rating.fixture_id == fixture_id, Rating.rater_id == viewer_id, Rating.ratee_id == User.id
-    )
-    scorer_goals = select(func.sum(FixtureScorer.goals)).where(
-        FixtureScorer.fixture_id == fixture_id, FixtureScorer.user_id == User.id
-    )
-    result = await tx.session.execute(
-        select(User, Appearance.team_id, Activity, build_player_access(viewer_id))
-        .add_columns(my_score.scalar_subquery(), scorer_goals.scalar_subquery())
-        .join_from(User, Appearance, Appearance.user_id == User.id)
-        .outerjoin(Activity, and_(Activity.fixture_id == fixture_id, Activity.user_id == User.id))
-        .where(Appearance.fixture_id == fixture_id, ~Appearance.is_removed)
-    )
-    rows = result.all()
+    rows = (await tx.session.execute(LINEUP_QUERY, {"fixture_id": fixture_id, "viewer_id": viewer_id})).all()
     averages = await get_fixture_averages(tx, fixture_ids=[fixture_id], user_ids=[user.id for user, *_ in rows])
     entries = []
     for user, team_id, activity, access, score, official_goals in rows:
@@ -74,8 +82,10 @@ async def list_lineup_entries(
 
 async def get_fixture_lineups(tx: Transaction, *, fixture_id: UUID, viewer_id: UUID) -> FixtureLineupsResponse:
     """The response does not say who has rated, not even to a league admin. Raises NotFoundError."""
-    fixture = await load_fixture(tx, fixture_id=fixture_id)
-    own_appearance = await tx.session.get(Appearance, (fixture_id, viewer_id))
+    row = (await tx.session.execute(OWN_APPEARANCE_QUERY, {"fixture_id": fixture_id, "viewer_id": viewer_id})).first()
+    if row is None:
+        raise NotFoundError(f"fixture {fixture_id} does not exist")
+    fixture, own_appearance = row
     has_played = fixture.is_rateable and own_appearance is not None and not own_appearance.is_removed
     response = FixtureLineupsResponse(
         fixture=await get_fixture(tx, fixture_id=fixture_id),

@@ -9,13 +9,12 @@ from uuid import UUID
 from sqlalchemy import exists, select
 
 from cornerflag.core.database import Transaction
-from cornerflag.models.booking import Booking
-from cornerflag.models.event import Availability, TeamEvent
+from cornerflag.models.event import Availability
 from cornerflag.models.notification import NotificationKind
 from cornerflag.models.reminder import Reminder, ReminderTargetType
 from cornerflag.notifications.schemas import NotificationContent
-from cornerflag.schedule.columns import BOOKING_DETAILS_QUERY, match_ids
-from cornerflag.schedule.snapshots import EventSnapshot, list_event_snapshots
+from cornerflag.schedule.columns import BOOKINGS_BY_ID_QUERY
+from cornerflag.schedule.snapshots import SNAPSHOTS_BY_ID_QUERY, EventSnapshot, fetch_event_snapshots
 from cornerflag.schedule.text import AVAILABILITY_QUESTION, BOOKING_TITLE, format_time_and_location
 
 HAS_ANSWER = exists().where(Availability.event_id == Reminder.event_id, Availability.user_id == Reminder.user_id)
@@ -54,10 +53,10 @@ async def get_target_texts(tx: Transaction, reminders: Sequence[ReminderRow]) ->
     """Return the texts by event id, and by booking id for reminders that have no event."""
     texts = {}
     if event_ids := {reminder.event_id for reminder in reminders if reminder.event_id}:
-        for event in await list_event_snapshots(tx, match_ids(TeamEvent.id, event_ids)):
+        for event in await fetch_event_snapshots(tx, SNAPSHOTS_BY_ID_QUERY, event_ids=list(event_ids)):
             texts[event.id] = build_event_text(event)
     if booking_ids := {reminder.target_id for reminder in reminders if reminder.event_id is None}:
-        for booking in await tx.session.execute(BOOKING_DETAILS_QUERY.where(match_ids(Booking.id, booking_ids))):
+        for booking in await tx.session.execute(BOOKINGS_BY_ID_QUERY, {"booking_ids": list(booking_ids)}):
             details = format_time_and_location(booking.starts_at, booking.timezone, booking.location_name)
             texts[booking.id] = TargetText(BOOKING_TITLE, f"{details}.", f"bookings/{booking.id}")
     return texts

@@ -6,7 +6,8 @@ from uuid import UUID
 from sqlalchemy import Integer, Label, SQLColumnExpression, func, select
 
 from cornerflag.core.database import Transaction
-from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.core.pagination import Page, PagedQuery, PageRequest
+from cornerflag.core.parameters import NOW, USER_ID
 from cornerflag.models.notification import NotificationKind
 from cornerflag.models.reminder import Reminder
 from cornerflag.notifications.preferences import is_kind_enabled
@@ -15,6 +16,10 @@ from cornerflag.reminders.schemas import ReminderResponse
 
 IS_REMINDER_ENABLED = is_kind_enabled(Reminder.user_id, NotificationKind.REMINDER)
 SECONDS_PER_HOUR = 3600
+OWN_REMINDERS = PagedQuery(
+    REMINDER_ROW_QUERY.where(Reminder.user_id == USER_ID, Reminder.starts_at > NOW, IS_REMINDER_ENABLED),
+    order_by=[Reminder.send_at, Reminder.id],
+)
 
 
 def select_reminder_lead_hours(
@@ -32,8 +37,7 @@ def select_reminder_lead_hours(
 
 async def list_reminders(tx: Transaction, *, user_id: UUID, page: PageRequest) -> Page[ReminderResponse]:
     """List the sent and unsent reminders of targets that have not started, earliest first."""
-    statement = REMINDER_ROW_QUERY.where(Reminder.user_id == user_id, Reminder.starts_at > tx.now, IS_REMINDER_ENABLED)
-    rows, next_cursor = await fetch_page(tx.session, statement, order_by=[Reminder.send_at, Reminder.id], page=page)
+    rows, next_cursor = await OWN_REMINDERS.fetch_page(tx.session, page, user_id=user_id, now=tx.now)
     reminders = [ReminderRow._make(row) for row in rows]
     contents = await build_reminder_contents(tx, reminders)
     items = [

@@ -22,6 +22,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
+from cornerflag.core.parameters import match_bound_ids
 from cornerflag.models.booking import Booking, BookingStatus
 from cornerflag.models.city import City
 from cornerflag.models.event import Availability, EventStatus, TeamEvent
@@ -65,6 +66,7 @@ BOOKING_DETAILS_QUERY = (
     .join(Pitch, Pitch.id == Booking.pitch_id)
     .join(Venue, Venue.id == Pitch.venue_id)
 )
+BOOKINGS_BY_ID_QUERY = BOOKING_DETAILS_QUERY.where(match_bound_ids(Booking.id, "booking_ids"))
 
 
 def join_event_details(statement: Select[*ColumnTs]) -> Select[*ColumnTs]:

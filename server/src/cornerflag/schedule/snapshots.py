@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, select
 
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import match_bound_ids
 from cornerflag.models.event import EventStatus, TeamEvent
 from cornerflag.schedule.columns import (
     EVENT_LOCATION_NAME,
@@ -62,8 +63,16 @@ SNAPSHOT_QUERY: Select[*tuple[Any, ...]] = join_event_details(
         TeamEvent.revision,
     )
 ).order_by(TeamEvent.starts_at, TeamEvent.id)
+SNAPSHOTS_BY_ID_QUERY = SNAPSHOT_QUERY.where(match_bound_ids(TeamEvent.id, "event_ids"))
+
+
+async def fetch_event_snapshots(
+    tx: Transaction, statement: Select[*tuple[Any, ...]], **parameters: object
+) -> list[EventSnapshot]:
+    """statement is SNAPSHOT_QUERY with further conditions."""
+    return [EventSnapshot(*row) for row in await tx.session.execute(statement, parameters)]
 
 
 async def list_event_snapshots(tx: Transaction, condition: ColumnElement[bool]) -> list[EventSnapshot]:
     """Return the events that match condition, earliest first."""
-    return [EventSnapshot(*row) for row in await tx.session.execute(SNAPSHOT_QUERY.where(condition))]
+    return await fetch_event_snapshots(tx, SNAPSHOT_QUERY.where(condition))

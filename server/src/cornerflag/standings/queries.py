@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, func, or_, select
+from sqlalchemy import and_, exists, func, or_, select
 
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import LEAGUE_ID, match_bound_ids
 from cornerflag.leagues.queries import IS_ACCEPTED_ENTRY, require_existing_league
 from cornerflag.models.fixture import Fixture, FixtureStatus
 from cornerflag.models.league import League, LeagueTeam, PointsAdjustment
@@ -48,17 +49,17 @@ SELECT_PARTICIPANTS = (
     )
     .join(League, League.id == LeagueTeam.league_id)
     .join(Team, Team.id == LeagueTeam.team_id)
-    .where(LeagueTeam.league_id.in_(bindparam("league_ids")), IS_IN_STANDINGS)
+    .where(match_bound_ids(LeagueTeam.league_id, "league_ids"), IS_IN_STANDINGS)
 )
 SELECT_RESULTS = (
     select(Fixture.league_id, *(getattr(Fixture, name) for name in Result._fields))
-    .where(Fixture.league_id.in_(bindparam("league_ids")), IS_PLAYED)
+    .where(match_bound_ids(Fixture.league_id, "league_ids"), IS_PLAYED)
     .order_by(Fixture.starts_at, Fixture.round, Fixture.id)
 )
 SELECT_ADJUSTMENTS = (
     select(PointsAdjustment)
     .join(LeagueTeam, IS_ENTRY_ADJUSTMENT)
-    .where(PointsAdjustment.league_id == bindparam("league_id"), IS_IN_STANDINGS)
+    .where(PointsAdjustment.league_id == LEAGUE_ID, IS_IN_STANDINGS)
     .order_by(PointsAdjustment.created_at, PointsAdjustment.id)
 )
 

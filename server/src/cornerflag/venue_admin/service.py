@@ -8,8 +8,8 @@ from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.bookings.cancellation import release_booking
 from cornerflag.bookings.errors import SlotUnavailableError
-from cornerflag.bookings.holds import expire_booking_holds
-from cornerflag.bookings.state import lock_booking, lock_bookings, publish_booking_change
+from cornerflag.bookings.holds import expire_pitch_holds
+from cornerflag.bookings.state import BOOKING_LOCK_QUERY, lock_booking, lock_bookings, publish_booking_change
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError
 from cornerflag.models.booking import Booking, BookingKind, BookingStatus, build_is_active_booking
@@ -73,8 +73,8 @@ async def create_manual_bookings(
     if not rows:
         raise InvalidInputError("startTime", f"startTime {request.start_time} does not exist on {request.date}")
 
-    await lock_pitches(tx, Pitch.id == pitch.id)
-    await expire_booking_holds(tx, Booking.pitch_id == pitch.id)
+    await lock_pitches(tx, pitch_ids=[pitch.id])
+    await expire_pitch_holds(tx, pitch_ids=[pitch.id])
     result = await tx.session.execute(
         insert(Booking).values(rows).on_conflict_do_nothing().returning(Booking.starts_at, Booking.id)
     )
@@ -92,7 +92,7 @@ async def cancel_venue_booking(
     tx: Transaction, *, venue_id: UUID, booking_id: UUID, includes_later_dates: bool
 ) -> None:
     """Cancel a booking at any time, and optionally the rest of its series. Raises NotFoundError."""
-    selected = await lock_booking(tx, booking_id, Pitch.venue_id == venue_id)
+    selected = await lock_booking(tx, booking_id, BOOKING_LOCK_QUERY.where(Pitch.venue_id == venue_id))
     bookings = [selected]
     if includes_later_dates and selected.series_id:
         bookings += await lock_bookings(

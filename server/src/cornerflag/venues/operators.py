@@ -6,9 +6,10 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.access.venue_roles import select_operator_ids
-from cornerflag.access.visibility import build_player_access, get_contactable_user
+from cornerflag.access.visibility import PLAYER_ACCESS, get_contactable_user
 from cornerflag.core.database import Transaction
 from cornerflag.core.pagination import Page
+from cornerflag.core.parameters import VENUE_ID
 from cornerflag.models.notification import NotificationKind
 from cornerflag.models.user import User
 from cornerflag.models.venue import Venue, VenueOperator
@@ -16,13 +17,13 @@ from cornerflag.notifications.service import create_notifications
 from cornerflag.summaries import PlayerSummary, build_player_summary
 from cornerflag.venues.errors import LastOperatorError
 
+OPERATOR_QUERY = (
+    select(User, PLAYER_ACCESS).where(User.id.in_(select_operator_ids(VENUE_ID))).order_by(User.search_name, User.id)
+)
+
 
 async def list_operators(tx: Transaction, *, venue_id: UUID, viewer_id: UUID) -> Page[PlayerSummary]:
-    rows = await tx.session.execute(
-        select(User, build_player_access(viewer_id))
-        .where(User.id.in_(select_operator_ids(venue_id)))
-        .order_by(User.search_name, User.id)
-    )
+    rows = await tx.session.execute(OPERATOR_QUERY, {"venue_id": venue_id, "viewer_id": viewer_id})
     return Page(items=[build_player_summary(user, access) for user, access in rows])
 
 

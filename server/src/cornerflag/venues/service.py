@@ -3,12 +3,13 @@
 from uuid import UUID
 
 from fastapi import UploadFile
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import exists, func, select
 
 from cornerflag.access.venue_roles import IS_LISTED_PITCH
 from cornerflag.cities.service import get_city
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import ConflictError
+from cornerflag.core.parameters import match_bound_ids
 from cornerflag.models.booking import Booking, build_is_active_booking
 from cornerflag.models.venue import Facility, OpeningPeriodJson, PeakPriceJson, Pitch, Venue, VenueOperator
 from cornerflag.photos.service import delete_photo, replace_photo
@@ -18,6 +19,9 @@ from cornerflag.venues.schemas import PitchRequest, VenueRequest
 from cornerflag.venues.slots import build_weekly_range, has_weekly_overlap
 
 MAX_PITCH_COUNT = 40
+PITCH_LOCK_QUERY = (
+    select(Pitch.id).where(match_bound_ids(Pitch.id, "pitch_ids")).order_by(Pitch.id).with_for_update(key_share=True)
+)
 PHOTO_EDGE_PIXELS = 1280
 
 
@@ -25,9 +29,9 @@ def publish_venue_change(tx: Transaction, *, venue_id: UUID) -> None:
     tx.publish_topic_change("venue", venue_id, "venues", "slots")
 
 
-async def lock_pitches(tx: Transaction, condition: ColumnElement[bool]) -> None:
+async def lock_pitches(tx: Transaction, *, pitch_ids: list[UUID]) -> None:
     """Serialise inserts into these pitches' bookings, which would otherwise deadlock on the exclusion constraint."""
-    await tx.session.execute(select(Pitch.id).where(condition).order_by(Pitch.id).with_for_update(key_share=True))
+    await tx.session.execute(PITCH_LOCK_QUERY, {"pitch_ids": pitch_ids})
 
 
 async def save_venue(tx: Transaction, *, venue: Venue, request: VenueRequest) -> None:
@@ -75,7 +79,8 @@ async def delete_venue_photo(tx: Transaction, *, venue: Venue) -> None:
 
 async def unlist_venue(tx: Transaction, *, venue_id: UUID) -> None:
     """Hide the venue. Its pitches stay locked until the commit, so no hold can be added meanwhile."""
-    await lock_pitches(tx, Pitch.venue_id == venue_id)
+    pitch_ids = await tx.session.scalars(select(Pitch.id).where(Pitch.venue_id == venue_id))
+    await lock_pitches(tx, pitch_ids=list(pitch_ids))
     venue = await tx.session.get_one(Venue, venue_id)
     venue.closed_at = tx.now
     publish_venue_change(tx, venue_id=venue_id)
@@ -124,7 +129,7 @@ async def create_pitch(tx: Transaction, *, venue_id: UUID, request: PitchRequest
 
 async def remove_pitch(tx: Transaction, *, pitch: Pitch) -> None:
     """Hide the pitch and keep its past bookings. Raises PitchHasBookingsError if it has an upcoming one."""
-    await lock_pitches(tx, Pitch.id == pitch.id)
+    await lock_pitches(tx, pitch_ids=[pitch.id])
     has_bookings = exists().where(
         Booking.pitch_id == pitch.id, Booking.ends_at > tx.now, build_is_active_booking(tx.now)
     )

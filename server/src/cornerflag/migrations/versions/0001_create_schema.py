@@ -236,6 +236,7 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
+    op.create_index(op.f("ix_users_search_name_id"), "users", ["search_name", "id"], unique=False)
     op.create_table(
         "venues",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -496,10 +497,25 @@ def upgrade() -> None:
             sa.Computed("CASE WHEN rating_count >= 3 THEN score_sum::float8 / rating_count END", persisted=True),
             nullable=True,
         ),
+        sa.Column(
+            "negated_score",
+            sa.Double(),
+            sa.Computed(
+                "-CASE WHEN (rating_count >= 3) THEN CAST(score_sum + 30 AS DOUBLE PRECISION) / CAST(CAST(rating_count + 5 AS DOUBLE PRECISION) AS DOUBLE PRECISION) END",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_rating_totals_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_rating_totals")),
     )
-    op.create_index(op.f("ix_rating_totals_rating_avg"), "rating_totals", ["rating_avg"], unique=False)
+    op.create_index(
+        op.f("ix_rating_totals_negated_score"),
+        "rating_totals",
+        ["negated_score"],
+        unique=False,
+        postgresql_include=["user_id", "rating_avg"],
+    )
     op.create_table(
         "reminders",
         sa.Column("id", sa.Uuid(), nullable=False),
