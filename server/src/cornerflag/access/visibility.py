@@ -3,13 +3,14 @@
 from enum import IntEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, case, or_, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, Select, and_, case, or_, select, union_all
 from sqlalchemy.orm import aliased
 
 from cornerflag.access.team_roles import select_team_ids
+from cornerflag.access.visibility import PLAYER_QUERY
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
-from cornerflag.core.parameters import PLAYER_ID, VIEWER_ID, IdExpression
+from cornerflag.core.parameters import VIEWER_ID, IdExpression, match_selected_ids
 from cornerflag.models.appearance import Appearance
 from cornerflag.models.booking import Booking
 from cornerflag.models.friendship import Block, Friendship, FriendshipStatus
@@ -45,27 +46,36 @@ def select_blocked_ids(user_id: IdExpression) -> CompoundSelect[UUID]:
     )
 
 
-def build_player_access(viewer_id: IdExpression) -> ColumnElement[int]:
+IS_ACTIVE_USER = and_(User.deleted_at.is_(None), User.suspended_at.is_(None))
+# Like PLAYER_ACCESS, it applies to each `User` row of a query, and takes the parameter viewer_id.
+HAS_FULL_ACCESS = IS_ACTIVE_USER & or_(
+    User.visibility == Visibility.PUBLIC,
+    User.id == VIEWER_ID,
+    match_selected_ids(User.id, select_friend_ids(VIEWER_ID)),
+)
+
+
+def build_player_access() -> ColumnElement[int]:
     """Return a SQL expression for the viewer's PlayerAccess to each `User` row of a query."""
     # A player who asks to join a team, or to be a friend, shows their name to those who decide.
     is_member_or_applicant = Membership.status.in_([MembershipStatus.ACTIVE, MembershipStatus.REQUESTED])
     requester_ids = (
         select(Friendship.requester_id)
-        .where(or_(Friendship.user_a_id == viewer_id, Friendship.user_b_id == viewer_id))
+        .where(or_(Friendship.user_a_id == VIEWER_ID, Friendship.user_b_id == VIEWER_ID))
         .correlate(None)
     )
     teammate_ids = (
         select(Membership.user_id)
-        .where(Membership.team_id.in_(select_team_ids(viewer_id)), is_member_or_applicant)
+        .where(Membership.team_id.in_(select_team_ids(VIEWER_ID)), is_member_or_applicant)
         .correlate(None)
     )
     fixture_peer_ids = (
         select(PlayerAppearance.user_id)
         .join(ViewerAppearance, ViewerAppearance.fixture_id == PlayerAppearance.fixture_id)
-        .where(ViewerAppearance.user_id == viewer_id, ~ViewerAppearance.is_removed, ~PlayerAppearance.is_removed)
+        .where(ViewerAppearance.user_id == VIEWER_ID, ~ViewerAppearance.is_removed, ~PlayerAppearance.is_removed)
         .correlate(None)
     )
-    operated_venue_ids = select(VenueOperator.venue_id).where(VenueOperator.user_id == viewer_id).correlate(None)
+    operated_venue_ids = select(VenueOperator.venue_id).where(VenueOperator.user_id == VIEWER_ID).correlate(None)
     venue_contact_ids = (
         select(Booking.user_id)
         .join(Pitch)
@@ -75,9 +85,8 @@ def build_player_access(viewer_id: IdExpression) -> ColumnElement[int]:
     )
     # No subquery refers to the `User` row, so PostgreSQL runs each at most once per statement.
     return case(
-        (or_(User.deleted_at.is_not(None), User.suspended_at.is_not(None)), PlayerAccess.NONE.value),
-        (or_(User.visibility == Visibility.PUBLIC, User.id == viewer_id), PlayerAccess.FULL.value),
-        (User.id.in_(select_friend_ids(viewer_id)), PlayerAccess.FULL.value),
+        (~IS_ACTIVE_USER, PlayerAccess.NONE.value),
+        (HAS_FULL_ACCESS, PlayerAccess.FULL.value),
         (or_(User.id.in_(teammate_ids), User.id.in_(requester_ids)), PlayerAccess.BASIC.value),
         (or_(User.id.in_(fixture_peer_ids), User.id.in_(venue_contact_ids)), PlayerAccess.BASIC.value),
         else_=PlayerAccess.NONE.value,
@@ -85,11 +94,8 @@ def build_player_access(viewer_id: IdExpression) -> ColumnElement[int]:
 
 
 # Takes the parameter viewer_id.
-PLAYER_ACCESS = build_player_access(VIEWER_ID)
+PLAYER_ACCESS = build_player_access()
 HAS_BASIC_ACCESS = PLAYER_ACCESS > PlayerAccess.NONE
-# For an equality, PostgreSQL would expect almost no row to match, and would not page from an index.
-HAS_FULL_ACCESS = PLAYER_ACCESS > PlayerAccess.BASIC
-PLAYER_QUERY = select(User, PLAYER_ACCESS).where(User.id == PLAYER_ID)
 
 
 async def get_visible_player(tx: Transaction, *, viewer_id: UUID, player_id: UUID) -> tuple[User, PlayerAccess]:
@@ -102,9 +108,7 @@ async def get_visible_player(tx: Transaction, *, viewer_id: UUID, player_id: UUI
 
 
 def select_contactable_users(sender_id: IdExpression) -> Select[User]:
-    return select(User).where(
-        User.deleted_at.is_(None), User.suspended_at.is_(None), User.id.not_in(select_blocked_ids(sender_id))
-    )
+    return select(User).where(IS_ACTIVE_USER, ~match_selected_ids(User.id, select_blocked_ids(sender_id)))
 
 
 async def get_contactable_user(tx: Transaction, *, sender_id: UUID, user_id: UUID) -> User:

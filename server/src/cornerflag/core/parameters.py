@@ -10,6 +10,7 @@ from sqlalchemy import (
     ARRAY,
     BindParameter,
     ColumnElement,
+    CompoundSelect,
     DateTime,
     Integer,
     Select,
@@ -33,7 +34,9 @@ def bind_instant(name: str) -> BindParameter[datetime]:
     return bindparam(name, type_=DateTime(timezone=True))
 
 
-def match_selected_ids(column: SQLColumnExpression[UUID | None], ids: Select[UUID]) -> ColumnElement[bool]:
+def match_selected_ids(
+    column: SQLColumnExpression[UUID | None], ids: Select[UUID] | CompoundSelect[UUID]
+) -> ColumnElement[bool]:
     """Like column.in_(ids), but PostgreSQL collects the ids first and looks each up in column's index."""
     return column == any_(func.array(ids.scalar_subquery()))
 

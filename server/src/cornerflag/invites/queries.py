@@ -2,14 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, and_, exists, select
+from sqlalchemy import Select, and_, bindparam, select
 from sqlalchemy.orm import aliased
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
 from cornerflag.access.visibility import PLAYER_ACCESS, select_blocked_ids
 from cornerflag.core.database import Transaction
-from cornerflag.core.pagination import Page, PagedQuery, PageRequest, fetch_page
-from cornerflag.core.parameters import TEAM_ID, USER_ID
+from cornerflag.core.pagination import Page, PagedQuery, PageRequest
+from cornerflag.core.parameters import TEAM_ID, USER_ID, IdExpression
 from cornerflag.invites.schemas import InviteResponse, PendingMemberResponse, RecruitingTeamResponse
 from cornerflag.models.team import Membership, MembershipStatus, Team, TeamRole
 from cornerflag.models.user import User
@@ -37,29 +37,29 @@ PENDING_MEMBERS = PagedQuery(
 )
 
 
-def select_recruiting_teams(user_id: UUID) -> Select[Team]:
+def select_recruiting_teams(user_id: IdExpression) -> Select[Team]:
     """Select the teams to which user_id may send a join request."""
-    has_blocked_manager = exists().where(
-        Membership.team_id == Team.id,
-        Membership.role == TeamRole.MANAGER,
-        IS_ACTIVE_MEMBERSHIP,
-        Membership.user_id.in_(select_blocked_ids(user_id)),
+    blocked_manager_team_ids = select(Membership.team_id).where(
+        Membership.role == TeamRole.MANAGER, IS_ACTIVE_MEMBERSHIP, Membership.user_id.in_(select_blocked_ids(user_id))
     )
-    return select(Team).where(Team.is_recruiting, Team.closed_at.is_(None), ~has_blocked_manager)
+    return select(Team).where(Team.is_recruiting, Team.closed_at.is_(None), Team.id.not_in(blocked_manager_team_ids))
+
+
+CAN_REQUEST = and_(
+    OwnMembership.status.in_([MembershipStatus.LEFT, MembershipStatus.REQUESTED]), ~OwnMembership.requires_invite
+)
+RECRUITING_TEAMS = PagedQuery(
+    select_recruiting_teams(USER_ID)
+    .with_only_columns(Team, MEMBER_COUNT, OwnMembership.status)
+    .outerjoin(OwnMembership, and_(OwnMembership.team_id == Team.id, OwnMembership.user_id == USER_ID))
+    .where(Team.city_id == bindparam("city_id"), OwnMembership.status.is_(None) | CAN_REQUEST),
+    order_by=[Team.search_name, Team.id],
+)
 
 
 async def list_recruiting_teams(tx: Transaction, *, user: User, page: PageRequest) -> Page[RecruitingTeamResponse]:
     """List the recruiting teams in the user's city, without those that they are in or are invited to."""
-    can_request = and_(
-        OwnMembership.status.in_([MembershipStatus.LEFT, MembershipStatus.REQUESTED]), ~OwnMembership.requires_invite
-    )
-    statement = (
-        select_recruiting_teams(user.id)
-        .with_only_columns(Team, MEMBER_COUNT, OwnMembership.status)
-        .outerjoin(OwnMembership, and_(OwnMembership.team_id == Team.id, OwnMembership.user_id == user.id))
-        .where(Team.city_id == user.city_id, OwnMembership.status.is_(None) | can_request)
-    )
-    rows, next_cursor = await fetch_page(tx.session, statement, order_by=[Team.search_name, Team.id], page=page)
+    rows, next_cursor = await RECRUITING_TEAMS.fetch_page(tx.session, page, user_id=user.id, city_id=user.city_id)
     teams = [
         RecruitingTeamResponse(
             team=TeamSummary.model_validate(team),

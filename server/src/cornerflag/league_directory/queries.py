@@ -87,7 +87,7 @@ NEXT_FIXTURE_IDS = (
         or_(
             match_bound_ids(Fixture.home_team_id, "own_team_ids"),
             match_bound_ids(Fixture.away_team_id, "own_team_ids"),
-            match_bound_ids(Fixture.league_id, "entered_league_ids").is_(False),
+            ~match_bound_ids(Fixture.league_id, "entered_league_ids"),
         ),
     )
     .order_by(Fixture.league_id, Fixture.starts_at, Fixture.id)

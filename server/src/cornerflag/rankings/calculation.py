@@ -3,8 +3,9 @@
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Label, Select, Subquery, and_, case, func, literal, select, true
+from sqlalchemy import ColumnElement, Label, Select, Subquery, case, func, literal, select, true
 
+from cornerflag.access.visibility import IS_ACTIVE_USER
 from cornerflag.models.ranking import RankingEntry, RankingPeriod, RankingSnapshot
 from cornerflag.models.rating import MIN_RATING_COUNT, Rating, build_ranking_score
 from cornerflag.models.user import User
@@ -15,8 +16,6 @@ PERIOD_LENGTHS = {
     RankingPeriod.LAST_90_DAYS: timedelta(days=90),
     RankingPeriod.LAST_30_DAYS: timedelta(days=30),
 }
-
-IS_ACTIVE_USER = and_(User.deleted_at.is_(None), User.suspended_at.is_(None))
 
 
 def build_period_filter(period: RankingPeriod, ends_at: datetime) -> ColumnElement[bool]:

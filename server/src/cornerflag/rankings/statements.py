@@ -5,12 +5,11 @@ from typing import Any, NamedTuple
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, bindparam, select
 
-from cornerflag.access.visibility import HAS_FULL_ACCESS
+from cornerflag.access.visibility import HAS_FULL_ACCESS, IS_ACTIVE_USER
 from cornerflag.core.parameters import ROW_LIMIT, VIEWER_ID
 from cornerflag.models.city import City
 from cornerflag.models.ranking import RankingEntry, RankingPeriod, RankingSnapshot
 from cornerflag.models.user import User
-from cornerflag.rankings.calculation import IS_ACTIVE_USER
 from cornerflag.rankings.service import select_snapshots
 
 CURRENT_SNAPSHOT_QUERIES = {period: select_snapshots(period).limit(1) for period in RankingPeriod}

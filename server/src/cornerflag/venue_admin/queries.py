@@ -4,13 +4,14 @@ from calendar import monthrange
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, and_, case, cast, func, select
+from sqlalchemy import Date, Select, and_, case, cast, func, select
 
-from cornerflag.access.visibility import build_player_access
+from cornerflag.access.visibility import PLAYER_ACCESS
 from cornerflag.bookings.queries import format_reference
 from cornerflag.core.database import Transaction
 from cornerflag.core.pagination import MAX_PAGE_SIZE
-from cornerflag.models.booking import Booking, BookingKind, BookingStatus, build_is_active_booking
+from cornerflag.core.parameters import match_bound_ids
+from cornerflag.models.booking import Booking, BookingKind, BookingStatus
 from cornerflag.models.team import Team
 from cornerflag.models.user import User
 from cornerflag.models.venue import Pitch, Venue
@@ -22,24 +23,29 @@ from cornerflag.venue_admin.schemas import (
     VenueBooking,
     VenueScheduleResponse,
 )
-from cornerflag.venue_search.availability import build_free_slot, filter_free_slots
+from cornerflag.venue_search.availability import IS_OCCUPYING_BOOKING, build_free_slots, filter_free_slots
 from cornerflag.venue_search.service import list_matching_slots
-from cornerflag.venues.queries import select_pitches
+from cornerflag.venues.queries import list_pitches
 from cornerflag.venues.schemas import PitchSummary
 from cornerflag.venues.slots import TimeRange, build_day_range, is_within_opening_hours, list_opening_ranges
 
 IS_SOLD_BOOKING = and_(Booking.status == BookingStatus.PAID, Booking.kind != BookingKind.CLOSURE)
+VENUE_BOOKINGS = (
+    select(Booking, Pitch, User, PLAYER_ACCESS, Team.name)
+    .join(Pitch, Pitch.id == Booking.pitch_id)
+    .outerjoin(User, User.id == Booking.user_id)
+    .outerjoin(Team, Team.id == Booking.team_id)
+    .order_by(Booking.starts_at, Pitch.name)
+)
+SCHEDULE_QUERY = VENUE_BOOKINGS.where(IS_OCCUPYING_BOOKING)
+SELECTED_BOOKING_QUERY = VENUE_BOOKINGS.where(match_bound_ids(Booking.id, "booking_ids"))
 
 
-async def list_venue_bookings(tx: Transaction, *conditions: ColumnElement[bool], viewer_id: UUID) -> list[VenueBooking]:
-    rows = await tx.session.execute(
-        select(Booking, Pitch, User, build_player_access(viewer_id), Team.name)
-        .join(Pitch, Pitch.id == Booking.pitch_id)
-        .outerjoin(User, User.id == Booking.user_id)
-        .outerjoin(Team, Team.id == Booking.team_id)
-        .where(*conditions)
-        .order_by(Booking.starts_at, Pitch.name)
-    )
+async def list_venue_bookings(
+    tx: Transaction, statement: Select[Booking, Pitch, User, int, str], **parameters: object
+) -> list[VenueBooking]:
+    """statement is VENUE_BOOKINGS with further conditions."""
+    rows = await tx.session.execute(statement, parameters)
     return [
         VenueBooking(
             id=booking.id,
@@ -64,19 +70,18 @@ async def get_venue_schedule(tx: Transaction, *, venue: Venue, day: date, viewer
     """Return the bookings and free slots of a local day, extended to a closing time past midnight."""
     day_range = build_day_range(day, venue.timezone)
     ends_at = max(time_range.ends_at for time_range in [day_range, *list_opening_ranges(venue, day)])
-    pitches = list(await tx.session.scalars(select_pitches(venue.id)))
+    pitches = await list_pitches(tx, venue_ids=[venue.id])
     bookings = await list_venue_bookings(
         tx,
-        Booking.pitch_id.in_([pitch.id for pitch in pitches]),
-        Booking.ends_at > day_range.starts_at,
-        Booking.starts_at < ends_at,
-        build_is_active_booking(tx.now),
+        SCHEDULE_QUERY,
+        pitch_ids=[pitch.id for pitch in pitches],
+        range_start=day_range.starts_at,
+        range_end=ends_at,
+        now=tx.now,
         viewer_id=viewer_id,
     )
     free_slots = await filter_free_slots(tx, list_matching_slots(venue, pitches, day, None, tx.now))
-    return VenueScheduleResponse(
-        bookings=bookings, free_slots=[build_free_slot(pitch, slot, venue.timezone) for pitch, slot in free_slots]
-    )
+    return VenueScheduleResponse(bookings=bookings, free_slots=build_free_slots(free_slots, venue.timezone))
 
 
 async def list_bookings_outside_hours(tx: Transaction, *, venue: Venue, viewer_id: UUID) -> list[VenueBooking]:
@@ -92,7 +97,9 @@ async def list_bookings_outside_hours(tx: Transaction, *, venue: Venue, viewer_i
         for booking_id, starts_at, ends_at in rows
         if not is_within_opening_hours(venue, TimeRange(starts_at, ends_at))
     ]
-    return await list_venue_bookings(tx, Booking.id.in_(booking_ids[:MAX_PAGE_SIZE]), viewer_id=viewer_id)
+    return await list_venue_bookings(
+        tx, SELECTED_BOOKING_QUERY, booking_ids=booking_ids[:MAX_PAGE_SIZE], viewer_id=viewer_id
+    )
 
 
 async def calculate_monthly_revenue(tx: Transaction, *, venue: Venue, day: date) -> RevenueResponse:

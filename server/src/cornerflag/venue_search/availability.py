@@ -1,18 +1,18 @@
 """Combines a pitch's slots with its bookings."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, select
+from sqlalchemy import and_, select
 
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import NOW, bind_instant, match_bound_ids
 from cornerflag.models.booking import Booking, BookingStatus, build_is_active_booking
 from cornerflag.models.venue import Pitch
 from cornerflag.venue_search.schemas import FreeSlot, SlotResponse, SlotStatus, TimeOfDay
-from cornerflag.venues.queries import select_pitches
+from cornerflag.venues.queries import list_pitches
 from cornerflag.venues.schemas import PitchSummary
 from cornerflag.venues.slots import ONE_DAY, TimeRange, calculate_slot_price, get_local_date, list_bookable_slots
 
@@ -20,7 +20,18 @@ AFTERNOON_START_HOUR = 12
 EVENING_START_HOUR = 17
 ALTERNATIVE_COUNT = 3
 
-PitchSlot = tuple[Pitch, TimeRange]
+# Each pitch's slots are in time order.
+SlotsByPitch = dict[Pitch, list[TimeRange]]
+
+IS_OCCUPYING_BOOKING = and_(
+    match_bound_ids(Booking.pitch_id, "pitch_ids"),
+    Booking.ends_at > bind_instant("range_start"),
+    Booking.starts_at < bind_instant("range_end"),
+    build_is_active_booking(NOW),
+)
+OCCUPIED_RANGE_QUERY = select(Booking.pitch_id, Booking.status, Booking.starts_at, Booking.ends_at).where(
+    IS_OCCUPYING_BOOKING
+)
 
 
 def get_time_of_day(starts_at: datetime, day: date, timezone: str) -> TimeOfDay:
@@ -31,34 +42,41 @@ def get_time_of_day(starts_at: datetime, day: date, timezone: str) -> TimeOfDay:
     return TimeOfDay.AFTERNOON if local_start.hour >= AFTERNOON_START_HOUR else TimeOfDay.MORNING
 
 
-def select_occupied_ranges(
-    pitch_slots: Sequence[PitchSlot], now: datetime
-) -> Select[UUID, BookingStatus, datetime, datetime]:
-    return select(Booking.pitch_id, Booking.status, Booking.starts_at, Booking.ends_at).where(
-        Booking.pitch_id.in_({pitch.id for pitch, _ in pitch_slots}),
-        Booking.ends_at > min(slot.starts_at for _, slot in pitch_slots),
-        Booking.starts_at < max(slot.ends_at for _, slot in pitch_slots),
-        build_is_active_booking(now),
-    )
-
-
-async def filter_free_slots(tx: Transaction, pitch_slots: Sequence[PitchSlot]) -> list[PitchSlot]:
-    if not pitch_slots:
+async def list_occupied_ranges(
+    tx: Transaction, slots_by_pitch: SlotsByPitch
+) -> list[tuple[UUID, BookingStatus, TimeRange]]:
+    """Return the pitch id, status and range of each active booking between the first slot and the last."""
+    slot_lists = [slots for slots in slots_by_pitch.values() if slots]
+    if not slot_lists:
         return []
-    ranges_by_pitch: dict[UUID, list[TimeRange]] = defaultdict(list)
-    for pitch_id, _, starts_at, ends_at in await tx.session.execute(select_occupied_ranges(pitch_slots, tx.now)):
-        ranges_by_pitch[pitch_id].append(TimeRange(starts_at, ends_at))
-    return [(pitch, slot) for pitch, slot in pitch_slots if not slot.overlaps_any(ranges_by_pitch[pitch.id])]
+    parameters = {
+        "pitch_ids": [pitch.id for pitch in slots_by_pitch],
+        "range_start": min(slots[0].starts_at for slots in slot_lists),
+        "range_end": max(slots[-1].ends_at for slots in slot_lists),
+        "now": tx.now,
+    }
+    rows = await tx.session.execute(OCCUPIED_RANGE_QUERY, parameters)
+    return [(pitch_id, status, TimeRange(starts_at, ends_at)) for pitch_id, status, starts_at, ends_at in rows]
 
 
-def build_free_slot(pitch: Pitch, slot: TimeRange, timezone: str) -> FreeSlot:
-    return FreeSlot(
-        starts_at=slot.starts_at,
-        ends_at=slot.ends_at,
-        price=calculate_slot_price(pitch, slot.starts_at, timezone),
-        currency=pitch.currency,
-        pitch=PitchSummary.model_validate(pitch),
-    )
+async def filter_free_slots(tx: Transaction, slots_by_pitch: SlotsByPitch) -> SlotsByPitch:
+    """Omit the occupied slots, and the pitches that have no other."""
+    slots_by_id = {pitch.id: slots for pitch, slots in slots_by_pitch.items()}
+    for pitch_id, _, occupied_range in await list_occupied_ranges(tx, slots_by_pitch):
+        slots_by_id[pitch_id] = [slot for slot in slots_by_id[pitch_id] if not slot.overlaps(occupied_range)]
+    return {pitch: slots_by_id[pitch.id] for pitch in slots_by_pitch if slots_by_id[pitch.id]}
+
+
+def build_free_slots(slots_by_pitch: SlotsByPitch, timezone: str) -> list[FreeSlot]:
+    free_slots = []
+    for pitch, slots in slots_by_pitch.items():
+        summary = PitchSummary.model_validate(pitch)
+        for starts_at, ends_at in slots:
+            price = calculate_slot_price(pitch, starts_at, timezone)
+            free_slots.append(
+                FreeSlot(starts_at=starts_at, ends_at=ends_at, price=price, currency=pitch.currency, pitch=summary)
+            )
+    return free_slots
 
 
 def get_slot_status(slot: TimeRange, ranges_by_status: dict[BookingStatus, list[TimeRange]]) -> SlotStatus:
@@ -70,12 +88,9 @@ def get_slot_status(slot: TimeRange, ranges_by_status: dict[BookingStatus, list[
 async def list_pitch_slots(tx: Transaction, *, pitch: Pitch, day: date) -> list[SlotResponse]:
     """List the slots that have not started, of the opening periods that begin on day."""
     slots = list_bookable_slots(pitch.venue, pitch.slot_minutes, day, tx.now)
-    if not slots:
-        return []
     ranges_by_status: dict[BookingStatus, list[TimeRange]] = defaultdict(list)
-    rows = await tx.session.execute(select_occupied_ranges([(pitch, slot) for slot in slots], tx.now))
-    for _, status, starts_at, ends_at in rows:
-        ranges_by_status[status].append(TimeRange(starts_at, ends_at))
+    for _, status, occupied_range in await list_occupied_ranges(tx, {pitch: slots}):
+        ranges_by_status[status].append(occupied_range)
     return [
         SlotResponse(
             starts_at=slot.starts_at,
@@ -93,14 +108,11 @@ async def list_alternative_slots(tx: Transaction, *, requested_pitch: Pitch, sta
     """List the venue's free slots nearest to starts_at. A pitch of the same size wins a tie."""
     venue = requested_pitch.venue
     local_date = get_local_date(starts_at, venue.timezone)
-    candidates = [
-        (pitch, slot)
-        for pitch in await tx.session.scalars(select_pitches(venue.id))
-        for day in (local_date - ONE_DAY, local_date, local_date + ONE_DAY)
-        for slot in list_bookable_slots(venue, pitch.slot_minutes, day, tx.now)
-    ]
-    free_slots = [
-        build_free_slot(pitch, slot, venue.timezone) for pitch, slot in await filter_free_slots(tx, candidates)
-    ]
+    days = (local_date - ONE_DAY, local_date, local_date + ONE_DAY)
+    candidates = {
+        pitch: [slot for day in days for slot in list_bookable_slots(venue, pitch.slot_minutes, day, tx.now)]
+        for pitch in await list_pitches(tx, venue_ids=[venue.id])
+    }
+    free_slots = build_free_slots(await filter_free_slots(tx, candidates), venue.timezone)
     free_slots.sort(key=lambda slot: (abs(slot.starts_at - starts_at), slot.pitch.size != requested_pitch.size))
     return free_slots[:ALTERNATIVE_COUNT]

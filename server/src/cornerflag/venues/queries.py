@@ -3,12 +3,13 @@
 from uuid import UUID
 
 from babel.numbers import get_territory_currencies
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 
 from cornerflag.access.venue_roles import IS_LISTED_PITCH, IS_LISTED_VENUE, build_is_operator
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.core.parameters import match_bound_ids
 from cornerflag.models.city import City
 from cornerflag.models.venue import Pitch, Venue
 from cornerflag.runtime import Runtime
@@ -19,10 +20,16 @@ from cornerflag.venues.slots import get_first_bookable_date, get_last_bookable_d
 FALLBACK_CURRENCY = "USD"
 
 
-def select_pitches(*venue_ids: UUID) -> Select[Pitch]:
+PITCH_QUERY = (
+    select(Pitch)
+    .where(match_bound_ids(Pitch.venue_id, "venue_ids"), IS_LISTED_PITCH)
     # Sorting by length first puts "Pitch 2" before "Pitch 10".
-    ordering = [func.length(Pitch.name), Pitch.name, Pitch.id]
-    return select(Pitch).where(Pitch.venue_id.in_(venue_ids), IS_LISTED_PITCH).order_by(*ordering)
+    .order_by(func.length(Pitch.name), Pitch.name, Pitch.id)
+)
+
+
+async def list_pitches(tx: Transaction, *, venue_ids: list[UUID]) -> list[Pitch]:
+    return list(await tx.session.scalars(PITCH_QUERY, {"venue_ids": venue_ids}))
 
 
 async def get_venue(tx: Transaction, runtime: Runtime, *, venue_id: UUID, viewer_id: UUID) -> VenueResponse:
@@ -36,7 +43,7 @@ async def get_venue(tx: Transaction, runtime: Runtime, *, venue_id: UUID, viewer
     if row is None:
         raise NotFoundError(f"venue {venue_id} does not exist")
     venue, city, is_operator = row
-    pitches = list(await tx.session.scalars(select_pitches(venue_id)))
+    pitches = await list_pitches(tx, venue_ids=[venue_id])
     currencies = get_territory_currencies(city.country_code, tx.now.date())
     return VenueResponse(
         **dict(VenueListing.model_validate(venue)),

@@ -20,8 +20,11 @@ class TimeRange(NamedTuple):
     starts_at: datetime
     ends_at: datetime
 
+    def overlaps(self, other: "TimeRange") -> bool:
+        return self.starts_at < other.ends_at and other.starts_at < self.ends_at
+
     def overlaps_any(self, others: Iterable["TimeRange"]) -> bool:
-        return any(self.starts_at < other.ends_at and other.starts_at < self.ends_at for other in others)
+        return any(map(self.overlaps, others))
 
 
 class WeeklyRange(NamedTuple):
@@ -57,6 +60,7 @@ def get_local_date(instant: datetime, timezone: str) -> date:
     return instant.astimezone(ZoneInfo(timezone)).date()
 
 
+@lru_cache(maxsize=4096)
 def build_time_range(day: date, start_time: str, end_time: str, timezone: str) -> TimeRange:
     """Convert local times that begin on day into UTC."""
     local_start = datetime.combine(day, time.fromisoformat(start_time), ZoneInfo(timezone))
@@ -77,14 +81,19 @@ def list_opening_ranges(venue: Venue, day: date) -> list[TimeRange]:
     )
 
 
+@lru_cache(maxsize=1024)
+def split_time_range(time_range: TimeRange, slot_minutes: int) -> tuple[TimeRange, ...]:
+    starts_at, ends_at = time_range
+    duration = timedelta(minutes=slot_minutes)
+    return tuple(
+        TimeRange(starts_at + index * duration, starts_at + (index + 1) * duration)
+        for index in range((ends_at - starts_at) // duration)
+    )
+
+
 def generate_slots(venue: Venue, slot_minutes: int, day: date) -> list[TimeRange]:
     """List the slots of the periods that begin on day. They step in UTC, so a clock change alters their count."""
-    duration = timedelta(minutes=slot_minutes)
-    return [
-        TimeRange(opens_at + index * duration, opens_at + (index + 1) * duration)
-        for opens_at, closes_at in list_opening_ranges(venue, day)
-        for index in range((closes_at - opens_at) // duration)
-    ]
+    return [slot for period in list_opening_ranges(venue, day) for slot in split_time_range(period, slot_minutes)]
 
 
 def get_first_bookable_date(venue: Venue, now: datetime) -> date:
