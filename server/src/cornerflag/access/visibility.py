@@ -7,7 +7,6 @@ from sqlalchemy import ColumnElement, CompoundSelect, Select, and_, case, or_, s
 from sqlalchemy.orm import aliased
 
 from cornerflag.access.team_roles import select_team_ids
-from cornerflag.access.visibility import PLAYER_QUERY
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.core.parameters import VIEWER_ID, IdExpression, match_selected_ids
@@ -96,6 +95,7 @@ def build_player_access() -> ColumnElement[int]:
 # Takes the parameter viewer_id.
 PLAYER_ACCESS = build_player_access()
 HAS_BASIC_ACCESS = PLAYER_ACCESS > PlayerAccess.NONE
+PLAYER_QUERY = select(User, PLAYER_ACCESS).where(User.id == PLAYER_ID)
 
 
 async def get_visible_player(tx: Transaction, *, viewer_id: UUID, player_id: UUID) -> tuple[User, PlayerAccess]:

@@ -10,6 +10,7 @@ from cornerflag.access.team_roles import select_team_ids
 from cornerflag.activities.schemas import ActivityFixture, ActivityResponse, RecentFixture
 from cornerflag.core.database import Transaction
 from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.core.parameters import match_bound_ids
 from cornerflag.models.activity import Activity
 from cornerflag.models.appearance import Appearance
 from cornerflag.models.city import City
@@ -17,7 +18,7 @@ from cornerflag.models.fixture import Fixture, FixtureStatus
 from cornerflag.models.league import League
 from cornerflag.models.team import Team
 from cornerflag.models.venue import Venue
-from cornerflag.schedule.columns import EVENT_TIMEZONE, match_ids
+from cornerflag.schedule.columns import EVENT_TIMEZONE
 
 RECENT_FIXTURE_AGE = timedelta(days=30)
 MAX_RECENT_FIXTURE_COUNT = 20
@@ -40,6 +41,7 @@ ACTIVITY_FIXTURE_QUERY = (
     .join(City, City.id == League.city_id)
     .outerjoin(Venue, Venue.id == Fixture.venue_id)
 )
+LINKED_FIXTURE_QUERY = ACTIVITY_FIXTURE_QUERY.where(match_bound_ids(Fixture.id, "fixture_ids"))
 
 
 async def build_activity_responses(tx: Transaction, *, activities: list[Activity]) -> list[ActivityResponse]:
@@ -47,9 +49,7 @@ async def build_activity_responses(tx: Transaction, *, activities: list[Activity
     # A user links a fixture to one activity at most.
     responses_by_fixture_id = {response.fixture_id: response for response in responses if response.fixture_id}
     if responses_by_fixture_id:
-        for row in await tx.session.execute(
-            ACTIVITY_FIXTURE_QUERY.where(match_ids(Fixture.id, responses_by_fixture_id))
-        ):
+        for row in await tx.session.execute(LINKED_FIXTURE_QUERY, {"fixture_ids": list(responses_by_fixture_id)}):
             responses_by_fixture_id[row.id].fixture = ActivityFixture.model_validate(row)
     return responses
 

@@ -3,9 +3,10 @@
 from typing import TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, case, exists, func, or_
+from sqlalchemy import ColumnElement, Select, and_, case, exists, func, or_
 from sqlalchemy.orm import aliased
 
+from cornerflag.core.parameters import IdExpression
 from cornerflag.models.conversation import Conversation, ConversationKind, ParticipantState
 from cornerflag.models.friendship import Block
 from cornerflag.models.league import League
@@ -14,7 +15,7 @@ from cornerflag.models.team import Team
 from cornerflag.models.user import User, Visibility
 
 ColumnTs = TypeVarTuple("ColumnTs")
-IdExpression = UUID | SQLColumnExpression[UUID]
+
 
 OtherTeam = aliased(Team, name="OtherTeam")
 

@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
-from sqlalchemy import ColumnElement, bindparam, exists, func, or_, select
+from sqlalchemy import ColumnElement, exists, func, or_, select
 from sqlalchemy.orm import aliased
 
 from cornerflag.access.current_user import CurrentUser
@@ -14,6 +14,7 @@ from cornerflag.access.visibility import select_contactable_users, select_friend
 from cornerflag.chat_rooms.participants import build_is_participant, select_ref_ids
 from cornerflag.core.database import RequestTransaction, Transaction
 from cornerflag.core.errors import ForbiddenError, NotFoundError
+from cornerflag.core.parameters import CONVERSATION_ID, USER_ID, IdExpression
 from cornerflag.models.conversation import Conversation
 from cornerflag.models.league import LeagueAdmin
 from cornerflag.models.message import Message
@@ -22,9 +23,7 @@ from cornerflag.models.user import User, Visibility
 
 DirectConversation = aliased(Conversation)
 
-ACCESS_QUERY = select(Conversation, build_is_participant(bindparam("user_id"))).where(
-    Conversation.id == bindparam("conversation_id")
-)
+ACCESS_QUERY = select(Conversation, build_is_participant(USER_ID)).where(Conversation.id == CONVERSATION_ID)
 
 
 async def require_participant(tx: RequestTransaction, current_user: CurrentUser, conversation_id: UUID) -> Conversation:
@@ -54,7 +53,7 @@ async def require_conversation_admin(
 AdministeredConversation = Annotated[Conversation, Depends(require_conversation_admin)]
 
 
-def build_accepts_messages(sender_id: UUID) -> ColumnElement[bool]:
+def build_accepts_messages(sender_id: IdExpression) -> ColumnElement[bool]:
     """Return a SQL expression for whether the visibility of each `User` row lets sender_id write to them."""
     is_teammate = exists().where(
         Membership.user_id == User.id, IS_ACTIVE_MEMBERSHIP, Membership.team_id.in_(select_team_ids(sender_id))

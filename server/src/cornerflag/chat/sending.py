@@ -4,7 +4,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Boolean, DateTime, Row, Text, Uuid, bindparam, exists, func, select, update
+from sqlalchemy import Boolean, Row, Text, bindparam, exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.chat.columns import CHAT_PHOTO_ID, build_peer_id
@@ -15,6 +15,7 @@ from cornerflag.chat.service import require_can_message
 from cornerflag.chat_rooms.participants import build_is_participant
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import ConflictError, NotFoundError, RateLimitError
+from cornerflag.core.parameters import NOW, bind_id
 from cornerflag.models.auth import SocketConnection
 from cornerflag.models.conversation import Conversation, ConversationKind
 from cornerflag.models.friendship import Block
@@ -27,9 +28,9 @@ RATE_LIMIT_WINDOW = timedelta(minutes=1)
 
 SenderContext = Row[*tuple[Any, ...]]
 
-SENDER_ID = bindparam("user_id", type_=Uuid[UUID]())
-MESSAGE_ID = bindparam("message_id", type_=Uuid[UUID]())
-NOW = bindparam("now", type_=DateTime(timezone=True))
+SENDER_ID = bind_id("user_id")
+MESSAGE_ID = bind_id("message_id")
+
 IS_TARGET_CONVERSATION = Conversation.id == bindparam("target_id")
 
 BLOCKER_SOCKET_IDS = (

@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, any_, func, or_, select, union_all
+from sqlalchemy import ColumnElement, Select, or_, select, union_all
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
+from cornerflag.core.parameters import IdExpression, match_selected_ids
 from cornerflag.models.conversation import Conversation
 from cornerflag.models.league import League, LeagueAdmin, LeagueTeam, LeagueTeamStatus
 from cornerflag.models.team import Membership
@@ -22,22 +23,23 @@ USER_REFS = union_all(
 ).subquery("user_refs")
 
 
-def select_ref_ids(user_id: UUID | SQLColumnExpression[UUID]) -> Select[UUID]:
+def select_ref_ids(user_id: IdExpression) -> Select[UUID]:
     """Select the ids of the user, their teams and their leagues."""
     return select(USER_REFS.c.ref_id).where(USER_REFS.c.user_id == user_id).correlate_except(USER_REFS)
 
 
 def match_ref_ids(ref_ids: Select[UUID]) -> ColumnElement[bool]:
-    # Unlike IN, ANY of an array can use an index on each side of the OR.
-    any_ref_id = any_(func.array(ref_ids.scalar_subquery()))
-    return or_(Conversation.ref_id == any_ref_id, Conversation.other_ref_id == any_ref_id)
+    return or_(match_selected_ids(Conversation.ref_id, ref_ids), match_selected_ids(Conversation.other_ref_id, ref_ids))
 
 
-def build_is_participant(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+def build_is_participant(user_id: IdExpression) -> ColumnElement[bool]:
     """Return a SQL expression that is true for each `Conversation` row that user_id is in."""
     return match_ref_ids(select_ref_ids(user_id))
 
 
-def select_participant_ids(conversation: Conversation) -> Select[UUID]:
-    ref_ids = [conversation.ref_id, conversation.other_ref_id]
+def select_ref_user_ids(*ref_ids: IdExpression | None) -> Select[UUID]:
     return select(USER_REFS.c.user_id).where(USER_REFS.c.ref_id.in_(ref_ids)).distinct()
+
+
+def select_participant_ids(conversation: Conversation) -> Select[UUID]:
+    return select_ref_user_ids(conversation.ref_id, conversation.other_ref_id)

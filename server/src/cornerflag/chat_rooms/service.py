@@ -4,11 +4,12 @@ from collections.abc import Sequence
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, bindparam, func, or_, select, true
+from sqlalchemy import ColumnElement, Text, func, or_, select, true
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.chat_rooms.participants import build_is_participant, match_ref_ids
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import USER_ID
 from cornerflag.core.sockets import SocketServer
 from cornerflag.models.auth import SocketConnection
 from cornerflag.models.conversation import CHAT_ROOM_PREFIX, Conversation, ParticipantState
@@ -17,8 +18,8 @@ from cornerflag.models.user import User
 
 # An advisory lock per user. Without it, a socket that connects during a removal could stay in the room.
 USER_LOCK_KEY = func.hashtextextended(User.id.cast(Text), 0)
-USER_LOCK_QUERY = select(func.pg_advisory_xact_lock(USER_LOCK_KEY)).where(User.id == bindparam("user_id"))
-USER_ROOMS_QUERY = select(Conversation.chat_channel_id).where(build_is_participant(bindparam("user_id")))
+USER_LOCK_QUERY = select(func.pg_advisory_xact_lock(USER_LOCK_KEY)).where(User.id == USER_ID)
+USER_ROOMS_QUERY = select(Conversation.chat_channel_id).where(build_is_participant(USER_ID))
 
 
 async def sync_socket_rooms(tx: Transaction, *, socket_id: str, user_id: UUID) -> None:

@@ -50,6 +50,7 @@ def match_bound_ids(column: SQLColumnExpression[UUID | None], name: str) -> Colu
 
 
 BOOKING_ID = bind_id("booking_id")
+CONVERSATION_ID = bind_id("conversation_id")
 EVENT_ID = bind_id("event_id")
 FIXTURE_ID = bind_id("fixture_id")
 LEAGUE_ID = bind_id("league_id")

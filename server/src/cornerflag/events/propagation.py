@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import match_bound_ids
 from cornerflag.events.change_text import EventChange, build_change_notice, classify_change
 from cornerflag.events.chat_cards import post_change_cards
 from cornerflag.models.event import TeamEvent
@@ -18,14 +19,14 @@ from cornerflag.reminders.service import sync_reminders
 from cornerflag.schedule.columns import match_ids
 from cornerflag.schedule.snapshots import EventSnapshot, list_event_snapshots
 
+MEMBERSHIP_QUERY = select(Membership.user_id, Membership.team_id).where(
+    match_bound_ids(Membership.team_id, "team_ids"), IS_ACTIVE_MEMBERSHIP
+)
+
 
 async def group_members_by_teams(tx: Transaction, *, team_ids: Iterable[UUID]) -> dict[frozenset[UUID], list[UUID]]:
     """Group the teams' members by the subset of team_ids that they belong to."""
-    rows = await tx.session.execute(
-        select(Membership.user_id, Membership.team_id).where(
-            match_ids(Membership.team_id, team_ids), IS_ACTIVE_MEMBERSHIP
-        )
-    )
+    rows = await tx.session.execute(MEMBERSHIP_QUERY, {"team_ids": list(team_ids)})
     team_ids_by_user = defaultdict(set)
     for user_id, team_id in rows:
         team_ids_by_user[user_id].add(team_id)

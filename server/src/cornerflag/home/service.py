@@ -8,6 +8,7 @@ from cornerflag.access.team_roles import select_team_ids
 from cornerflag.activities.friend_feed import list_friend_activities
 from cornerflag.core.database import Transaction
 from cornerflag.core.pagination import PageRequest
+from cornerflag.core.parameters import USER_ID
 from cornerflag.home.schedule import get_home_schedule
 from cornerflag.home.schemas import HomeResponse
 from cornerflag.invites.queries import list_invites
@@ -15,12 +16,11 @@ from cornerflag.notifications.inbox import select_unread_count
 from cornerflag.ratings.eligibility import list_unrated_fixtures
 
 INVITE_COUNT = 3
+USER_STATUS_QUERY = select(select_team_ids(USER_ID).exists(), select_unread_count(USER_ID).scalar_subquery())
 
 
 async def get_home(tx: Transaction, *, user_id: UUID) -> HomeResponse:
-    result = await tx.session.execute(
-        select(select_team_ids(user_id).exists(), select_unread_count(user_id).scalar_subquery())
-    )
+    result = await tx.session.execute(USER_STATUS_QUERY, {"user_id": user_id})
     has_team, unread_notification_count = result.one()
     invites = await list_invites(tx, user_id=user_id, page=PageRequest(limit=INVITE_COUNT))
     return HomeResponse(

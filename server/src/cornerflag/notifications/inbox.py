@@ -7,13 +7,14 @@ from sqlalchemy import Select, func, select, update
 
 from cornerflag.core.database import Transaction
 from cornerflag.core.pagination import Page, PageRequest, fetch_page
+from cornerflag.core.parameters import IdExpression
 from cornerflag.models.notification import Notification
 from cornerflag.notifications.schemas import NotificationResponse
 
 IS_UNREAD = Notification.read_at.is_(None)
 
 
-def select_unread_count(user_id: UUID) -> Select[int]:
+def select_unread_count(user_id: IdExpression) -> Select[int]:
     return select(func.count()).where(Notification.user_id == user_id, IS_UNREAD)
 
 

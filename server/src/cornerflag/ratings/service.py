@@ -5,12 +5,12 @@ from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 
+from cornerflag.access.visibility import IS_ACTIVE_USER
 from cornerflag.appearances.queries import load_fixture, select_lineup_user_ids
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError
 from cornerflag.models.rating import RATING_WINDOW, Rating
 from cornerflag.models.user import User
-from cornerflag.rankings.calculation import IS_ACTIVE_USER
 from cornerflag.rating_totals.service import refresh_rating_totals
 from cornerflag.ratings.eligibility import get_rating_status
 from cornerflag.ratings.errors import NoSharedFixtureError, RatingWindowClosedError
