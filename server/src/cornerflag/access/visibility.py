@@ -9,7 +9,7 @@ from sqlalchemy.orm import aliased
 from cornerflag.access.team_roles import select_team_ids
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
-from cornerflag.core.parameters import VIEWER_ID, IdExpression, match_selected_ids
+from cornerflag.core.parameters import PLAYER_ID, VIEWER_ID, IdExpression, match_selected_ids
 from cornerflag.models.appearance import Appearance
 from cornerflag.models.booking import Booking
 from cornerflag.models.friendship import Block, Friendship, FriendshipStatus

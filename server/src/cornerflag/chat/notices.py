@@ -8,8 +8,9 @@ from sqlalchemy import delete, func, select, true
 
 from cornerflag.chat.columns import GROUP_TITLE, SEEN_SEQUENCE, build_is_unread, join_groups, match_participant_state
 from cornerflag.chat.service import update_participant_states
-from cornerflag.chat_rooms.participants import select_participant_ids
+from cornerflag.chat_rooms.participants import PARTICIPANTS, build_conversation_parameters, select_participant_ids
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import CONVERSATION_ID, bind_instant
 from cornerflag.models.conversation import Conversation, ParticipantState
 from cornerflag.models.friendship import Block
 from cornerflag.models.message import Message
@@ -21,6 +22,24 @@ from cornerflag.notifications.service import create_notifications
 NOTIFICATION_DELAY = timedelta(seconds=10)
 MAX_PREVIEW_LENGTH = 140
 
+GROUP_TITLE_QUERY = join_groups(select(GROUP_TITLE)).where(Conversation.id == CONVERSATION_ID)
+NEWEST_UNREAD = (
+    select(Message.id)
+    .where(Message.conversation_id == CONVERSATION_ID, Message.created_at <= bind_instant("max_created_at"))
+    .where(build_is_unread(PARTICIPANTS.c.user_id))
+    .order_by(Message.sequence.desc())
+    .limit(1)
+    .lateral()
+)
+RECIPIENT_QUERY = (
+    select(NEWEST_UNREAD.c.id, PARTICIPANTS.c.user_id)
+    .select_from(PARTICIPANTS)
+    .outerjoin(ParticipantState, match_participant_state(CONVERSATION_ID, PARTICIPANTS.c.user_id))
+    .join(NEWEST_UNREAD, true())
+    .where(ParticipantState.is_muted.is_not(True))
+    .where(func.coalesce(ParticipantState.notified_sequence, 0) <= SEEN_SEQUENCE)
+)
+
 
 def build_conversation_link(conversation_id: UUID) -> str:
     return f"chats/{conversation_id}"
@@ -31,29 +50,14 @@ def build_preview(text: str) -> str:
 
 
 async def get_group_title(tx: Transaction, *, conversation_id: UUID) -> str:
-    titles = await tx.session.scalars(join_groups(select(GROUP_TITLE)).where(Conversation.id == conversation_id))
+    titles = await tx.session.scalars(GROUP_TITLE_QUERY, {"conversation_id": conversation_id})
     return titles.one()
 
 
 async def group_recipients(tx: Transaction, *, conversation: Conversation) -> dict[UUID, list[UUID]]:
     """Group the participants to notify by the id of their newest unread message."""
-    participants = select_participant_ids(conversation).subquery()
-    newest_unread = (
-        select(Message.id)
-        .where(Message.conversation_id == conversation.id, Message.created_at <= tx.now - NOTIFICATION_DELAY)
-        .where(build_is_unread(participants.c.user_id))
-        .order_by(Message.sequence.desc())
-        .limit(1)
-        .lateral()
-    )
-    rows = await tx.session.execute(
-        select(newest_unread.c.id, participants.c.user_id)
-        .select_from(participants)
-        .outerjoin(ParticipantState, match_participant_state(conversation.id, participants.c.user_id))
-        .join(newest_unread, true())
-        .where(ParticipantState.is_muted.is_not(True))
-        .where(func.coalesce(ParticipantState.notified_sequence, 0) <= SEEN_SEQUENCE)
-    )
+    parameters = {**build_conversation_parameters(conversation), "max_created_at": tx.now - NOTIFICATION_DELAY}
+    rows = await tx.session.execute(RECIPIENT_QUERY, parameters)
     recipients = defaultdict(list)
     for message_id, user_id in rows:
         recipients[message_id].append(user_id)

@@ -12,10 +12,10 @@ from cornerflag.chat import columns
 from cornerflag.chat.history import MESSAGE_QUERY, VISIBLE_MESSAGES, build_chat_user, fetch_messages
 from cornerflag.chat.roles import build_accepts_messages, can_message_player
 from cornerflag.chat.schemas import ChatUser, ConversationDetailResponse, ConversationResponse, ReadMark
-from cornerflag.chat_rooms.participants import build_is_participant, select_ref_user_ids
+from cornerflag.chat_rooms.participants import PARTICIPANTS, build_conversation_parameters, build_is_participant
 from cornerflag.core.database import Transaction
 from cornerflag.core.pagination import Page, PagedQuery, PageRequest
-from cornerflag.core.parameters import CONVERSATION_ID, LEAGUE_ID, VIEWER_ID, bind_id, match_bound_ids
+from cornerflag.core.parameters import CONVERSATION_ID, LEAGUE_ID, VIEWER_ID, match_bound_ids
 from cornerflag.models.conversation import Conversation, ConversationKind, ParticipantState
 from cornerflag.models.message import Message
 from cornerflag.models.team import Team
@@ -57,7 +57,7 @@ PEER_QUERY = select(User, PLAYER_ACCESS, User.suspended_at.is_(None) & build_acc
 )
 LAST_MESSAGE_QUERY = MESSAGE_QUERY.where(match_bound_ids(Message.id, "message_ids"))
 PINNED_MESSAGE_QUERY = VISIBLE_MESSAGES.where(Message.is_pinned)
-PARTICIPANTS = select_ref_user_ids(bind_id("ref_id"), bind_id("other_ref_id")).subquery()
+
 READ_MARK_QUERY = select(PARTICIPANTS.c.user_id, func.coalesce(ParticipantState.read_sequence, 0)).outerjoin_from(
     PARTICIPANTS, ParticipantState, columns.match_participant_state(CONVERSATION_ID, PARTICIPANTS.c.user_id)
 )
@@ -114,10 +114,7 @@ async def list_conversations(tx: Transaction, *, viewer_id: UUID, page: PageRequ
 
 
 async def list_read_marks(tx: Transaction, *, conversation: Conversation) -> list[ReadMark]:
-    rows = await tx.session.execute(
-        READ_MARK_QUERY,
-        {"conversation_id": conversation.id, "ref_id": conversation.ref_id, "other_ref_id": conversation.other_ref_id},
-    )
+    rows = await tx.session.execute(READ_MARK_QUERY, build_conversation_parameters(conversation))
     return [ReadMark(user_id=user_id, sequence=sequence) for user_id, sequence in rows]
 
 

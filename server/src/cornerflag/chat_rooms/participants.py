@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, or_, select, union_all
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
-from cornerflag.core.parameters import IdExpression, match_selected_ids
+from cornerflag.core.parameters import IdExpression, bind_id, match_selected_ids
 from cornerflag.models.conversation import Conversation
 from cornerflag.models.league import League, LeagueAdmin, LeagueTeam, LeagueTeamStatus
 from cornerflag.models.team import Membership
@@ -43,3 +43,15 @@ def select_ref_user_ids(*ref_ids: IdExpression | None) -> Select[UUID]:
 
 def select_participant_ids(conversation: Conversation) -> Select[UUID]:
     return select_ref_user_ids(conversation.ref_id, conversation.other_ref_id)
+
+
+# The participants of a conversation, for a statement that runs with build_conversation_parameters.
+PARTICIPANTS = select_ref_user_ids(bind_id("ref_id"), bind_id("other_ref_id")).subquery()
+
+
+def build_conversation_parameters(conversation: Conversation) -> dict[str, object]:
+    return {
+        "conversation_id": conversation.id,
+        "ref_id": conversation.ref_id,
+        "other_ref_id": conversation.other_ref_id,
+    }

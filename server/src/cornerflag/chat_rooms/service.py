@@ -1,6 +1,6 @@
 """Keeps each socket in the rooms of its user's conversations."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from functools import partial
 from uuid import UUID
 
@@ -26,15 +26,17 @@ async def sync_socket_rooms(tx: Transaction, *, socket_id: str, user_id: UUID) -
     """Make the chat rooms of a socket of this process match its user's conversations."""
     await tx.session.execute(USER_LOCK_QUERY, {"user_id": user_id})
     expected_rooms = set(await tx.session.scalars(USER_ROOMS_QUERY, {"user_id": user_id}))
-    current_rooms = get_chat_rooms(tx.socket_server, socket_id)
+    current_rooms = {room for room, members in get_chat_room_members(tx.socket_server).items() if socket_id in members}
     for room in current_rooms - expected_rooms:
         await tx.socket_server.leave_room(socket_id, room)
     for room in expected_rooms - current_rooms:
         await tx.socket_server.enter_room(socket_id, room)
 
 
-def get_chat_rooms(server: SocketServer, socket_id: str) -> set[str]:
-    return {room for room in server.rooms(socket_id) if room.startswith(CHAT_ROOM_PREFIX)}
+def get_chat_room_members(server: SocketServer) -> dict[str, Collection[str]]:
+    """Return the ids of this process's sockets, by chat room. server.rooms() would search every room per socket."""
+    rooms = server.manager.rooms.get("/", {})
+    return {room: socket_ids for room, socket_ids in rooms.items() if room and room.startswith(CHAT_ROOM_PREFIX)}
 
 
 async def sync_participants(tx: Transaction, *, ref_id: UUID, user_ids: Sequence[UUID]) -> None:
