@@ -17,7 +17,13 @@ from cornerflag.schedule.columns import BOOKINGS_BY_ID_QUERY
 from cornerflag.schedule.snapshots import SNAPSHOTS_BY_ID_QUERY, EventSnapshot, fetch_event_snapshots
 from cornerflag.schedule.text import AVAILABILITY_QUESTION, BOOKING_TITLE, format_time_and_location
 
-HAS_ANSWER = exists().where(Availability.event_id == Reminder.event_id, Availability.user_id == Reminder.user_id)
+# For EXISTS, PostgreSQL would hash the whole table once per batch.
+HAS_ANSWER = (
+    select(Availability.answer)
+    .where(Availability.event_id == Reminder.event_id, Availability.user_id == Reminder.user_id)
+    .scalar_subquery()
+    .is_not(None)
+)
 # Selects the fields of ReminderRow. Loading ORM objects is too slow for delivery in bulk.
 REMINDER_ROW_QUERY = select(
     *Reminder.__table__.c["id", "user_id", "target_type", "target_id", "event_id", "starts_at", "send_at", "sent"],
