@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import and_, select
 
 from cornerflag.access.team_roles import select_team_ids
-from cornerflag.access.visibility import HAS_BASIC_ACCESS
+from cornerflag.access.visibility import PlayerAccess
 from cornerflag.core.database import Transaction
 from cornerflag.core.pagination import Page, PageRequest, fetch_page
 from cornerflag.core.parameters import VIEWER_ID, match_bound_ids
@@ -15,8 +15,6 @@ from cornerflag.models.team import Membership, MembershipStatus
 from cornerflag.models.user import User
 from cornerflag.player_search.service import SEARCH_RESULTS, build_search_result
 
-# Takes the owner's id as the parameter viewer_id.
-ELIGIBLE_PLAYERS = SEARCH_RESULTS.where(HAS_BASIC_ACCESS)
 IS_INVITED_OR_ACTIVE = and_(
     Membership.team_id == DreamTeam.team_id,
     Membership.team_id.in_(select_team_ids(VIEWER_ID)),
@@ -24,7 +22,7 @@ IS_INVITED_OR_ACTIVE = and_(
     Membership.status.in_([MembershipStatus.INVITED, MembershipStatus.ACTIVE]),
 )
 SLOT_QUERY = (
-    ELIGIBLE_PLAYERS.add_columns(DreamTeamSlot, Membership.status)
+    SEARCH_RESULTS.add_columns(DreamTeamSlot, Membership.status)
     .join(DreamTeamSlot, DreamTeamSlot.user_id == User.id)
     .join(DreamTeam, DreamTeam.id == DreamTeamSlot.dream_team_id)
     .outerjoin(Membership, IS_INVITED_OR_ACTIVE)
@@ -43,8 +41,10 @@ async def build_dream_team_responses(
         for dream_team in dream_teams
     }
     rows = await tx.session.execute(SLOT_QUERY, {"viewer_id": owner_id, "dream_team_ids": list(responses)})
-    for *player_columns, slot, status in rows:
-        player = build_search_result(*player_columns)
+    for user, access, city_name, rating_avg, slot, status in rows:
+        if access == PlayerAccess.NONE:
+            continue
+        player = build_search_result(user, access, city_name, rating_avg)
         responses[slot.dream_team_id].slots.append(
             DreamTeamSlotResponse(slot=slot.slot, user_id=player.id, player=player, membership_status=status)
         )

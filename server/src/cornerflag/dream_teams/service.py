@@ -5,20 +5,21 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from cornerflag.access.team_roles import require_team_manager
+from cornerflag.access.visibility import HAS_BASIC_ACCESS
 from cornerflag.core.database import Transaction
 from cornerflag.dream_teams.errors import PlayerUnavailableError
-from cornerflag.dream_teams.queries import ELIGIBLE_PLAYERS
 from cornerflag.dream_teams.schemas import DreamTeamRequest, DreamTeamSlotRequest
 from cornerflag.invites.schemas import InviteResult
 from cornerflag.invites.service import invite_players
 from cornerflag.models.dream_team import DreamTeam, DreamTeamSlot
 from cornerflag.models.user import User
+from cornerflag.player_search.service import SEARCH_RESULTS
 
 
 async def insert_slots(tx: Transaction, *, dream_team: DreamTeam, slots: list[DreamTeamSlotRequest]) -> None:
     user_ids = {slot.user_id for slot in slots}
     players = await tx.session.scalars(
-        ELIGIBLE_PLAYERS.where(User.id.in_(user_ids)), {"viewer_id": dream_team.owner_id}
+        SEARCH_RESULTS.where(User.id.in_(user_ids), HAS_BASIC_ACCESS), {"viewer_id": dream_team.owner_id}
     )
     if missing_ids := user_ids - {player.id for player in players}:
         raise PlayerUnavailableError("slots", f"players do not exist: {', '.join(map(str, sorted(missing_ids)))}")

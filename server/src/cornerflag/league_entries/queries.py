@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import joinedload
 
+from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.core.pagination import Page, PageRequest, fetch_page
@@ -13,10 +14,11 @@ from cornerflag.leagues.queries import build_entry_response, select_entries
 from cornerflag.leagues.schemas import LeagueEntryResponse
 from cornerflag.models.city import City
 from cornerflag.models.league import League, LeagueTeam, LeagueTeamStatus
-from cornerflag.models.team import Team
+from cornerflag.models.team import Membership, Team
 from cornerflag.teams.queries import MEMBER_COUNT
 
 IS_CURRENT_ENTRY = LeagueTeam.status != LeagueTeamStatus.WITHDRAWN
+HAS_MEMBERS = exists().where(Membership.team_id == Team.id, IS_ACTIVE_MEMBERSHIP)
 
 
 async def get_entry(tx: Transaction, *, league_id: UUID, team_id: UUID, status: LeagueTeamStatus) -> LeagueTeam:
@@ -47,9 +49,8 @@ async def search_team_candidates(
     entered_team_ids = select(LeagueTeam.team_id).where(LeagueTeam.league_id == league.id, IS_CURRENT_ENTRY)
     name_filters = [Team.search_name.contains(word, autoescape=True) for word in query.split()]
     statement = (
-        select(Team, City.name, MEMBER_COUNT)
-        .join(City, City.id == Team.city_id)
-        .where(Team.closed_at.is_(None), Team.id.not_in(entered_team_ids), MEMBER_COUNT > 0)
+        select(Team, select(City.name).where(City.id == Team.city_id).scalar_subquery(), MEMBER_COUNT)
+        .where(Team.closed_at.is_(None), Team.id.not_in(entered_team_ids), HAS_MEMBERS)
         .where(*(name_filters or [Team.city_id == league.city_id]))
     )
     rows, next_cursor = await fetch_page(

@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from cornerflag.core.database import Transaction
 from cornerflag.models.event import Availability

@@ -10,7 +10,7 @@ from cornerflag.access.visibility import PLAYER_ACCESS
 from cornerflag.bookings.queries import format_reference
 from cornerflag.core.database import Transaction
 from cornerflag.core.pagination import MAX_PAGE_SIZE
-from cornerflag.core.parameters import match_bound_ids
+from cornerflag.core.parameters import VENUE_ID, match_bound_ids
 from cornerflag.models.booking import Booking, BookingKind, BookingStatus
 from cornerflag.models.team import Team
 from cornerflag.models.user import User
@@ -31,10 +31,10 @@ from cornerflag.venues.slots import TimeRange, build_day_range, is_within_openin
 
 IS_SOLD_BOOKING = and_(Booking.status == BookingStatus.PAID, Booking.kind != BookingKind.CLOSURE)
 VENUE_BOOKINGS = (
-    select(Booking, Pitch, User, PLAYER_ACCESS, Team.name)
+    select(Booking, Pitch, User, PLAYER_ACCESS, select(Team.name).where(Team.id == Booking.team_id).scalar_subquery())
     .join(Pitch, Pitch.id == Booking.pitch_id)
     .outerjoin(User, User.id == Booking.user_id)
-    .outerjoin(Team, Team.id == Booking.team_id)
+    .where(Pitch.venue_id == VENUE_ID)
     .order_by(Booking.starts_at, Pitch.name)
 )
 SCHEDULE_QUERY = VENUE_BOOKINGS.where(IS_OCCUPYING_BOOKING)
@@ -74,6 +74,7 @@ async def get_venue_schedule(tx: Transaction, *, venue: Venue, day: date, viewer
     bookings = await list_venue_bookings(
         tx,
         SCHEDULE_QUERY,
+        venue_id=venue.id,
         pitch_ids=[pitch.id for pitch in pitches],
         range_start=day_range.starts_at,
         range_end=ends_at,
@@ -98,7 +99,7 @@ async def list_bookings_outside_hours(tx: Transaction, *, venue: Venue, viewer_i
         if not is_within_opening_hours(venue, TimeRange(starts_at, ends_at))
     ]
     return await list_venue_bookings(
-        tx, SELECTED_BOOKING_QUERY, booking_ids=booking_ids[:MAX_PAGE_SIZE], viewer_id=viewer_id
+        tx, SELECTED_BOOKING_QUERY, venue_id=venue.id, booking_ids=booking_ids[:MAX_PAGE_SIZE], viewer_id=viewer_id
     )
 
 
