@@ -814,6 +814,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
         sa.PrimaryKeyConstraint("team_id", "user_id", name=op.f("pk_memberships")),
     )
+    op.create_index(op.f("ix_memberships_team_id_status"), "memberships", ["team_id", "status"], unique=False)
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
         "reported_messages",
