@@ -59,12 +59,11 @@ export class FakeRouter {
     this.routes.unshift({ method, path, handleRequest });
   }
 
-  setError<M extends Method>(method: M, path: ApiPath<M>, error: FakeError): void {
-    this.routes.unshift({
-      method,
-      path,
-      handleRequest: () => Promise.reject(new FakeApiError(error)),
-    });
+  /** Returns a function that removes the error. */
+  setError<M extends Method>(method: M, path: ApiPath<M>, error: FakeError): () => void {
+    const route = { method, path, handleRequest: () => Promise.reject(new FakeApiError(error)) };
+    this.routes.unshift(route);
+    return () => this.routes.splice(this.routes.indexOf(route), 1);
   }
 
   /** The route never responds. */

@@ -7,6 +7,9 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 /** How long a stored response stays readable offline. */
 export const STORED_QUERY_LIFETIME_MS = 45 * DAY_MS;
 
+/** How long an unused response that is not stored stays in memory, so its screen reopens at once. */
+export const IN_MEMORY_QUERY_LIFETIME_MS = DAY_MS;
+
 type CachePolicy = { staleTimeMs: number; isStored: boolean };
 
 const STORED: CachePolicy = { staleTimeMs: 30 * SECOND_MS, isStored: true };

@@ -12,10 +12,14 @@ export type GenerateFixturesRequest = Schemas['GenerateFixturesRequest'];
 type StatusAction = 'postpone' | 'cancel';
 
 /** The whole season, in kick-off order. */
-export function useLeagueFixtures(leagueId: string): UseQueryResult<Fixture[]> {
+export function useLeagueFixtures(
+  leagueId: string,
+  { isEnabled = true } = {},
+): UseQueryResult<Fixture[]> {
   const path = { league_id: leagueId };
   return useQuery({
     queryKey: ['fixtures', 'league', leagueId],
+    enabled: isEnabled,
     queryFn: () =>
       unwrapResponse(api.GET('/v1/leagues/{league_id}/fixtures', { params: { path } })),
     select: page => page.items,

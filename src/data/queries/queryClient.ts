@@ -4,7 +4,11 @@ import { MutationCache, type Query, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { version as appVersion } from '../../../package.json';
 import type { Resource } from '../api/types';
-import { CACHE_POLICIES, STORED_QUERY_LIFETIME_MS } from './cachePolicy';
+import {
+  CACHE_POLICIES,
+  IN_MEMORY_QUERY_LIFETIME_MS,
+  STORED_QUERY_LIFETIME_MS,
+} from './cachePolicy';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -35,13 +39,20 @@ for (const resource of Object.keys(CACHE_POLICIES) as Resource[]) {
   // A garbage-collected query would also disappear from storage.
   queryClient.setQueryDefaults([resource], {
     staleTime: staleTimeMs,
-    gcTime: isStored ? Infinity : undefined,
+    gcTime: isStored ? Infinity : IN_MEMORY_QUERY_LIFETIME_MS,
   });
 }
 
 export async function invalidateResources(resources: readonly Resource[]): Promise<void> {
   await queryClient.invalidateQueries({
     predicate: query => resources.includes(query.queryKey[0]),
+  });
+}
+
+export async function refetchFailedQueries(): Promise<void> {
+  await queryClient.refetchQueries({
+    type: 'active',
+    predicate: query => query.state.status === 'error',
   });
 }
 

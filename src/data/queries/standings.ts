@@ -17,6 +17,7 @@ export type TeamProfile = Schemas['TeamProfileResponse'];
 export function useStandings(
   leagueId: string,
   scope: StandingsScope = 'overall',
+  { isEnabled = true } = {},
 ): UseQueryResult<Standings> {
   const path = { league_id: leagueId };
   return useQuery({
@@ -26,6 +27,7 @@ export function useStandings(
         api.GET('/v1/leagues/{league_id}/standings', { params: { path, query: { scope } } }),
       ),
     placeholderData: keepPreviousData,
+    enabled: isEnabled,
   });
 }
 

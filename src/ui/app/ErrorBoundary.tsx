@@ -1,5 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsOnline } from '@data/offline/connectivity';
+import { clearQueryCache } from '@data/queries/queryClient';
 import { EmptyState } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, gutter } from '@ui/shared/theme';
@@ -9,13 +11,21 @@ type ErrorBoundaryState = { hasError: boolean };
 
 function CrashScreen({ onRestart }: { onRestart(): void }): ReactNode {
   const styles = useStyles();
+  const isOnline = useIsOnline();
+  const restartApp = async (): Promise<void> => {
+    // A cached response can be the cause. Offline, the cache is kept because it cannot be refetched.
+    if (isOnline) {
+      await clearQueryCache();
+    }
+    onRestart();
+  };
   return (
     <View style={styles.screen}>
       <EmptyState
         icon="whistle"
         title={t('common.crashTitle')}
         message={t('common.crashMessage')}
-        action={{ label: t('common.restart'), onPress: onRestart }}
+        action={{ label: t('common.restart'), onPress: restartApp }}
       />
     </View>
   );

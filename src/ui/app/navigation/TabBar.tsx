@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName, Pressable, Text } from '@ui/shared/components';
 import { useIsKeyboardVisible } from '@ui/shared/hooks/useIsKeyboardVisible';
 import { t } from '@ui/shared/i18n';
+import { hasComposer } from '@ui/shared/navigation/hasComposer';
 import type { TabParams } from '@ui/shared/navigation/types';
 import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
 
@@ -29,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     }
   };
 
-  if (isKeyboardVisible) {
+  if (isKeyboardVisible || hasComposer(selectedRoute?.state?.routes.at(-1)?.params)) {
     return null;
   }
   return (

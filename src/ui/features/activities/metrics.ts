@@ -1,4 +1,5 @@
 import type { StatsMetric } from '@data/queries/stats';
+import { formatInteger } from '@domain/numbers';
 import type { IconName } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 
@@ -13,5 +14,5 @@ export const METRIC_ICONS: Record<StatsMetric, IconName> = {
 
 /** Returns "1 goal" or "1,930 minutes". */
 export function formatMetricCount(metric: StatsMetric, count: number): string {
-  return `${count.toLocaleString('en')} ${t(`stats.units.${metric}`, { count })}`;
+  return `${formatInteger(count)} ${t(`stats.units.${metric}`, { count })}`;
 }

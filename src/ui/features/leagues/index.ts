@@ -1,6 +1,5 @@
 export { FixtureList } from './components/FixtureList';
 export { MatchupRow } from './components/FixtureRow';
-export { MenuButton } from './components/MenuButton';
 export { TimezoneNote } from './components/TimezoneNote';
 export { PendingEntryRow } from './components/PendingEntryRow';
 export {

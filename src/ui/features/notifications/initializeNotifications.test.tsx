@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { endSession } from '@data/auth/session';
+import { useWriteStore } from '@data/offline/writeStore';
 import { buildEvent } from '@test/factories/events';
 import { buildReminder } from '@test/factories/notifications';
 import { configureTestEnvironment, renderScreen } from '@test/renderScreen';
@@ -22,6 +23,27 @@ test('opens the event of a notification that launched the app', async () => {
   await renderScreen('', { api, services });
 
   expect(await screen.findByRole('heading', { name: 'Passing drills' })).toBeOnTheScreen();
+});
+
+test('stays on Home when a notification has an unknown link', async () => {
+  const { api, services, device } = await initializeWithoutScreens();
+  device.setup?.onOpen({ ...REMINDER, link: 'tournaments/tournament-1' });
+
+  await renderScreen('', { api, services });
+
+  expect(await screen.findByText('Update Cornerflag to open this.')).toBeOnTheScreen();
+});
+
+test('queues an offline answer with the title of its notification', async () => {
+  const { api, device } = await initializeWithoutScreens();
+  api.isOffline = true;
+
+  await device.setup?.onAnswer({ ...REMINDER, title: 'Passing drills' }, 'yes');
+
+  expect(useWriteStore.getState().writes).toMatchObject([
+    { eventTitle: 'Passing drills', answer: 'yes' },
+  ]);
+  expect(device.shownNotifications).toEqual([]);
 });
 
 test('sends the answer of a notification action', async () => {

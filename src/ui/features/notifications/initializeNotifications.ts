@@ -1,4 +1,3 @@
-import { OfflineError } from '@data/api/errors';
 import { useSessionStore } from '@data/auth/session';
 import { submitAnswer } from '@data/queries/availability';
 import { clearDeviceNotifications } from '@data/reminders/deviceNotifications';
@@ -14,7 +13,7 @@ function buildFailureNotification(original: LocalNotification, error: unknown): 
   return {
     ...original,
     body: t('notifications.answerFailed', { reason: getErrorMessage(error) }),
-    answerEventId: error instanceof OfflineError ? original.answerEventId : null,
+    answerEventId: null,
   };
 }
 
@@ -38,8 +37,9 @@ export async function initializeNotifications(
   ): Promise<void> {
     await sessionRestoration;
     if (notification.answerEventId) {
-      await submitAnswer(notification.answerEventId, answer).then(syncIfSignedIn, error =>
-        localNotifications.showNotification(buildFailureNotification(notification, error)),
+      await submitAnswer(notification.answerEventId, answer, notification.title).then(
+        syncIfSignedIn,
+        error => localNotifications.showNotification(buildFailureNotification(notification, error)),
       );
     }
   }

@@ -1,12 +1,7 @@
 import type { Ranking, RankingRow } from '@data/queries/rankings';
 import { joinDetails } from '@domain/names';
+import { formatInteger } from '@domain/numbers';
 import { t } from '@ui/shared/i18n';
-
-const integerFormat = new Intl.NumberFormat('en-GB');
-
-export function formatInteger(value: number): string {
-  return integerFormat.format(value);
-}
 
 export function formatMovement(movement: number | null): string {
   if (movement === null) {

@@ -1,6 +1,5 @@
 export { FixtureLineupsSection } from './components/FixtureLineupsSection';
 export { GameRating } from './components/GameRating';
-export { IconNote } from './components/IconNote';
 export { OptionalAvatar } from './components/OptionalAvatar';
 export { SectionPlaceholder } from './components/SectionPlaceholder';
 export { UnratedFixtureCard } from './components/UnratedFixtureCard';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { sizes, spacing, type Tone, toneColors, useTheme } from '../theme';
 import { type Action, Button } from './Button';
@@ -24,16 +24,15 @@ export type EmptyStateProps = {
   secondaryAction?: Action;
 };
 
-function PitchDrawing({ icon, tone }: { icon: IconName; tone: Tone }): ReactNode {
+type PitchDrawingProps = { icon: IconName; tone: Tone; isCompact: boolean };
+
+function PitchDrawing({ icon, tone, isCompact }: PitchDrawingProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  const width = isCompact ? sizes.compactDrawing : sizes.drawing;
   return (
     <View aria-hidden style={styles.drawing}>
-      <Svg
-        width={sizes.drawing}
-        height={sizes.drawing / DRAWING_ASPECT_RATIO}
-        viewBox="0 0 240 152"
-      >
+      <Svg width={width} height={width / DRAWING_ASPECT_RATIO} viewBox="0 0 240 152">
         <Rect width={240} height={152} rx={16} fill={colors[background]} />
         <G fill="none" stroke={colors[foreground]} strokeWidth={2}>
           <G strokeOpacity={0.5}>
@@ -47,7 +46,7 @@ function PitchDrawing({ icon, tone }: { icon: IconName; tone: Tone }): ReactNode
         </G>
       </Svg>
       <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
-        <Icon name={icon} size="xl" color={foreground} />
+        <Icon name={icon} size={isCompact ? 'lg' : 'xl'} color={foreground} />
       </Column>
     </View>
   );
@@ -61,9 +60,14 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactNode {
+  // On a short screen, the full size would push the action out of view.
+  const isCompact = useWindowDimensions().height < sizes.shortScreen;
   return (
-    <Column gap="xxl" style={styles.container}>
-      <PitchDrawing icon={icon} tone={tone} />
+    <Column
+      gap={isCompact ? 'lg' : 'xxl'}
+      style={[styles.container, isCompact && styles.compactContainer]}
+    >
+      <PitchDrawing icon={icon} tone={tone} isCompact={isCompact} />
       <Column gap="sm" style={styles.text}>
         <Text role="heading" variant="title" align="center">
           {title}
@@ -84,6 +88,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { paddingTop: spacing.xxxl, paddingBottom: spacing.lg },
+  compactContainer: { paddingTop: spacing.lg },
   drawing: { alignSelf: 'center' },
   text: { paddingHorizontal: spacing.lg },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { type ColorName, sizes, spacing } from '../theme';
 import { Icon, type IconName, IconTile } from './Icon';
 import { Column, Row } from './Layout';
@@ -32,6 +33,8 @@ export function ListRow({
   onPress,
   accessibilityLabel,
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const contentStyle = [styles.content, hasLargeText && styles.wideContent];
   const chevron = onPress && !controls && <Icon name="chevron-right" color="secondaryText" />;
   const content = (
     <>
@@ -41,7 +44,7 @@ export function ListRow({
         leading
       )}
       <Column flex>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={hasLargeText ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? (
@@ -55,13 +58,18 @@ export function ListRow({
   );
   const label = accessibilityLabel ?? (subtitle ? `${title}, ${subtitle}` : title);
   return (
-    <Row gap="xs" style={styles.row}>
+    <Row
+      gap="xs"
+      justify="flex-end"
+      wrap={hasLargeText}
+      style={[styles.row, hasLargeText && styles.wrappingRow]}
+    >
       {onPress ? (
-        <Pressable role="button" label={label} onPress={() => onPress()} style={styles.content}>
+        <Pressable role="button" label={label} onPress={() => onPress()} style={contentStyle}>
           {content}
         </Pressable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {controls}
     </Row>
@@ -78,4 +86,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  wrappingRow: { paddingVertical: spacing.sm },
+  // Controls that are wider than a switch move below the text.
+  wideContent: { minWidth: '70%' },
 });

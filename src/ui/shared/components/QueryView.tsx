@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ApiError, OfflineError } from '@data/api/errors';
 import { useIsOnline } from '@data/offline/connectivity';
+import { refetchFailedQueries } from '@data/queries/queryClient';
 import { t } from '../i18n';
 import { formatElapsedTime, getErrorMessage } from '../i18n/formatters';
 import { useGoBack } from '../navigation/useAppNavigation';
@@ -42,8 +43,9 @@ function AccessErrorState({ error, message }: { error: ApiError; message?: strin
   );
 }
 
-function LoadErrorState({ error, onRetry }: { error: Error; onRetry(): void }): ReactNode {
-  const action = { label: t('common.tryAgain'), onPress: onRetry };
+function LoadErrorState({ error }: { error: Error }): ReactNode {
+  // The screen's other queries, such as its header's, have usually failed too.
+  const action = { label: t('common.tryAgain'), onPress: refetchFailedQueries };
   if (error instanceof OfflineError) {
     return (
       <EmptyState
@@ -91,7 +93,7 @@ export function QueryView<Data>({
     return (
       <ScrollContent>
         {error ? (
-          <LoadErrorState error={error} onRetry={query.refetch} />
+          <LoadErrorState error={error} />
         ) : (
           <View accessible role="progressbar" aria-label={t('common.loading')}>
             {skeleton}

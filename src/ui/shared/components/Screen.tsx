@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { hasComposer } from '../navigation/hasComposer';
 import { createThemedStyles, gutter, sizes, spacing, type SpacingName } from '../theme';
 import { Column } from './Layout';
 import { Toast } from './Toast';
@@ -21,7 +22,8 @@ export function Screen({ header, footer, children }: ScreenLayoutProps): ReactNo
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const { params } = useRoute();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !hasComposer(params);
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = isAboveTabBar || isKeyboardVisible ? 0 : insets.bottom;
   return (

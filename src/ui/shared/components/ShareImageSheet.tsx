@@ -77,8 +77,19 @@ export function ShareImageSheet({
       {children}
     </ScaledBox>
   );
+  const footer = (
+    <>
+      {shareImage.error && <ErrorBanner message={getErrorMessage(shareImage.error)} />}
+      <Button
+        label={t('common.share')}
+        icon="share-variant"
+        isBusy={shareImage.isPending}
+        onPress={shareImage.mutate}
+      />
+    </>
+  );
   return (
-    <Sheet {...sheet}>
+    <Sheet {...sheet} footer={footer}>
       {scaledCard ? (
         <>
           {scaledCard}
@@ -105,13 +116,6 @@ export function ShareImageSheet({
           {children}
         </View>
       )}
-      {shareImage.error && <ErrorBanner message={getErrorMessage(shareImage.error)} />}
-      <Button
-        label={t('common.share')}
-        icon="share-variant"
-        isBusy={shareImage.isPending}
-        onPress={shareImage.mutate}
-      />
     </Sheet>
   );
 }

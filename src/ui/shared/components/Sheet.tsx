@@ -11,7 +11,15 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
-import { createThemedStyles, durationsMs, gutter, radius, spacing, type Tone } from '../theme';
+import {
+  createThemedStyles,
+  durationsMs,
+  gutter,
+  maxFontScales,
+  radius,
+  spacing,
+  type Tone,
+} from '../theme';
 import { type IconName, IconTile } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -28,6 +36,8 @@ type SheetProps = SheetStateProps & {
   isFullHeight?: boolean;
   /** Runs once the sheet has left the screen. iOS cannot present another modal before then. */
   onHidden?(): void;
+  /** The main action, which stays visible while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
@@ -39,6 +49,7 @@ function SheetPanel({
   icon,
   tone,
   isFullHeight,
+  footer,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
@@ -76,7 +87,7 @@ function SheetPanel({
       >
         <Row gap="md" style={styles.header}>
           {icon && <IconTile name={icon} tone={tone} />}
-          <Text role="heading" variant="title" flex>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={maxFontScales.compact} flex>
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} isPlain />
@@ -93,6 +104,7 @@ function SheetPanel({
             {children}
           </ScrollView>
         )}
+        {footer ? <View style={styles.content}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );

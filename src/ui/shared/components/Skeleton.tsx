@@ -44,6 +44,20 @@ export function SkeletonDetail(): ReactNode {
   );
 }
 
+/** Labelled inputs. */
+export function SkeletonForm(): ReactNode {
+  return (
+    <Column gap="lg">
+      {Array.from({ length: 4 }, (_, index) => (
+        <Column key={index} gap="sm">
+          <SkeletonBlock width="35%" />
+          <SkeletonBlock height={sizes.control} />
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { height: sizes.row, paddingHorizontal: spacing.md },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
-import { useTheme } from '../theme';
+import { StyleSheet, Switch } from 'react-native';
+import { spacing, useTheme } from '../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
 type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> & {
@@ -22,8 +22,13 @@ export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProp
           disabled={isDisabled}
           thumbColor={colors.heroText}
           trackColor={{ false: colors.inputOutline, true: colors.primary }}
+          style={styles.switch}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  switch: { marginLeft: spacing.sm },
+});

@@ -30,6 +30,8 @@ export const sizes = {
   skeletonCard: 120,
   skeletonHero: 180,
   drawing: 240,
+  compactDrawing: 176,
+  shortScreen: 700,
 };
 
 export const opacities = { pressed: 0.65, disabled: 0.45 };

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import { getServerTime } from '@data/api/serverTime';
 import { useMe, useSetProfilePhoto } from '@data/queries/me';
 import {
@@ -13,6 +12,7 @@ import {
   SegmentedControl,
   SelectField,
 } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { t } from '@ui/shared/i18n';
 import {
   MAX_DISPLAY_NAME_LENGTH,
@@ -57,6 +57,7 @@ function buildBirthYearOptions(): Option<number | null>[] {
 export function IdentityFields({ form }: { form: ProfileForm }): ReactNode {
   const me = useMe().data;
   const setPhoto = useSetProfilePhoto();
+  const birthYearField = useFormField(form.control, 'birthYear');
   return (
     <>
       {me && (
@@ -80,80 +81,40 @@ export function IdentityFields({ form }: { form: ProfileForm }): ReactNode {
         autoCapitalize="words"
         enterKeyHint="done"
       />
-      <Controller
-        control={form.control}
-        name="birthYear"
-        render={({ field, fieldState }) => (
-          <SelectField
-            label={t('account.birthYear')}
-            hint={t('account.birthYearHint')}
-            error={fieldState.error?.message}
-            options={buildBirthYearOptions()}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <SelectField
+        {...birthYearField}
+        label={t('account.birthYear')}
+        hint={t('account.birthYearHint')}
+        options={buildBirthYearOptions()}
       />
     </>
   );
 }
 
 export function PlayingFields({ form }: { form: ProfileForm }): ReactNode {
+  const positionField = useFormField(form.control, 'position');
+  const footField = useFormField(form.control, 'foot');
   return (
     <>
-      <Controller
-        control={form.control}
-        name="position"
-        render={({ field, fieldState }) => (
-          <Field label={t('account.position')} error={fieldState.error?.message}>
-            <OptionList options={POSITION_OPTIONS} value={field.value} onChange={field.onChange} />
-          </Field>
-        )}
-      />
-      <Controller
-        control={form.control}
-        name="foot"
-        render={({ field }) => (
-          <Field label={t('account.foot')}>
-            <SegmentedControl
-              options={FOOT_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
-      />
+      <Field label={t('account.position')} error={positionField.error}>
+        <OptionList {...positionField} options={POSITION_OPTIONS} />
+      </Field>
+      <Field label={t('account.foot')}>
+        <SegmentedControl {...footField} options={FOOT_OPTIONS} />
+      </Field>
     </>
   );
 }
 
 export function CommunityFields({ form }: { form: ProfileForm }): ReactNode {
+  const cityField = useFormField(form.control, 'city');
+  const visibilityField = useFormField(form.control, 'visibility');
   return (
     <>
-      <Controller
-        control={form.control}
-        name="city"
-        render={({ field, fieldState }) => (
-          <CityField
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <Controller
-        control={form.control}
-        name="visibility"
-        render={({ field }) => (
-          <Field label={t('account.visibility')} hint={t('account.minorHint')}>
-            <OptionList
-              options={VISIBILITY_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
-      />
+      <CityField {...cityField} />
+      <Field label={t('account.visibility')} hint={t('account.minorHint')}>
+        <OptionList {...visibilityField} options={VISIBILITY_OPTIONS} />
+      </Field>
     </>
   );
 }

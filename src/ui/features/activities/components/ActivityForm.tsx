@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useIsOnline } from '@data/offline/connectivity';
 import { type Activity, useDeleteActivity, useSaveActivity } from '@data/queries/activities';
 import { getDeviceCalendarDate } from '@domain/dates';
@@ -7,12 +7,13 @@ import {
   ConfirmRow,
   DateField,
   FormScreen,
+  FormStepperRow,
   FormTextField,
   ListGroup,
   SegmentedControl,
   showToast,
-  StepperRow,
 } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { useServerTime } from '@ui/shared/hooks/useServerTime';
 import { t } from '@ui/shared/i18n';
@@ -51,6 +52,9 @@ export function ActivityForm({
     defaultValues: { ...activity, note: activity.note ?? '' },
   });
   const { control } = form;
+  const typeField = useFormField(control, 'type');
+  const dateField = useFormField(control, 'date');
+  const fixtureField = useFormField(control, 'fixture');
   const isMatch = useWatch({ control, name: 'type' }) === 'match';
 
   const submitForm = useFormSubmit(form, async values => {
@@ -73,58 +77,29 @@ export function ActivityForm({
       form={form}
       onSubmit={submitForm}
     >
-      <Controller
-        control={control}
-        name="type"
-        render={({ field }) => (
-          <SegmentedControl options={TYPE_OPTIONS} value={field.value} onChange={field.onChange} />
-        )}
-      />
-      <Controller
-        control={control}
-        name="date"
-        render={({ field }) => (
-          <DateField
-            label={t('activities.form.date')}
-            value={field.value}
-            onChange={field.onChange}
-            maxDate={today}
-          />
-        )}
-      />
+      <SegmentedControl {...typeField} options={TYPE_OPTIONS} />
+      <DateField {...dateField} label={t('activities.form.date')} maxDate={today} />
       {isMatch && (
-        <Controller
-          control={control}
-          name="fixture"
-          render={({ field }) => (
-            <FixtureField
-              activityId={activity.id}
-              value={field.value}
-              onChange={fixture => {
-                field.onChange(fixture);
-                if (fixture) {
-                  form.setValue('date', fixture.date);
-                }
-              }}
-            />
-          )}
+        <FixtureField
+          {...fixtureField}
+          activityId={activity.id}
+          onChange={fixture => {
+            fixtureField.onChange(fixture);
+            if (fixture) {
+              form.setValue('date', fixture.date);
+            }
+          }}
         />
       )}
       <ListGroup>
         {STEPPERS.map(({ name, ...limits }) => (
-          <Controller
+          <FormStepperRow
             key={name}
+            {...limits}
             control={control}
             name={name}
-            render={({ field }) => (
-              <StepperRow
-                {...limits}
-                icon={METRIC_ICONS[name]}
-                label={t(`stats.metrics.${name}`)}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
+            icon={METRIC_ICONS[name]}
+            label={t(`stats.metrics.${name}`)}
           />
         ))}
       </ListGroup>

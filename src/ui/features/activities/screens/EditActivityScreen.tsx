@@ -1,6 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { type Activity, useActivities } from '@data/queries/activities';
-import { EmptyState, Header, QueryView, Screen, ScrollContent } from '@ui/shared/components';
+import {
+  EmptyState,
+  Header,
+  QueryView,
+  Screen,
+  ScrollContent,
+  SkeletonForm,
+} from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useGoBack } from '@ui/shared/navigation/useAppNavigation';
@@ -22,7 +29,7 @@ export function EditActivityScreen({ route }: ScreenProps<'EditActivity'>): Reac
   }
   return (
     <Screen header={<Header title={t('activities.edit')} isModal />}>
-      <QueryView query={activitiesQuery}>
+      <QueryView query={activitiesQuery} skeleton={<SkeletonForm />}>
         {() => (
           <ScrollContent>
             <EmptyState

@@ -7,13 +7,12 @@ import {
 } from '@data/queries/conversations';
 import { usePlayerSafetyActions } from '@ui/features/safety';
 import {
-  ActionSheet,
   IconButton,
   type IconName,
+  MenuButton,
   type SheetAction,
   showToast,
 } from '@ui/shared/components';
-import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 
@@ -44,18 +43,13 @@ function OptionsButton({
   conversation,
   actions,
 }: MenuProps & { actions: SheetAction[] }): ReactNode {
-  const sheet = useDisclosure();
   const muteAction = useMuteAction(conversation);
   return (
-    <>
-      <IconButton icon="dots-horizontal" label={t('chat.menu.label')} onPress={sheet.open} />
-      <ActionSheet
-        title={conversation.title}
-        actions={[muteAction, ...actions]}
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-      />
-    </>
+    <MenuButton
+      label={t('chat.menu.label')}
+      title={conversation.title}
+      actions={[muteAction, ...actions]}
+    />
   );
 }
 

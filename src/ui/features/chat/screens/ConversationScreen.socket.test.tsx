@@ -6,6 +6,7 @@ import { createFakeApi, type FakeApi } from '@test/api/createFakeApi';
 import { connectApp, type FakeChatServer, renderConnectedScreen } from '@test/chatServer';
 import { buildConversation, buildMessage } from '@test/factories/chat';
 import { fillField, pressButton } from '@test/interactions';
+import { trackRenderedTexts } from '@test/renderCounts';
 
 let api: FakeApi;
 let server: FakeChatServer;
@@ -36,7 +37,7 @@ test('shows a message as sent, then as read', async () => {
 test('retries a refused message with the same id', async () => {
   server.errorCode = 'rate_limited';
   await sendText('On my way');
-  await screen.findByText('Not sent. You’re sending too fast. Wait a minute.');
+  await screen.findByText("Not sent. You're sending too fast. Wait a minute.");
   server.errorCode = null;
 
   await pressButton('Retry');
@@ -123,4 +124,25 @@ test('erases drafts and unsent messages at sign-out', async () => {
   await endSession();
 
   expect(useOutboxStore.getState()).toEqual({ drafts: {}, messages: [] });
+});
+
+test('renders one row for one incoming message', async () => {
+  server.broadcastMessage();
+  server.broadcastMessage();
+  await screen.findByText('Message 3');
+  const listRenderedTexts = trackRenderedTexts(/^Message \d/);
+
+  server.broadcastMessage();
+
+  await screen.findByText('Message 4');
+  expect(listRenderedTexts()).toEqual(['Message 4']);
+});
+
+test('renders one row for one sent message', async () => {
+  const listRenderedTexts = trackRenderedTexts(/^(Message \d|On my way)/);
+
+  await sendText('On my way');
+
+  await screen.findByText('Sent');
+  expect(listRenderedTexts()).toEqual(['On my way']);
 });

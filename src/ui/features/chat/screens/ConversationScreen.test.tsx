@@ -45,7 +45,7 @@ test('explains a conversation that the user is not in', async () => {
 test('replaces the composer when the user cannot send', async () => {
   await renderConversation([], { canSend: false });
 
-  expect(await screen.findByText('You can’t message this player.')).toBeOnTheScreen();
+  expect(await screen.findByText("You can't message this player.")).toBeOnTheScreen();
 });
 
 test('separates days and names the sender once per group', async () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import type { City } from '@data/api/types';
 import { buildInstant, formatTime } from '@domain/dates';
 import { addMinutes } from '@domain/eventTimes';
@@ -10,6 +10,7 @@ import {
   SelectField,
   VenueField,
 } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { t } from '@ui/shared/i18n';
 import { EVENT_TYPES, type EventForm, type EventValues } from '../hooks/useEventForm';
 import { EventTimeFields } from './EventTimeFields';
@@ -23,16 +24,11 @@ const TYPE_OPTIONS = EVENT_TYPES.map(value => ({ value, label: t(`events.types.$
 type FieldGroupProps = { form: EventForm; city: City };
 
 function LocationFields({ form: { control }, city }: FieldGroupProps): ReactNode {
-  const { field: venue } = useController({ control, name: 'venue' });
+  const venue = useFormField(control, 'venue');
   const labelKey = venue.value ? 'locationAtVenue' : 'location';
   return (
     <>
-      <VenueField
-        label={t('events.form.venue')}
-        cityId={city.id}
-        value={venue.value}
-        onChange={venue.onChange}
-      />
+      <VenueField {...venue} label={t('events.form.venue')} cityId={city.id} />
       <FormTextField
         control={control}
         name="location"
@@ -46,7 +42,7 @@ function LocationFields({ form: { control }, city }: FieldGroupProps): ReactNode
 }
 
 function MeetTimeField({ form: { control }, city: { timezone } }: FieldGroupProps): ReactNode {
-  const { field } = useController({ control, name: 'meetMinutesBefore' });
+  const field = useFormField(control, 'meetMinutesBefore');
   const [date, startTime] = useWatch({ control, name: ['date', 'startTime'] });
   const startsAt = buildInstant(date, startTime, timezone);
   const options = [...new Set([null, ...MEET_MINUTE_CHOICES, field.value])].map(minutes => ({
@@ -59,14 +55,7 @@ function MeetTimeField({ form: { control }, city: { timezone } }: FieldGroupProp
             time: formatTime(addMinutes(startsAt, -minutes), timezone),
           }),
   }));
-  return (
-    <SelectField
-      label={t('events.form.meetTime')}
-      options={options}
-      value={field.value}
-      onChange={field.onChange}
-    />
-  );
+  return <SelectField {...field} label={t('events.form.meetTime')} options={options} />;
 }
 
 type EventFieldsProps = FieldGroupProps & {
@@ -78,7 +67,7 @@ type EventFieldsProps = FieldGroupProps & {
 
 export function EventFields({ form, city, lockedMessage, children }: EventFieldsProps): ReactNode {
   const { control } = form;
-  const { field: type } = useController({ control, name: 'type' });
+  const type = useFormField(control, 'type');
   const selectType = (selectedType: EventValues['type']): void => {
     const defaultTitle = t('events.types.training');
     if (['', defaultTitle].includes(form.getValues('title'))) {

@@ -1,20 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { type EventDetail, type SeriesScope, useCancelEvent } from '@data/queries/events';
-import {
-  ActionSheet,
-  ConfirmSheet,
-  IconButton,
-  type SheetAction,
-  showToast,
-} from '@ui/shared/components';
-import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
+import { ConfirmSheet, MenuButton, type SheetAction, showToast } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 
 /** A manager's edit and cancel actions. */
 export function EventMenu({ event }: { event: EventDetail }): ReactNode {
   const navigation = useAppNavigation();
-  const menu = useDisclosure();
   const cancelEvent = useCancelEvent(event.id);
   const [unconfirmedScope, setUnconfirmedScope] = useState<SeriesScope | null>(null);
   if (!event.canEdit) {
@@ -30,11 +22,9 @@ export function EventMenu({ event }: { event: EventDetail }): ReactNode {
   });
   return (
     <>
-      <IconButton icon="dots-horizontal" label={t('common.moreOptions')} onPress={menu.open} />
-      <ActionSheet
+      <MenuButton
+        label={t('common.moreOptions')}
         title={event.title}
-        isOpen={menu.isOpen}
-        onClose={menu.close}
         actions={[
           {
             label: t('events.form.editTitle'),

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { getServerTime } from '@data/api/serverTime';
 import type { City } from '@data/api/types';
 import { formatDate, formatTime, getCalendarDate } from '@domain/dates';
 import { getMinutesUntilLocalTime } from '@domain/eventTimes';
 import { Column, DateField, Row, TimeField } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { t } from '@ui/shared/i18n';
 import { formatTimezoneLabel } from '../formatTimezoneLabel';
 import { calculateEventTimes, type EventForm } from '../hooks/useEventForm';
@@ -17,9 +18,9 @@ export function EventTimeFields({
   form: EventForm;
   city: City;
 }): ReactNode {
-  const { field: date } = useController({ control, name: 'date' });
-  const { field: start, fieldState: startState } = useController({ control, name: 'startTime' });
-  const { field: duration } = useController({ control, name: 'durationMinutes' });
+  const date = useFormField(control, 'date');
+  const start = useFormField(control, 'startTime');
+  const duration = useFormField(control, 'durationMinutes');
   const venue = useWatch({ control, name: 'venue' });
   const { startsAt, endsAt, timezone } = calculateEventTimes(
     { date: date.value, startTime: start.value, durationMinutes: duration.value, venue },
@@ -30,18 +31,15 @@ export function EventTimeFields({
   return (
     <>
       <DateField
+        {...date}
         label={t('events.form.date')}
-        value={date.value}
-        onChange={date.onChange}
         minDate={getCalendarDate(getServerTime(), timezone)}
       />
       <Row gap="md" align="flex-start">
         <Column flex>
           <TimeField
+            {...start}
             label={t('events.form.start')}
-            value={start.value}
-            onChange={start.onChange}
-            error={startState.error?.message}
             hint={formatTimezoneLabel(startsAt, timezone)}
           />
         </Column>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { addDays, formatCalendarDate } from '@domain/dates';
 import { ListGroup, StepperRow, SwitchRow } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { t } from '@ui/shared/i18n';
 import type { EventForm } from '../hooks/useEventForm';
 
@@ -9,7 +10,7 @@ const DEFAULT_WEEK_COUNT = 10;
 const MAX_WEEK_COUNT = 52;
 
 export function RepeatFields({ form: { control } }: { form: EventForm }): ReactNode {
-  const { field: weekCount } = useController({ control, name: 'weekCount' });
+  const weekCount = useFormField(control, 'weekCount');
   const lastDate = addDays(useWatch({ control, name: 'date' }), (weekCount.value - 1) * 7);
   const isWeekly = weekCount.value > 1;
   return (
@@ -21,10 +22,9 @@ export function RepeatFields({ form: { control } }: { form: EventForm }): ReactN
       />
       {isWeekly && (
         <StepperRow
+          {...weekCount}
           label={t('events.form.weekCount')}
           subtitle={t('events.form.lastDate', { date: formatCalendarDate(lastDate) })}
-          value={weekCount.value}
-          onChange={weekCount.onChange}
           min={2}
           max={MAX_WEEK_COUNT}
         />

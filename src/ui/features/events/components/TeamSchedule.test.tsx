@@ -1,7 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@data/queries/queryClient';
 import { createFakeApi } from '@test/api/createFakeApi';
 import { buildEvent } from '@test/factories/events';
 import { buildTeam } from '@test/factories/teams';
+import { trackRenderedTexts } from '@test/renderCounts';
 import { renderScreen } from '@test/renderScreen';
 
 const AVAILABILITY_PATH = '/v1/events/{event_id}/availability';
@@ -25,6 +27,21 @@ test('offers a retry after an error', async () => {
   await renderSchedule([], api);
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test("loads the team's header too on a retry", async () => {
+  const api = createFakeApi();
+  const error = { status: 500, code: 'internal_error' } as const;
+  const removeTeamError = api.setError('get', '/v1/teams/{team_id}', error);
+  const removeEventsError = api.setError('get', '/v1/teams/{team_id}/events', error);
+  await renderSchedule([], api);
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  removeTeamError();
+  removeEventsError();
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByRole('heading', { name: 'Marsh Athletic' })).toBeOnTheScreen();
 });
 
 test('applies an answer before the server responds', async () => {
@@ -66,4 +83,18 @@ test('shows the attendance of past events', async () => {
   await userEvent.press(await screen.findByRole('radio', { name: 'Past' }));
 
   expect(await screen.findByText(/^6 of 13 said yes/)).toBeOnTheScreen();
+});
+
+test('renders one card for one answer', async () => {
+  const { api } = await renderSchedule(
+    [1, 2, 3].map(index => buildEvent({ id: `event-${index}`, title: `Event ${index}` })),
+  );
+  const yesButtons = await screen.findAllByRole('radio', { name: 'Yes 6' });
+  const listRenderedTexts = trackRenderedTexts(/^(Event|Yes) \d/);
+
+  await userEvent.press(yesButtons[1]!);
+
+  await waitFor(() => expect(api.tables.events[1]?.myAnswer).toBe('yes'));
+  await act(() => queryClient.refetchQueries());
+  await waitFor(() => expect(listRenderedTexts()).toEqual(['Event 2', 'Yes 7']));
 });

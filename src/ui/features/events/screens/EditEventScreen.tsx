@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { Controller } from 'react-hook-form';
 import type { City } from '@data/api/types';
 import { type EventDetail, useEvent, useUpdateEvent } from '@data/queries/events';
 import { useTeam } from '@data/queries/teams';
 import { formatTime, getCalendarDate } from '@domain/dates';
 import { getDurationMinutes } from '@domain/eventTimes';
 import { FormLoader, FormScreen, SelectField, showToast } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
@@ -58,6 +58,7 @@ function EditEventForm({ event, city }: { event: EventDetail; city: City }): Rea
   const updateEvent = useUpdateEvent(event.id);
   const [initialValues] = useState(() => buildInitialValues(event));
   const form = useEventForm(initialValues, city);
+  const scopeField = useFormField(form.control, 'scope');
   const submitForm = useFormSubmit(form, async values => {
     const changedFields = pickChangedFields(
       buildEventRequest(values, city),
@@ -79,18 +80,7 @@ function EditEventForm({ event, city }: { event: EventDetail; city: City }): Rea
       onSubmit={submitForm}
     >
       {event.isWeekly && (
-        <Controller
-          control={form.control}
-          name="scope"
-          render={({ field }) => (
-            <SelectField
-              label={t('events.form.scope')}
-              options={SCOPE_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <SelectField {...scopeField} label={t('events.form.scope')} options={SCOPE_OPTIONS} />
       )}
       <EventFields
         form={form}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Booking } from '@data/queries/bookings';
 import { type Pitch, type Slot, usePitchSlots, type Venue } from '@data/queries/venues';
 import { addDays, getTimezoneCity } from '@domain/dates';
-import { Banner, EmptyState, Icon, Row, Section, SkeletonBlock, Text } from '@ui/shared/components';
+import { Banner, EmptyState, IconNote, Section, SkeletonBlock } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { getErrorMessage } from '@ui/shared/i18n/formatters';
 import { spacing } from '@ui/shared/theme';
@@ -113,12 +113,10 @@ export function SlotGrid({
           )
         );
       })}
-      <Row gap="xs">
-        <Icon name="clock-outline" size="xs" color="secondaryText" />
-        <Text variant="caption" color="secondaryText">
-          {t('fields.slots.timezone', { city: getTimezoneCity(timezone) })}
-        </Text>
-      </Row>
+      <IconNote
+        icon="clock-outline"
+        message={t('fields.slots.timezone', { city: getTimezoneCity(timezone) })}
+      />
     </>
   );
 }

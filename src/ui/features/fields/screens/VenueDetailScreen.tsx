@@ -112,13 +112,15 @@ export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetai
                 onPress={() => navigation.navigate('VenueAdmin', { venueId })}
               />
             ) : (
-              <IconButton
-                icon="flag-outline"
-                label={t('safety.report.titles.venue')}
-                onPress={() =>
-                  navigation.navigate('Report', { targetType: 'venue', targetId: venueId })
-                }
-              />
+              venueQuery.data && (
+                <IconButton
+                  icon="flag-outline"
+                  label={t('safety.report.titles.venue')}
+                  onPress={() =>
+                    navigation.navigate('Report', { targetType: 'venue', targetId: venueId })
+                  }
+                />
+              )
             )
           }
         />

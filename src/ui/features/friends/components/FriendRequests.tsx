@@ -1,48 +1,21 @@
 import type { ReactNode } from 'react';
 import { type Friend, useAddFriend, useFriends, useRemoveFriend } from '@data/queries/friends';
-import {
-  AnswerButtons,
-  IconButton,
-  ListGroup,
-  PlayerRow,
-  Section,
-  ShowMoreButton,
-} from '@ui/shared/components';
+import { ListGroup, RequestRow, Section, ShowMoreButton } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 
 function FriendRequestRow({ player, status }: Friend): ReactNode {
   const addFriend = useAddFriend(player.id);
   const removeFriend = useRemoveFriend(player.id);
-  const name = player.displayName;
-
-  if (status === 'requestSent') {
-    return (
-      <PlayerRow
-        player={player}
-        subtitle={t('friends.requestSent')}
-        controls={
-          <IconButton
-            icon="close"
-            label={t('friends.withdrawNamed', { name })}
-            onPress={removeFriend.mutate}
-            isPlain
-          />
-        }
-      />
-    );
-  }
+  const isIncoming = status !== 'requestSent';
   return (
-    <PlayerRow
+    <RequestRow
       player={player}
-      subtitle={t('friends.requestReceived')}
-      controls={
-        <AnswerButtons
-          subject={name}
-          isBusy={addFriend.isPending}
-          onAccept={addFriend.mutate}
-          onDecline={removeFriend.mutate}
-        />
-      }
+      isIncoming={isIncoming}
+      subtitle={t(isIncoming ? 'friends.requestReceived' : 'friends.requestSent')}
+      withdrawLabel={t('friends.withdrawNamed', { name: player.displayName })}
+      isBusy={addFriend.isPending}
+      onAccept={addFriend.mutate}
+      onRemove={removeFriend.mutate}
     />
   );
 }

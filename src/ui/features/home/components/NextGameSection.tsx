@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Home } from '@data/queries/home';
 import { BookingHero, EventHero } from '@ui/features/events';
-import { NotificationPermissionPrompt } from '@ui/features/notifications';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 
@@ -21,7 +20,6 @@ export function NextGameSection({ home }: { home: Home }): ReactNode {
         />
       )}
       {booking && <BookingHero booking={booking} label={t('home.nextEvent')} />}
-      <NotificationPermissionPrompt />
     </>
   );
 }

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { useHome } from '@data/queries/home';
 import { FriendActivitySection } from '@ui/features/activities';
 import { InviteCard } from '@ui/features/invites';
-import { NotificationPermissionBanner } from '@ui/features/notifications';
+import {
+  NotificationPermissionBanner,
+  NotificationPermissionPrompt,
+} from '@ui/features/notifications';
 import { UnratedFixtureCard } from '@ui/features/ratings';
 import { QueryView, Screen, ScrollContent, SkeletonDetail } from '@ui/shared/components';
 import { FindTeamSection } from '../components/FindTeamSection';
@@ -18,10 +21,11 @@ export function HomeScreen(): ReactNode {
         {home => (
           <ScrollContent onRefresh={homeQuery.refetch}>
             <NotificationPermissionBanner />
+            <NextGameSection home={home} />
             {home.invites.map(invite => (
               <InviteCard key={invite.team.id} invite={invite} />
             ))}
-            <NextGameSection home={home} />
+            {home.schedule.featured && <NotificationPermissionPrompt />}
             {home.unratedFixtures.map(item => (
               <UnratedFixtureCard key={item.fixture.id} {...item} />
             ))}

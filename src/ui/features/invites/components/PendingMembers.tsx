@@ -5,14 +5,7 @@ import {
   usePendingMembers,
   useRemovePendingMember,
 } from '@data/queries/invites';
-import {
-  AnswerButtons,
-  IconButton,
-  ListGroup,
-  PlayerRow,
-  Section,
-  ShowMoreButton,
-} from '@ui/shared/components';
+import { ListGroup, RequestRow, Section, ShowMoreButton } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 
 function PendingMemberRow({
@@ -22,36 +15,15 @@ function PendingMemberRow({
 }: PendingMember & { teamId: string }): ReactNode {
   const acceptRequest = useAcceptJoinRequest(teamId, player.id);
   const removePendingMember = useRemovePendingMember(teamId, player.id);
-  const name = player.displayName;
-
-  if (isJoinRequest) {
-    return (
-      <PlayerRow
-        player={player}
-        subtitle={t('invites.wantsToJoin')}
-        controls={
-          <AnswerButtons
-            subject={name}
-            isBusy={acceptRequest.isPending}
-            onAccept={acceptRequest.mutate}
-            onDecline={removePendingMember.mutate}
-          />
-        }
-      />
-    );
-  }
   return (
-    <PlayerRow
+    <RequestRow
       player={player}
-      subtitle={t('invites.awaitingReply')}
-      controls={
-        <IconButton
-          icon="close"
-          label={t('invites.withdrawInvite', { name })}
-          onPress={removePendingMember.mutate}
-          isPlain
-        />
-      }
+      isIncoming={isJoinRequest}
+      subtitle={t(isJoinRequest ? 'invites.wantsToJoin' : 'invites.awaitingReply')}
+      withdrawLabel={t('invites.withdrawInvite', { name: player.displayName })}
+      isBusy={acceptRequest.isPending}
+      onAccept={acceptRequest.mutate}
+      onRemove={removePendingMember.mutate}
     />
   );
 }

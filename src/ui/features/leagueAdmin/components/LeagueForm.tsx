@@ -1,18 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { City, Schemas } from '@data/api/types';
 import {
   CityField,
   ErrorBanner,
   FormScreen,
+  FormStepperRow,
   FormTextField,
   ListGroup,
 } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
-import { FormStepperRow } from './FormControls';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_SEASON_LENGTH = 30;
@@ -50,6 +51,7 @@ export function LeagueForm({
 }: LeagueFormProps): ReactNode {
   const form = useForm<LeagueValues>({ resolver: zodResolver(leagueSchema), defaultValues });
   const { control } = form;
+  const cityField = useFormField(control, 'city');
   const submitForm = useFormSubmit(form, ({ city, ...league }) =>
     onSubmit({ ...league, cityId: city.id }),
   );
@@ -69,17 +71,7 @@ export function LeagueForm({
         label={t('leagueAdmin.form.season')}
         maxLength={MAX_SEASON_LENGTH}
       />
-      <Controller
-        control={control}
-        name="city"
-        render={({ field, fieldState }) => (
-          <CityField
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <CityField {...cityField} />
       <ListGroup>
         <FormStepperRow
           control={control}

@@ -6,8 +6,7 @@ import {
 } from '@data/queries/leagueEntries';
 import type { League } from '@data/queries/leagues';
 import { useStandings } from '@data/queries/standings';
-import { MenuButton } from '@ui/features/leagues';
-import { type SheetAction, showErrorToast } from '@ui/shared/components';
+import { MenuButton, type SheetAction, showErrorToast } from '@ui/shared/components';
 import { usePlatform } from '@ui/shared/hooks/usePlatform';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';

@@ -1,16 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { getServerTime } from '@data/api/serverTime';
 import { useCreateFixture } from '@data/queries/fixtures';
 import { getCalendarDate } from '@domain/dates';
 import { hasAnyTeam } from '@domain/fixtures';
-import { FormScreen, ListGroup } from '@ui/shared/components';
+import { FormScreen, FormStepperRow, ListGroup } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { AdminSeasonLoader, type Season } from '../components/AdminLoaders';
-import { FormStepperRow, FormTeamField } from '../components/FormControls';
+import { FormTeamField } from '../components/FormTeamField';
 import { KickoffFields } from '../components/KickoffFields';
 import { useScheduleSubmit } from '../hooks/useScheduleSubmit';
 import {
@@ -70,6 +71,7 @@ function FixtureForm(season: Season): ReactNode {
     defaultValues: { homeTeamId: '', awayTeamId: '', ...buildDefaultSchedule(season) },
   });
   const { control } = form;
+  const kickoffField = useFormField(control, 'kickoff');
   const teamIds = useWatch({ control, name: ['homeTeamId', 'awayTeamId'] });
   const submitProps = useScheduleSubmit(
     form,
@@ -100,17 +102,10 @@ function FixtureForm(season: Season): ReactNode {
         label={t('leagueAdmin.fixture.awayTeam')}
         league={league}
       />
-      <Controller
-        control={control}
-        name="kickoff"
-        render={({ field }) => (
-          <KickoffFields
-            league={league}
-            otherFixtures={fixtures.filter(fixture => hasAnyTeam(fixture, teamIds))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <KickoffFields
+        {...kickoffField}
+        league={league}
+        otherFixtures={fixtures.filter(fixture => hasAnyTeam(fixture, teamIds))}
       />
       <ListGroup>
         <FormStepperRow

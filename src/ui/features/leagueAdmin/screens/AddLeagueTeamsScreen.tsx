@@ -22,8 +22,8 @@ import { useSearchText } from '@ui/shared/hooks/useSearchText';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useGoBack } from '@ui/shared/navigation/useAppNavigation';
+import { MAX_TEAM_NAME_LENGTH, teamNameSchema } from '@ui/shared/schemas/teamName';
 import { AdminLeagueLoader } from '../components/AdminLoaders';
-import { MAX_TEAM_NAME_LENGTH, teamNameSchema } from '../teamNameSchema';
 
 function TeamSearch({ league }: { league: League }): ReactNode {
   const goBack = useGoBack();

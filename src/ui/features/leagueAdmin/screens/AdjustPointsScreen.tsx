@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { League } from '@data/queries/leagues';
 import {
@@ -10,22 +10,25 @@ import {
   useStandings,
 } from '@data/queries/standings';
 import { joinDetails } from '@domain/names';
-import { formatPointsAdjustment, MenuButton } from '@ui/features/leagues';
+import { formatPointsAdjustment } from '@ui/features/leagues';
 import {
   FormScreen,
+  FormStepperRow,
   FormTextField,
   ListGroup,
   ListRow,
+  MenuButton,
   Section,
   SegmentedControl,
   showToast,
 } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useGoBack } from '@ui/shared/navigation/useAppNavigation';
 import { AdminLeagueLoader } from '../components/AdminLoaders';
-import { FormStepperRow, FormTeamField } from '../components/FormControls';
+import { FormTeamField } from '../components/FormTeamField';
 
 const MAX_POINTS = 99;
 const MAX_REASON_LENGTH = 200;
@@ -86,6 +89,7 @@ function AdjustmentForm({ league }: { league: League }): ReactNode {
     defaultValues: { teamId: '', sign: -1, points: 1, reason: '' },
   });
   const { control } = form;
+  const signField = useFormField(control, 'sign');
   const submitForm = useFormSubmit(form, async ({ teamId, sign, points, reason }) => {
     await createAdjustment.mutateAsync({ teamId, points: sign * points, reason });
     showToast(t('leagueAdmin.points.saved'));
@@ -98,13 +102,7 @@ function AdjustmentForm({ league }: { league: League }): ReactNode {
       form={form}
       onSubmit={submitForm}
     >
-      <Controller
-        control={control}
-        name="sign"
-        render={({ field }) => (
-          <SegmentedControl options={SIGN_OPTIONS} value={field.value} onChange={field.onChange} />
-        )}
-      />
+      <SegmentedControl {...signField} options={SIGN_OPTIONS} />
       <FormTeamField
         control={control}
         name="teamId"

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { type FixtureWithScorers, useRoundFixtures, useSaveResults } from '@data/queries/results';
 import { joinDetails } from '@domain/names';
 import { FormLoader, FormScreen, showToast } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
@@ -24,7 +25,7 @@ function ResultsForm({ leagueId, fixtures, isRound, ...screen }: ResultsFormProp
   const goBack = useGoBack();
   const saveResults = useSaveResults(leagueId);
   const form = useForm<ResultValues>({ defaultValues: { draftsByFixtureId: {} } });
-  const { field } = useController({ control: form.control, name: 'draftsByFixtureId' });
+  const field = useFormField(form.control, 'draftsByFixtureId');
 
   const results = fixtures
     .filter(fixture => !isRound || fixture.id in field.value)

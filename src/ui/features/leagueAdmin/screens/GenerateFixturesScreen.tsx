@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { getServerTime } from '@data/api/serverTime';
 import type { VenueSummary } from '@data/api/types';
@@ -10,16 +10,17 @@ import { formatLeagueDetails } from '@ui/features/leagues';
 import {
   DateField,
   FormScreen,
+  FormStepperRow,
   ListGroup,
   SegmentedControl,
   VenueField,
 } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { AdminSeasonLoader, type Season } from '../components/AdminLoaders';
 import { FixturePreview } from '../components/FixturePreview';
-import { FormStepperRow } from '../components/FormControls';
 import { KickoffTimesField, SkipDatesField } from '../components/ScheduleListFields';
 import {
   DEFAULT_DURATION_MINUTES,
@@ -64,6 +65,11 @@ function GenerateForm(season: Season): ReactNode {
     },
   });
   const { control } = form;
+  const legCountField = useFormField(control, 'legCount');
+  const firstDateField = useFormField(control, 'firstDate');
+  const kickoffTimesField = useFormField(control, 'kickoffTimes');
+  const venueField = useFormField(control, 'venue');
+  const skipDatesField = useFormField(control, 'skipDates');
   const [selectedDate, daysBetweenRounds, selectedVenue] = useWatch({
     control,
     name: ['firstDate', 'daysBetweenRounds', 'venue'],
@@ -100,35 +106,13 @@ function GenerateForm(season: Season): ReactNode {
       submitLabel={t('leagueAdmin.generate.preview')}
       onSubmit={submitForm}
     >
-      <Controller
-        control={control}
-        name="legCount"
-        render={({ field }) => (
-          <SegmentedControl options={LEG_OPTIONS} value={field.value} onChange={field.onChange} />
-        )}
-      />
-      <Controller
-        control={control}
-        name="firstDate"
-        render={({ field }) => (
-          <DateField
-            label={t('leagueAdmin.generate.firstDate')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="kickoffTimes"
-        render={({ field, fieldState }) => (
-          <KickoffTimesField
-            values={field.value}
-            onChange={field.onChange}
-            hint={t('leagueAdmin.generate.kickoffTimesHint', { city: getTimezoneCity(timezone) })}
-            error={fieldState.error?.message}
-          />
-        )}
+      <SegmentedControl {...legCountField} options={LEG_OPTIONS} />
+      <DateField {...firstDateField} label={t('leagueAdmin.generate.firstDate')} />
+      <KickoffTimesField
+        values={kickoffTimesField.value}
+        onChange={kickoffTimesField.onChange}
+        hint={t('leagueAdmin.generate.kickoffTimesHint', { city: getTimezoneCity(timezone) })}
+        error={kickoffTimesField.error}
       />
       <ListGroup>
         <FormStepperRow
@@ -140,29 +124,12 @@ function GenerateForm(season: Season): ReactNode {
         />
         <FormStepperRow control={control} name="durationMinutes" {...DURATION_STEPPER_PROPS} />
       </ListGroup>
-      <Controller
-        control={control}
-        name="venue"
-        render={({ field }) => (
-          <VenueField
-            label={t('leagueAdmin.venue')}
-            cityId={league.city.id}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="skipDates"
-        render={({ field }) => (
-          <SkipDatesField
-            values={field.value}
-            onChange={field.onChange}
-            firstDate={selectedDate}
-            daysBetweenRounds={daysBetweenRounds}
-          />
-        )}
+      <VenueField {...venueField} label={t('leagueAdmin.venue')} cityId={league.city.id} />
+      <SkipDatesField
+        values={skipDatesField.value}
+        onChange={skipDatesField.onChange}
+        firstDate={selectedDate}
+        daysBetweenRounds={daysBetweenRounds}
       />
     </FormScreen>
   );

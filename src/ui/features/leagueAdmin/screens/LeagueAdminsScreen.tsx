@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import type { PlayerSummary } from '@data/api/types';
 import { useCurrentUserId } from '@data/auth/session';
 import { useAddLeagueAdmin, useLeagueAdmins, useRemoveLeagueAdmin } from '@data/queries/leagues';
-import { MenuButton } from '@ui/features/leagues';
 import {
   Button,
   Header,
   ListGroup,
+  MenuButton,
   PlayerPickerSheet,
   PlayerRow,
   QueryView,

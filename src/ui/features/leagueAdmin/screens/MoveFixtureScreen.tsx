@@ -1,19 +1,28 @@
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { type Fixture, useFixture, useMoveFixture } from '@data/queries/fixtures';
+import { useForm } from 'react-hook-form';
+import {
+  type Fixture,
+  useFixture,
+  useLeagueFixtures,
+  useMoveFixture,
+} from '@data/queries/fixtures';
+import type { League } from '@data/queries/leagues';
 import { hasAnyTeam } from '@domain/fixtures';
 import { formatFixtureStatus, formatFixtureTitle } from '@ui/features/leagues';
 import { FormLoader, FormScreen, ListGroup, ListRow } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
-import { AdminSeasonLoader, type Season } from '../components/AdminLoaders';
+import { AdminLeagueLoader } from '../components/AdminLoaders';
 import { KickoffFields } from '../components/KickoffFields';
 import { useScheduleSubmit } from '../hooks/useScheduleSubmit';
 import { buildKickoffRequest, getFixtureKickoff } from '../kickoff';
 
-function MoveFixtureForm({ league, fixtures, fixture }: Season & { fixture: Fixture }): ReactNode {
+function MoveFixtureForm({ league, fixture }: { league: League; fixture: Fixture }): ReactNode {
+  const fixtures = useLeagueFixtures(league.id).data ?? [];
   const moveFixture = useMoveFixture(fixture.id);
   const form = useForm({ defaultValues: { kickoff: getFixtureKickoff(fixture) } });
+  const kickoffField = useFormField(form.control, 'kickoff');
   const submitProps = useScheduleSubmit(
     form,
     t('leagueAdmin.fixture.moved'),
@@ -37,18 +46,7 @@ function MoveFixtureForm({ league, fixtures, fixture }: Season & { fixture: Fixt
           subtitle={formatFixtureStatus(fixture)}
         />
       </ListGroup>
-      <Controller
-        control={form.control}
-        name="kickoff"
-        render={({ field }) => (
-          <KickoffFields
-            league={league}
-            otherFixtures={otherFixtures}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <KickoffFields {...kickoffField} league={league} otherFixtures={otherFixtures} />
     </FormScreen>
   );
 }
@@ -57,12 +55,12 @@ export function MoveFixtureScreen({ route: { params } }: ScreenProps<'MoveFixtur
   const fixtureQuery = useFixture(params.fixtureId);
   const title = t('leagueAdmin.fixture.move');
   return (
-    <AdminSeasonLoader leagueId={params.leagueId} title={title}>
-      {season => (
+    <AdminLeagueLoader leagueId={params.leagueId} title={title}>
+      {league => (
         <FormLoader title={title} query={fixtureQuery}>
-          {fixture => <MoveFixtureForm {...season} fixture={fixture} />}
+          {fixture => <MoveFixtureForm league={league} fixture={fixture} />}
         </FormLoader>
       )}
-    </AdminSeasonLoader>
+    </AdminLeagueLoader>
   );
 }

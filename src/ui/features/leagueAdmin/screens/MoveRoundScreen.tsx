@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { getServerTime } from '@data/api/serverTime';
 import { useMoveRound } from '@data/queries/fixtures';
 import { getCalendarDate } from '@domain/dates';
 import { hasAnyTeam, isUnplayed } from '@domain/fixtures';
 import { formatFixtureStatus, formatFixtureTitle } from '@ui/features/leagues';
 import { FormScreen, ListGroup, ListRow } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { AdminSeasonLoader, type Season } from '../components/AdminLoaders';
@@ -24,6 +25,7 @@ function MoveRoundForm({ league, fixtures, round }: Season & { round: number }):
       date: getCalendarDate(roundFixtures[0]?.startsAt ?? getServerTime(), league.city.timezone),
     },
   });
+  const dateField = useFormField(form.control, 'date');
   const submitProps = useScheduleSubmit(
     form,
     t('leagueAdmin.round.moved', { round }),
@@ -36,19 +38,11 @@ function MoveRoundForm({ league, fixtures, round }: Season & { round: number }):
       form={form}
       {...submitProps}
     >
-      <Controller
-        control={form.control}
-        name="date"
-        render={({ field, fieldState }) => (
-          <GameDateField
-            label={t('leagueAdmin.round.newDate')}
-            hint={t('leagueAdmin.round.moveHint')}
-            error={fieldState.error?.message}
-            otherFixtures={otherFixtures}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <GameDateField
+        {...dateField}
+        label={t('leagueAdmin.round.newDate')}
+        hint={t('leagueAdmin.round.moveHint')}
+        otherFixtures={otherFixtures}
       />
       <ListGroup>
         {roundFixtures.map(fixture => (

@@ -9,8 +9,8 @@ import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useGoBack } from '@ui/shared/navigation/useAppNavigation';
+import { MAX_TEAM_NAME_LENGTH, teamNameSchema } from '@ui/shared/schemas/teamName';
 import { AdminLeagueLoader } from '../components/AdminLoaders';
-import { MAX_TEAM_NAME_LENGTH, teamNameSchema } from '../teamNameSchema';
 
 const renameSchema = z.object({ name: teamNameSchema });
 

@@ -33,7 +33,7 @@ function ScorerList({ scorers, align }: { scorers: Scorer[]; align: 'left' | 'ri
   return (
     <Column flex>
       {scorers.map(scorer => {
-        const label = scorer.goals > 1 ? `${scorer.name} ×${scorer.goals}` : scorer.name;
+        const label = scorer.goals > 1 ? `${scorer.name}\u00A0×${scorer.goals}` : scorer.name;
         return (
           <Pressable
             key={scorer.player?.id ?? scorer.name}

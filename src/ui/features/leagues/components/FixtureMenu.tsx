@@ -3,11 +3,10 @@ import type { TeamSummary } from '@data/api/types';
 import { type FixtureDetail, useDeleteFixture, useSetFixtureStatus } from '@data/queries/fixtures';
 import { useAwardWalkover, useClearResult } from '@data/queries/results';
 import { isUnplayed } from '@domain/fixtures';
-import { ActionSheet, Button, type SheetAction } from '@ui/shared/components';
+import { ActionSheet, Button, MenuButton, type SheetAction } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation, useGoBack } from '@ui/shared/navigation/useAppNavigation';
-import { MenuButton } from './MenuButton';
 
 function useResultAction(fixture: FixtureDetail): SheetAction {
   const navigation = useAppNavigation();

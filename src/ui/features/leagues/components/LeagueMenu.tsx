@@ -3,9 +3,9 @@ import { useRequestLeagueEntry } from '@data/queries/leagueEntries';
 import type { League } from '@data/queries/leagues';
 import { type Team, useMyTeams } from '@data/queries/teams';
 import type { SheetAction } from '@ui/shared/components';
+import { MenuButton } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { MenuButton } from './MenuButton';
 
 export function LeagueMenu({ league }: { league: League }): ReactNode {
   const navigation = useAppNavigation();

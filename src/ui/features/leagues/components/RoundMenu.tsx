@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { type Fixture, useSetRoundStatus } from '@data/queries/fixtures';
 import { isUnplayed } from '@domain/fixtures';
+import { MenuButton } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { MenuButton } from './MenuButton';
 
 type RoundMenuProps = { leagueId: string; round: number; leagueFixtures: Fixture[] };
 

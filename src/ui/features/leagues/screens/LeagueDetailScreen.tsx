@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { useLeagueFixtures } from '@data/queries/fixtures';
 import { type League, useLeague } from '@data/queries/leagues';
+import { useStandings } from '@data/queries/standings';
 import { useTopicSubscription } from '@data/realtime/useTopicSubscription';
 import { ConversationView, MessageComposer, MuteButton } from '@ui/features/chat';
 import {
@@ -68,30 +70,23 @@ export function LeagueDetailScreen({ navigation, route }: ScreenProps<'LeagueDet
   const { leagueId, tab = 'calendar' } = route.params;
   const leagueQuery = useLeague(leagueId);
   const league = leagueQuery.data;
+  // The tab's request starts alongside the league's, instead of after it.
+  useLeagueFixtures(leagueId, { isEnabled: !league && (tab === 'calendar' || tab === 'results') });
+  useStandings(leagueId, 'overall', { isEnabled: !league && tab === 'table' });
   useTopicSubscription('league', leagueId);
   const selectTab = (selectedTab: LeagueTab): void => navigation.setParams({ tab: selectedTab });
 
-  // Once the league has loaded, each tab shows the states of its own query.
-  if (!league) {
-    return (
-      <Screen header={<Header />}>
-        <QueryView query={leagueQuery} skeleton={<SkeletonDetail />}>
-          {() => null}
-        </QueryView>
-      </Screen>
-    );
-  }
   return (
     <Screen
       header={
         <Header
-          title={league.name}
-          subtitle={formatLeagueDetails(league)}
+          title={league?.name}
+          subtitle={league && formatLeagueDetails(league)}
           actions={
             tab === 'messages' ? (
               <MuteButton conversationId={leagueId} />
             ) : (
-              <LeagueMenu league={league} />
+              league && <LeagueMenu league={league} />
             )
           }
         />
@@ -99,15 +94,22 @@ export function LeagueDetailScreen({ navigation, route }: ScreenProps<'LeagueDet
       footer={tab === 'messages' && <MessageComposer conversationId={leagueId} />}
     >
       <TopTabs options={TAB_OPTIONS} value={tab} onChange={selectTab} />
-      {tab === 'messages' ? (
-        <ConversationView conversationId={leagueId} />
-      ) : (
-        <LeagueNotice league={league} />
+      {tab === 'messages' && <ConversationView conversationId={leagueId} />}
+      {tab !== 'messages' && !league && (
+        <QueryView query={leagueQuery} skeleton={<SkeletonDetail />}>
+          {() => null}
+        </QueryView>
       )}
-      {tab === 'calendar' && <CalendarTab league={league} />}
-      {tab === 'table' && <TableTab league={league} />}
-      {tab === 'results' && (
-        <ResultsTab league={league} onOpenCalendar={() => selectTab('calendar')} />
+      {/* Once the league has loaded, each tab shows the states of its own query. */}
+      {tab !== 'messages' && league && (
+        <>
+          <LeagueNotice league={league} />
+          {tab === 'calendar' && <CalendarTab league={league} />}
+          {tab === 'table' && <TableTab league={league} />}
+          {tab === 'results' && (
+            <ResultsTab league={league} onOpenCalendar={() => selectTab('calendar')} />
+          )}
+        </>
       )}
     </Screen>
   );

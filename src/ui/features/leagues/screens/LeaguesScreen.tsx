@@ -3,13 +3,12 @@ import { type LeagueSearchResult, useLeagueSearch, useMyLeagues } from '@data/qu
 import { useMe } from '@data/queries/me';
 import {
   type Action,
-  ActionSheet,
   Chip,
   EmptyState,
   type EmptyStateProps,
-  IconButton,
   ListGroup,
   ListRow,
+  MenuButton,
   PagedList,
   QueryView,
   Screen,
@@ -21,7 +20,6 @@ import {
   TabHeader,
   Toolbar,
 } from '@ui/shared/components';
-import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { useSearchText } from '@ui/shared/hooks/useSearchText';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -114,7 +112,6 @@ function LeagueOverview(
 export function LeaguesScreen(): ReactNode {
   const navigation = useAppNavigation();
   const search = useSearchText();
-  const addSheet = useDisclosure();
   const createAction: Action = {
     label: t('leagues.create'),
     icon: 'trophy-outline',
@@ -138,7 +135,12 @@ export function LeaguesScreen(): ReactNode {
                 icon="podium"
                 onPress={() => navigation.navigate('Rankings')}
               />
-              <IconButton icon="plus" label={t('leagues.add')} onPress={addSheet.open} />
+              <MenuButton
+                icon="plus"
+                label={t('leagues.add')}
+                title={t('leagues.add')}
+                actions={[createAction, claimAction]}
+              />
             </>
           }
         />
@@ -156,12 +158,6 @@ export function LeaguesScreen(): ReactNode {
       ) : (
         <LeagueSearchResults query={search.query} />
       )}
-      <ActionSheet
-        title={t('leagues.add')}
-        isOpen={addSheet.isOpen}
-        onClose={addSheet.close}
-        actions={[createAction, claimAction]}
-      />
     </Screen>
   );
 }

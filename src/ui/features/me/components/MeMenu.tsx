@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card, IconTile, Pressable, Row, Text } from '@ui/shared/components';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { maxFontScales, spacing } from '@ui/shared/theme';
+import { spacing } from '@ui/shared/theme';
 
 const MENU_ITEMS = [
   { route: 'Stats', icon: 'chart-bar', labelKey: 'me.stats' },
@@ -19,7 +20,7 @@ const MENU_ITEMS = [
 /** A grid, so that every destination fits on the first screen below the profile. */
 export function MeMenu(): ReactNode {
   const { navigate } = useAppNavigation();
-  const hasLargeText = useWindowDimensions().fontScale >= maxFontScales.compact;
+  const hasLargeText = useHasLargeText();
   return (
     <Card padding="xs">
       <Row gap="none" align="flex-start" wrap>

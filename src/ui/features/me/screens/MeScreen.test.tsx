@@ -27,3 +27,11 @@ test('opens the rankings from the menu', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Rankings' })).toBeOnTheScreen();
 });
+
+test('opens the activity history', async () => {
+  await renderScreen('me');
+
+  await pressButton('My activities');
+
+  expect(await screen.findByRole('heading', { name: 'My activities' })).toBeOnTheScreen();
+});

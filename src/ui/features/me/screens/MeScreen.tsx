@@ -6,6 +6,8 @@ import { PlayerHero, PlayerHistory, PlayerTotals } from '@ui/features/players';
 import { SectionPlaceholder } from '@ui/features/ratings';
 import {
   IconButton,
+  ListGroup,
+  ListRow,
   QueryView,
   Screen,
   ScrollContent,
@@ -50,6 +52,13 @@ export function MeScreen(): ReactNode {
             <PlayerHero player={{ ...me, cityName: me.city?.name ?? null }} profile={profile} />
             {profile && <PlayerTotals profile={profile} />}
             <MeMenu />
+            <ListGroup>
+              <ListRow
+                icon="history"
+                title={t('activities.title')}
+                onPress={() => navigate('Activities')}
+              />
+            </ListGroup>
             {profile ? (
               <PlayerHistory profile={profile} />
             ) : (

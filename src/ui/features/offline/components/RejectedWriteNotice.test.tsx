@@ -8,7 +8,7 @@ import { configureTestEnvironment } from '@test/renderScreen';
 import { RejectedWriteNotice } from './RejectedWriteNotice';
 
 const ACTIVITY_PATH = '/v1/activities/{activity_id}';
-const TITLE = 'Your activity on Sun 3 Jan wasn’t saved';
+const TITLE = "Your activity on Sun 3 Jan wasn't saved";
 
 async function renderRejectedActivity() {
   const { api } = await configureTestEnvironment();

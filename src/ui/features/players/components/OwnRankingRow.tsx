@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import type { PlayerSummary } from '@data/api/types';
 import type { Ranking } from '@data/queries/rankings';
 import { joinDetails } from '@domain/names';
+import { formatInteger } from '@domain/numbers';
 import { Avatar, ListRow, RatingBadge, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
-import { formatInteger, formatOwnRanking, formatRank } from '../formatters';
+import { formatOwnRanking, formatRank } from '../formatters';
 
 type OwnRankingRowProps = { player: PlayerSummary; ownRanking: Ranking['me']; onPress(): void };
 

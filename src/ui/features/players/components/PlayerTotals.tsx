@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { PlayerProfile } from '@data/queries/players';
+import { formatInteger } from '@domain/numbers';
 import { Row, StatTile } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import { formatInteger } from '../formatters';
 
 export function PlayerTotals({
   profile: { totals, position },

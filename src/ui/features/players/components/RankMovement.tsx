@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { formatInteger } from '@domain/numbers';
 import { Icon, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import type { ColorName } from '@ui/shared/theme';
-import { formatInteger } from '../formatters';
 
 type RankMovementProps = { movement: number | null; color?: ColorName };
 

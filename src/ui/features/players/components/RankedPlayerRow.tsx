@@ -1,12 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import type { RankingRow } from '@data/queries/rankings';
 import { joinDetails } from '@domain/names';
+import { formatInteger } from '@domain/numbers';
 import { OptionalAvatar } from '@ui/features/ratings';
 import { Column, RatingBadge, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
 import { playerSizes } from '@ui/shared/theme/features/players';
-import { formatInteger, formatRowName } from '../formatters';
+import { formatRowName } from '../formatters';
 import { RankedPlayerLink } from './RankedPlayerLink';
 import { RankMovement } from './RankMovement';
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Ranking } from '@data/queries/rankings';
-import { IconNote } from '@ui/features/ratings';
+import { formatInteger } from '@domain/numbers';
 import {
   Banner,
+  IconNote,
   ListGroup,
   ListRow,
   Sheet,
@@ -10,7 +11,7 @@ import {
   Text,
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import { formatInteger, formatOwnRanking } from '../formatters';
+import { formatOwnRanking } from '../formatters';
 
 function OwnCalculation({ ranking: { me, formula } }: { ranking: Ranking }): ReactNode {
   if (me.score === null || me.ratingAvg === null) {

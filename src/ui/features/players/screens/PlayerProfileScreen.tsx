@@ -6,13 +6,13 @@ import { getFirstName } from '@domain/names';
 import { FriendButton } from '@ui/features/friends';
 import { usePlayerSafetyActions } from '@ui/features/safety';
 import {
-  ActionSheet,
+  Button,
   Crest,
   EmptyState,
   Header,
-  IconButton,
   ListGroup,
   ListRow,
+  MenuButton,
   QueryView,
   Row,
   Screen,
@@ -20,28 +20,18 @@ import {
   Section,
   SkeletonDetail,
 } from '@ui/shared/components';
-import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
-import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { useAppNavigation, useGoBack } from '@ui/shared/navigation/useAppNavigation';
 import { PlayerActions } from '../components/PlayerActions';
 import { PlayerHero } from '../components/PlayerHero';
 import { PlayerHistory } from '../components/PlayerHistory';
 import { PlayerTotals } from '../components/PlayerTotals';
 
 function PlayerMenu({ profile }: { profile: PlayerProfile }): ReactNode {
-  const sheet = useDisclosure();
   const actions = usePlayerSafetyActions(profile);
   return (
-    <>
-      <IconButton icon="dots-horizontal" label={t('common.moreOptions')} onPress={sheet.open} />
-      <ActionSheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={profile.displayName}
-        actions={actions}
-      />
-    </>
+    <MenuButton label={t('common.moreOptions')} title={profile.displayName} actions={actions} />
   );
 }
 
@@ -86,6 +76,7 @@ function ProfileSections({ profile }: { profile: PlayerProfile }): ReactNode {
 
 /** The API answers 404 for a private, a deleted and an unknown player alike. */
 function PrivateProfile({ playerId }: { playerId: string }): ReactNode {
+  const goBack = useGoBack();
   return (
     <Screen header={<Header />}>
       <ScrollContent>
@@ -96,6 +87,7 @@ function PrivateProfile({ playerId }: { playerId: string }): ReactNode {
           message={t('players.privateMessage')}
         />
         <Row>
+          <Button label={t('common.goBack')} variant="secondary" isSmall flex onPress={goBack} />
           <FriendButton player={{ id: playerId, displayName: t('players.unnamedPlayer') }} />
         </Row>
       </ScrollContent>

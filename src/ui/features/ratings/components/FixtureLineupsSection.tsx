@@ -4,6 +4,7 @@ import { joinDetails } from '@domain/names';
 import {
   Button,
   Card,
+  IconNote,
   ListGroup,
   Row,
   Section,
@@ -15,7 +16,6 @@ import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { formatGameStats } from '../formatters';
 import { listRatees } from '../hooks/useRatingForm';
-import { IconNote } from './IconNote';
 import { JoinLineupCard } from './JoinLineupCard';
 import { LineupEntryRow } from './LineupEntryRow';
 import { LineupList } from './LineupList';

@@ -3,12 +3,20 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SCORES } from '@domain/ratings';
-import { Avatar, Badge, Column, Icon, ListGroupCell, ListRow, Text } from '@ui/shared/components';
+import {
+  Avatar,
+  Badge,
+  Column,
+  Icon,
+  IconNote,
+  ListGroupCell,
+  ListRow,
+  Text,
+} from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, gutter, spacing } from '@ui/shared/theme';
 import { formatEntryDetails } from '../formatters';
 import type { Ratee } from '../hooks/useRatingForm';
-import { IconNote } from './IconNote';
 
 function RateeScore({ ratee }: { ratee: Ratee }): ReactNode {
   const score = SCORES.find(value => value === ratee.score);

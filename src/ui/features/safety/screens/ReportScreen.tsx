@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useCreateReport } from '@data/queries/safety';
 import {
@@ -11,6 +11,7 @@ import {
   OptionList,
   showToast,
 } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
@@ -32,6 +33,7 @@ const REASON_OPTIONS = reportSchema.shape.reason.options.map(value => ({
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactNode {
   const createReport = useCreateReport();
   const form = useForm({ resolver: zodResolver(reportSchema), defaultValues: { details: '' } });
+  const reasonField = useFormField(form.control, 'reason');
   const submitForm = useFormSubmit(form, async values => {
     await createReport.mutateAsync({ ...route.params, ...values });
     showToast(t('safety.report.sent'));
@@ -46,15 +48,9 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
       onSubmit={submitForm}
     >
       <Banner icon="lock-outline" tone="neutral" message={t('safety.report.privacy')} />
-      <Controller
-        control={form.control}
-        name="reason"
-        render={({ field, fieldState }) => (
-          <Field label={t('safety.report.reason')} error={fieldState.error?.message}>
-            <OptionList options={REASON_OPTIONS} value={field.value} onChange={field.onChange} />
-          </Field>
-        )}
-      />
+      <Field label={t('safety.report.reason')} error={reasonField.error}>
+        <OptionList {...reasonField} options={REASON_OPTIONS} />
+      </Field>
       <FormTextField
         control={form.control}
         name="details"

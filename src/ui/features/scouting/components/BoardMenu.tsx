@@ -2,12 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinDetails } from '@domain/names';
 import {
-  ActionSheet,
   Button,
   Column,
   HeroCard,
-  IconButton,
   Logo,
+  MenuButton,
   Row,
   ShareImageSheet,
   Sheet,
@@ -16,13 +15,11 @@ import {
 } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
+import { MAX_TEAM_NAME_LENGTH, teamNameSchema } from '@ui/shared/schemas/teamName';
 import { type Draft, formatDraftSummary } from '../draft';
 import { Pitch } from './Pitch';
 import { PlayerMarker } from './PlayerMarker';
 
-// The same limits as a team's name, because Invite can create a team with this name.
-const MIN_NAME_LENGTH = 2;
-const MAX_NAME_LENGTH = 50;
 const IMAGE_ASPECT_RATIO = 2 / 3;
 
 function RenameForm({
@@ -33,22 +30,23 @@ function RenameForm({
   onSubmit(name: string): void;
 }): ReactNode {
   const [text, setText] = useState(initialName);
-  const isValid = text.trim().length >= MIN_NAME_LENGTH;
+  // Invite can create a team with this name.
+  const error = teamNameSchema.safeParse(text).error?.issues[0]?.message;
   return (
     <>
       <TextField
         label={t('scouting.name')}
         value={text}
         onChangeText={setText}
-        error={isValid ? undefined : t('teams.form.nameRule')}
-        maxLength={MAX_NAME_LENGTH}
+        error={error}
+        maxLength={MAX_TEAM_NAME_LENGTH}
         enterKeyHint="done"
         autoFocus
         selectTextOnFocus
       />
       <Button
         label={t('common.done')}
-        isDisabled={!isValid}
+        isDisabled={error !== undefined}
         onPress={() => onSubmit(text.trim())}
       />
     </>
@@ -82,7 +80,6 @@ function LineupImage({ draft }: { draft: Draft }): ReactNode {
 type BoardMenuProps = { draft: Draft; onRename(name: string): void; onDelete?(): void };
 
 export function BoardMenu({ draft, onRename, onDelete }: BoardMenuProps): ReactNode {
-  const menu = useDisclosure();
   const renameSheet = useDisclosure();
   const shareSheet = useDisclosure();
   const submitName = (name: string): void => {
@@ -91,11 +88,9 @@ export function BoardMenu({ draft, onRename, onDelete }: BoardMenuProps): ReactN
   };
   return (
     <>
-      <IconButton icon="dots-horizontal" label={t('common.moreOptions')} onPress={menu.open} />
-      <ActionSheet
+      <MenuButton
+        label={t('common.moreOptions')}
         title={draft.name}
-        isOpen={menu.isOpen}
-        onClose={menu.close}
         actions={[
           { label: t('scouting.board.rename'), icon: 'pencil-outline', onPress: renameSheet.open },
           { label: t('scouting.board.share'), icon: 'share-variant', onPress: shareSheet.open },

@@ -15,6 +15,7 @@ import {
   Row,
   Screen,
   showToast,
+  SkeletonDetail,
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
@@ -115,7 +116,11 @@ export function DreamTeamBoardScreen({ route }: ScreenProps<'DreamTeamBoard'>): 
   const dreamTeamQuery = useDreamTeam(dreamTeamId);
   if (dreamTeamId && !dreamTeamQuery.data) {
     return (
-      <FormLoader title={t('scouting.dreamTeams')} query={dreamTeamQuery}>
+      <FormLoader
+        skeleton={<SkeletonDetail />}
+        title={t('scouting.dreamTeams')}
+        query={dreamTeamQuery}
+      >
         {() => null}
       </FormLoader>
     );

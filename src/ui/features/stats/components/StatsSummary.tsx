@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Stats } from '@data/queries/stats';
 import { formatPer90 } from '@domain/comparison';
 import { formatCalendarDate } from '@domain/dates';
+import { formatInteger } from '@domain/numbers';
 import { METRIC_ICONS } from '@ui/features/activities';
 import { Column, ListGroup, ListRow, Row, Section, StatTile, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
@@ -32,10 +33,7 @@ export function StatsSummary({ stats }: { stats: Stats }): ReactNode {
         <Row>
           <StatTile value={String(matchStats.matches)} label={t('stats.totals.matches')} />
           <StatTile value={String(trainingCount)} label={t('stats.totals.training')} />
-          <StatTile
-            value={totals.minutes.toLocaleString('en')}
-            label={t('stats.metrics.minutes')}
-          />
+          <StatTile value={formatInteger(totals.minutes)} label={t('stats.metrics.minutes')} />
         </Row>
         <Row>
           {COUNT_METRICS.map(metric => (

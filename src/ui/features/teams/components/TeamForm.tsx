@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { City, Schemas } from '@data/api/types';
 import { CityField, FormScreen, FormTextField, ListGroup, SwitchRow } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
-
-const MAX_NAME_LENGTH = 50;
+import { MAX_TEAM_NAME_LENGTH, teamNameSchema } from '@ui/shared/schemas/teamName';
 
 const teamSchema = z.object({
-  name: z.string().trim().min(2, t('teams.form.nameRule')),
+  name: teamNameSchema,
   city: z.custom<City>(Boolean, t('teams.form.cityRequired')),
   isRecruiting: z.boolean(),
 });
@@ -33,6 +33,8 @@ export function TeamForm({
   ...screen
 }: TeamFormProps): ReactNode {
   const form = useForm<TeamValues>({ resolver: zodResolver(teamSchema), defaultValues });
+  const cityField = useFormField(form.control, 'city');
+  const isRecruitingField = useFormField(form.control, 'isRecruiting');
   const submitForm = useFormSubmit(form, ({ city, ...team }) =>
     onSubmit({ ...team, cityId: city.id }),
   );
@@ -43,35 +45,18 @@ export function TeamForm({
         control={form.control}
         name="name"
         label={t('teams.form.name')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_TEAM_NAME_LENGTH}
         autoCapitalize="words"
         enterKeyHint="done"
       />
-      <Controller
-        control={form.control}
-        name="city"
-        render={({ field, fieldState }) => (
-          <CityField
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <Controller
-        control={form.control}
-        name="isRecruiting"
-        render={({ field }) => (
-          <ListGroup>
-            <SwitchRow
-              title={t('teams.form.isRecruiting')}
-              subtitle={t('teams.form.isRecruitingHint')}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </ListGroup>
-        )}
-      />
+      <CityField {...cityField} />
+      <ListGroup>
+        <SwitchRow
+          {...isRecruitingField}
+          title={t('teams.form.isRecruiting')}
+          subtitle={t('teams.form.isRecruitingHint')}
+        />
+      </ListGroup>
     </FormScreen>
   );
 }

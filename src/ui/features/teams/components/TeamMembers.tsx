@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { type TeamMember, useTeamMembers } from '@data/queries/teams';
+import { PendingMembers } from '@ui/features/invites';
 import { Badge, Button, EmptyState, IconButton, PagedList, PlayerRow } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -21,12 +22,15 @@ export function TeamMembers({
         query={membersQuery}
         header={
           isManager && (
-            <Button
-              label={t('invites.invitePlayers')}
-              icon="account-plus-outline"
-              variant="secondary"
-              onPress={() => navigation.navigate('InvitePlayers', { teamId })}
-            />
+            <>
+              <Button
+                label={t('invites.invitePlayers')}
+                icon="account-plus-outline"
+                variant="secondary"
+                onPress={() => navigation.navigate('InvitePlayers', { teamId })}
+              />
+              <PendingMembers teamId={teamId} />
+            </>
           )
         }
         getKey={member => member.id}

@@ -44,3 +44,15 @@ test('asks to join a recruiting team', async () => {
 
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
 });
+
+test("hides the tab bar on a team's Chat tab", async () => {
+  const api = createFakeApi();
+  api.tables.teams.push(buildTeam());
+  await renderScreen('teams', { api });
+  await pressButton(/^Marsh Athletic/);
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Chat' }));
+
+  expect(screen.queryByRole('tab', { name: 'Home' })).not.toBeOnTheScreen();
+});

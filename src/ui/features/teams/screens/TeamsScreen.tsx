@@ -3,18 +3,16 @@ import { useMyTeams } from '@data/queries/teams';
 import { MyInvites, RecruitingTeams } from '@ui/features/invites';
 import {
   type Action,
-  ActionSheet,
   Badge,
   Chip,
   Crest,
   EmptyState,
-  IconButton,
   ListRow,
+  MenuButton,
   PagedList,
   Screen,
   TabHeader,
 } from '@ui/shared/components';
-import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { formatTeamDetails } from '../formatTeamDetails';
@@ -22,7 +20,6 @@ import { formatTeamDetails } from '../formatTeamDetails';
 export function TeamsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const teamsQuery = useMyTeams();
-  const addSheet = useDisclosure();
   const joinAction: Action = {
     label: t('teams.join'),
     icon: 'ticket-confirmation-outline',
@@ -46,7 +43,12 @@ export function TeamsScreen(): ReactNode {
                 icon="binoculars"
                 onPress={() => navigation.navigate('Scout')}
               />
-              <IconButton icon="plus" label={t('teams.addTeam')} onPress={addSheet.open} />
+              <MenuButton
+                icon="plus"
+                label={t('teams.addTeam')}
+                title={t('teams.addTeam')}
+                actions={[joinAction, createAction]}
+              />
             </>
           }
         />
@@ -75,12 +77,6 @@ export function TeamsScreen(): ReactNode {
             secondaryAction={createAction}
           />
         }
-      />
-      <ActionSheet
-        title={t('teams.addTeam')}
-        isOpen={addSheet.isOpen}
-        onClose={addSheet.close}
-        actions={[joinAction, createAction]}
       />
     </Screen>
   );

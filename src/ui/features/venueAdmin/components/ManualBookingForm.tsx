@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { Venue } from '@data/queries/venues';
 import { useCreateManualBookings } from '@data/queries/venueSchedule';
@@ -15,6 +15,7 @@ import {
   StepperRow,
   SwitchRow,
 } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
 import type { RouteParams } from '@ui/shared/navigation/types';
@@ -77,12 +78,12 @@ export function ManualBookingForm(props: ManualBookingFormProps): ReactNode {
     defaultValues: buildDefaultValues(props),
   });
   const { control } = form;
-  const kind = useController({ control, name: 'kind' }).field;
-  const pitchId = useController({ control, name: 'pitchId' }).field;
-  const date = useController({ control, name: 'date' });
-  const startTime = useController({ control, name: 'startTime' });
-  const endTime = useController({ control, name: 'endTime' }).field;
-  const weekCount = useController({ control, name: 'weekCount' }).field;
+  const kind = useFormField(control, 'kind');
+  const pitchId = useFormField(control, 'pitchId');
+  const date = useFormField(control, 'date');
+  const startTime = useFormField(control, 'startTime');
+  const endTime = useFormField(control, 'endTime');
+  const weekCount = useFormField(control, 'weekCount');
   const currency =
     venue.pitches.find(({ id }) => id === pitchId.value)?.currency ?? venue.defaultCurrency;
 
@@ -122,23 +123,21 @@ export function ManualBookingForm(props: ManualBookingFormProps): ReactNode {
         maxLength={MAX_NOTE_LENGTH}
       />
       <SelectField
+        {...pitchId}
         label={t('venueAdmin.manualForm.pitch')}
         options={venue.pitches.map(({ id, name }) => ({ value: id, label: name }))}
-        value={pitchId.value}
-        onChange={pitchId.onChange}
       />
       <DateField
+        {...date}
         label={t('venueAdmin.manualForm.date')}
-        value={date.field.value}
         minDate={venue.firstBookableDate}
         maxDate={venue.lastBookableDate}
-        onChange={date.field.onChange}
-        error={(date.fieldState.error ?? startTime.fieldState.error)?.message}
+        error={date.error ?? startTime.error}
       />
       <TimeRangeFields
-        startTime={startTime.field.value}
+        startTime={startTime.value}
         endTime={endTime.value}
-        onStartChange={startTime.field.onChange}
+        onStartChange={startTime.onChange}
         onEndChange={endTime.onChange}
       />
       <ListGroup>
@@ -149,10 +148,9 @@ export function ManualBookingForm(props: ManualBookingFormProps): ReactNode {
         />
         {weekCount.value > 1 && (
           <StepperRow
+            {...weekCount}
             {...WEEK_COUNT_RANGE}
             label={t('venueAdmin.manualForm.weekCount')}
-            value={weekCount.value}
-            onChange={weekCount.onChange}
           />
         )}
       </ListGroup>

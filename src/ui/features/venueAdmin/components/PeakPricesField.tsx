@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type Control, useController, useFieldArray, useFormState } from 'react-hook-form';
+import { type Control, useFieldArray, useFormState } from 'react-hook-form';
 import { formatWeekday, WEEKDAYS } from '@domain/slotTimes';
 import {
   Button,
@@ -11,6 +11,7 @@ import {
   Text,
   TextButton,
 } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { t } from '@ui/shared/i18n';
 import type { PitchValues } from '../pitchSchema';
 import { CheckboxChips } from './CheckboxChips';
@@ -27,16 +28,16 @@ function PeakPriceCard({
   index,
   onRemove,
 }: ControlProps & { index: number; onRemove(): void }): ReactNode {
-  const weekdays = useController({ control, name: `peakPrices.${index}.weekdays` });
-  const startsAt = useController({ control, name: `peakPrices.${index}.startsAt` }).field;
-  const endsAt = useController({ control, name: `peakPrices.${index}.endsAt` }).field;
+  const weekdays = useFormField(control, `peakPrices.${index}.weekdays`);
+  const startsAt = useFormField(control, `peakPrices.${index}.startsAt`);
+  const endsAt = useFormField(control, `peakPrices.${index}.endsAt`);
   return (
     <Card>
-      <Field label={t('venueAdmin.pitchForm.peakDays')} error={weekdays.fieldState.error?.message}>
+      <Field label={t('venueAdmin.pitchForm.peakDays')} error={weekdays.error}>
         <CheckboxChips
           options={WEEKDAY_OPTIONS}
-          values={weekdays.field.value}
-          onChange={weekdays.field.onChange}
+          values={weekdays.value}
+          onChange={weekdays.onChange}
         />
       </Field>
       <TimeRangeFields

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useSavePitch } from '@data/queries/venueAdmin';
 import type { Pitch, Venue } from '@data/queries/venues';
 import { PITCH_SIZE_OPTIONS } from '@ui/features/fields';
@@ -17,6 +17,7 @@ import {
   StepperRow,
   Text,
 } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
 import { useGoBack } from '@ui/shared/navigation/useAppNavigation';
@@ -48,9 +49,9 @@ export function PitchForm({ title, venue, pitch }: PitchFormProps): ReactNode {
   const defaultValues = pitch ?? buildNewPitchValues(venue);
   const form = useForm<PitchValues>({ resolver: zodResolver(pitchSchema), defaultValues });
   const { control } = form;
-  const size = useController({ control, name: 'size' }).field;
-  const slotMinutes = useController({ control, name: 'slotMinutes' }).field;
-  const currency = useController({ control, name: 'currency' }).field;
+  const size = useFormField(control, 'size');
+  const slotMinutes = useFormField(control, 'slotMinutes');
+  const currency = useFormField(control, 'currency');
   const currencies = new Set([venue.defaultCurrency, defaultValues.currency, ...COMMON_CURRENCIES]);
   const submitForm = useFormSubmit(form, async values => {
     await savePitch.mutateAsync(values);
@@ -67,19 +68,14 @@ export function PitchForm({ title, venue, pitch }: PitchFormProps): ReactNode {
         maxLength={MAX_NAME_LENGTH}
       />
       <Field label={t('fields.filters.size')}>
-        <SegmentedControl
-          options={PITCH_SIZE_OPTIONS}
-          value={size.value}
-          onChange={size.onChange}
-        />
+        <SegmentedControl {...size} options={PITCH_SIZE_OPTIONS} />
       </Field>
       <ListGroup>
         <StepperRow
+          {...slotMinutes}
           {...SLOT_MINUTES_RANGE}
           label={t('venueAdmin.pitchForm.slotMinutes')}
           subtitle={t('venueAdmin.pitchForm.slotMinutesUnit')}
-          value={slotMinutes.value}
-          onChange={slotMinutes.onChange}
         />
       </ListGroup>
       <Row gap="md" align="flex-start">
@@ -93,10 +89,9 @@ export function PitchForm({ title, venue, pitch }: PitchFormProps): ReactNode {
         </Column>
         <Column flex>
           <SelectField
+            {...currency}
             label={t('venueAdmin.pitchForm.currency')}
             options={[...currencies].map(value => ({ value, label: value }))}
-            value={currency.value}
-            onChange={currency.onChange}
           />
         </Column>
       </Row>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { City } from '@data/api/types';
 import { useMe } from '@data/queries/me';
@@ -15,6 +15,7 @@ import {
   FormTextField,
   SegmentedControl,
 } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
 import { CheckboxChips } from './CheckboxChips';
@@ -78,14 +79,14 @@ export function VenueForm({ venue, onSaved, ...screen }: VenueFormProps): ReactN
       : { ...NEW_VENUE_VALUES, city: ownCity },
   });
   const { control } = form;
-  const city = useController({ control, name: 'city' });
-  const position = useController({ control, name: 'position' }).field;
-  const surface = useController({ control, name: 'surface' }).field;
-  const facilities = useController({ control, name: 'facilities' }).field;
-  const openHours = useController({ control, name: 'openHours' });
+  const city = useFormField(control, 'city');
+  const position = useFormField(control, 'position');
+  const surface = useFormField(control, 'surface');
+  const facilities = useFormField(control, 'facilities');
+  const openHours = useFormField(control, 'openHours');
 
   const selectCity = (newCity: City): void => {
-    city.field.onChange(newCity);
+    city.onChange(newCity);
     position.onChange(null);
   };
   const submitForm = useFormSubmit(
@@ -115,18 +116,8 @@ export function VenueForm({ venue, onSaved, ...screen }: VenueFormProps): ReactN
         maxLength={MAX_ADDRESS_LENGTH}
         autoCapitalize="words"
       />
-      <CityField
-        value={city.field.value}
-        onChange={selectCity}
-        error={city.fieldState.error?.message}
-      />
-      {city.field.value && (
-        <PositionField
-          city={city.field.value}
-          value={position.value}
-          onChange={position.onChange}
-        />
-      )}
+      <CityField value={city.value} onChange={selectCity} error={city.error} />
+      {city.value && <PositionField {...position} city={city.value} />}
       <Field label={t('venueAdmin.venueForm.surface')}>
         <SegmentedControl
           options={SURFACE_OPTIONS}
@@ -142,9 +133,9 @@ export function VenueForm({ venue, onSaved, ...screen }: VenueFormProps): ReactN
         />
       </Field>
       <OpeningHoursField
-        periods={openHours.field.value}
-        onChange={openHours.field.onChange}
-        error={openHours.fieldState.error?.message}
+        periods={openHours.value}
+        onChange={openHours.onChange}
+        error={openHours.error}
       />
     </FormScreen>
   );

@@ -22,7 +22,7 @@ test('explains that the schedule is for operators', async () => {
 
   await renderScreen('venue-admin/venue-1', { api });
 
-  expect(await screen.findByText(/Only a venue’s operators/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Only a venue's operators/)).toBeOnTheScreen();
 });
 
 test('enters a phone booking in a free slot', async () => {

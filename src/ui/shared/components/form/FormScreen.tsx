@@ -6,6 +6,7 @@ import { Button } from '../Button';
 import { Header } from '../Header';
 import { QueryView, type QueryState } from '../QueryView';
 import { Screen, ScrollContent } from '../Screen';
+import { SkeletonForm } from '../Skeleton';
 import { DiscardChangesGuard } from './DiscardChangesGuard';
 
 type FormScreenProps<Values extends FieldValues, Output> = {
@@ -50,17 +51,25 @@ export function FormScreen<Values extends FieldValues, Output>({
 type FormLoaderProps<Data> = {
   title: string;
   query: QueryState<Data>;
+  skeleton?: ReactNode;
   children(data: Data): ReactNode;
 };
 
 /** Shows a query's states until its data is there to give a form its initial values. */
-export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactNode {
+export function FormLoader<Data>({
+  title,
+  query,
+  skeleton = <SkeletonForm />,
+  children,
+}: FormLoaderProps<Data>): ReactNode {
   if (query.data !== undefined) {
     return children(query.data);
   }
   return (
     <Screen header={<Header title={title} isModal />}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={skeleton}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

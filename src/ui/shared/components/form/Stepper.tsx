@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { type BoundFieldProps, useFormField } from '../../hooks/useFormField';
 import { t } from '../../i18n';
 import { sizes } from '../../theme';
 import { IconButton } from '../IconButton';
@@ -48,11 +50,9 @@ export function Stepper({ label, value, onChange, min, max, step = 1 }: StepperP
   );
 }
 
-export function StepperRow({
-  icon,
-  subtitle,
-  ...stepper
-}: StepperProps & Pick<ListRowProps, 'icon' | 'subtitle'>): ReactNode {
+type StepperRowProps = StepperProps & Pick<ListRowProps, 'icon' | 'subtitle'>;
+
+export function StepperRow({ icon, subtitle, ...stepper }: StepperRowProps): ReactNode {
   return (
     <ListRow
       title={stepper.label}
@@ -61,6 +61,17 @@ export function StepperRow({
       controls={<Stepper {...stepper} />}
     />
   );
+}
+
+/** A StepperRow bound to a react-hook-form field. */
+export function FormStepperRow<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...stepper
+}: BoundFieldProps<Values, Output, number> &
+  Omit<StepperRowProps, 'value' | 'onChange'>): ReactNode {
+  const field = useFormField(control, name);
+  return <StepperRow {...stepper} {...field} />;
 }
 
 const styles = StyleSheet.create({

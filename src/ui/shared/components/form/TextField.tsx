@@ -1,11 +1,7 @@
 import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
-import {
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-  useController,
-} from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import type { BoundFieldProps } from '../../hooks/useFormField';
 import { t } from '../../i18n';
 import {
   createThemedStyles,
@@ -76,10 +72,8 @@ export function TextField({
   );
 }
 
-export type FormTextFieldProps<Values extends FieldValues, Output> = TextFieldProps & {
-  control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
-};
+export type FormTextFieldProps<Values extends FieldValues, Output> = TextFieldProps &
+  BoundFieldProps<Values, Output, string>;
 
 /** A TextField bound to a react-hook-form field. */
 export function FormTextField<Values extends FieldValues, Output>({

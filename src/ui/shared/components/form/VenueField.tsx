@@ -32,13 +32,6 @@ function VenueList({ cityId, onChange }: VenueListProps): ReactNode {
           message={t('common.venuePicker.emptyMessage')}
         />
       }
-      footer={
-        <Button
-          label={t('common.venuePicker.none')}
-          variant="secondary"
-          onPress={() => onChange(null)}
-        />
-      }
     />
   );
 }
@@ -63,7 +56,19 @@ export function VenueField({
         placeholder={t('common.venuePicker.none')}
         onPress={sheet.open}
       />
-      <Sheet title={field.label} isOpen={sheet.isOpen} onClose={sheet.close} isFullHeight>
+      <Sheet
+        title={field.label}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        isFullHeight
+        footer={
+          <Button
+            label={t('common.venuePicker.none')}
+            variant="secondary"
+            onPress={() => selectVenue(null)}
+          />
+        }
+      >
         <VenueList cityId={cityId} onChange={selectVenue} />
       </Sheet>
     </>

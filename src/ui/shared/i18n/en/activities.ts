@@ -13,8 +13,8 @@ export const activities = {
     date: 'Date',
     fixture: 'Fixture (optional)',
     noFixture: 'Not a league game',
-    noRecentFixtures: 'League games from the last 30 days that you haven’t logged show up here.',
-    fixturesUnavailable: 'Your fixtures didn’t load. You can link one later.',
+    noRecentFixtures: "League games from the last 30 days that you haven't logged show up here.",
+    fixturesUnavailable: "Your fixtures didn't load. You can link one later.",
     note: 'Note (optional)',
     notePlaceholder: 'How did it go?',
     noteHint: 'Only you can see this.',
@@ -24,7 +24,7 @@ export const activities = {
   delete: {
     action: 'Delete activity',
     title: 'Delete this activity?',
-    message: 'It will no longer count in your stats. This can’t be undone.',
+    message: "It will no longer count in your stats. This can't be undone.",
     done: 'Activity deleted',
   },
   friends: {
@@ -47,5 +47,5 @@ export const activities = {
 export const activitiesErrors = {
   activity_deleted: 'This activity has already been deleted.',
   duplicate_activity: "You've already logged that game.",
-  future_date: 'That day hasn’t happened yet. Pick today or earlier.',
+  future_date: "That day hasn't happened yet. Pick today or earlier.",
 } as const;

@@ -39,16 +39,16 @@ export const chat = {
     read: 'Read',
     readBy: 'Read by {{count}}',
     failed: 'Not sent. {{reason}}',
-    offline: 'We’ll try again when you’re back online.',
-    tooFast: 'You’re sending too fast. Wait a minute.',
-    noAccess: 'You’re no longer in this chat.',
+    offline: "We'll try again when you're back online.",
+    tooFast: "You're sending too fast. Wait a minute.",
+    noAccess: "You're no longer in this chat.",
     retry: 'Retry',
   },
   composer: {
     send: 'Send',
     length: '{{length}} / {{maxLength}}',
-    cannotSend: 'You can’t message this player.',
-    notParticipant: 'You’re not in this chat.',
+    cannotSend: "You can't message this player.",
+    notParticipant: "You're not in this chat.",
   },
   actions: {
     copy: 'Copy text',
@@ -56,7 +56,7 @@ export const chat = {
     delete: 'Delete message',
     deleteTitle: 'Delete this message?',
     deleteMessage: 'It will be removed for everyone in the chat.',
-    discardMessage: 'It won’t be sent.',
+    discardMessage: "It won't be sent.",
   },
   announcement: {
     label: 'Pinned',
@@ -86,5 +86,5 @@ export const chat = {
 
 export const chatErrors = {
   empty_team: 'Nobody from this team is on Cornerflag yet.',
-  messaging_not_allowed: 'This player isn’t taking messages from you.',
+  messaging_not_allowed: "This player isn't taking messages from you.",
 } as const;

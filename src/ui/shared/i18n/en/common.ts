@@ -16,6 +16,7 @@ export const common = {
   showMore: 'Show more',
   seeAll: 'See all',
   moreOptions: 'More options',
+  options: '{{title}} options',
   tryAgain: 'Try again',
   loading: 'Loading',
   choose: 'Choose',
@@ -73,7 +74,7 @@ export const common = {
     emptyMessage: 'Check the spelling, or try the email they signed up with.',
   },
 
-  photoDenied: 'Allow photo access in your phone’s settings to add a picture.',
+  photoDenied: "Allow photo access in your phone's settings to add a picture.",
   photoFailed: "That picture couldn't be opened. Try another one.",
 
   playerCount_one: '{{count}} player',

@@ -8,7 +8,6 @@ export const leagues = {
   manage: 'Manage league',
   manageHint: 'Results, fixtures, teams and points',
   seeTeams: 'See the teams',
-  options: '{{title}} options',
   closed: 'This league has closed. Its results are final.',
   teamCount_one: '{{count}} team',
   teamCount_other: '{{count}} teams',

@@ -4,6 +4,7 @@ export const notifications = {
   emptyTitle: "You're all caught up",
   emptyMessage: 'Reminders, schedule changes and invites will show up here.',
   chooseKinds: 'Choose what you hear about',
+  unknownLink: 'Update Cornerflag to open this.',
   answerFailed: "Your answer wasn't sent. {{reason}}",
   permission: {
     title: 'Never miss a kick-off',

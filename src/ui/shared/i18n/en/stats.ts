@@ -75,7 +75,7 @@ export const stats = {
     search: 'Search by player or club',
     allPositions: 'All',
     emptyTitle: 'No pro by that name',
-    emptyMessage: 'The list has well-known players from Europe’s top five leagues in 2017/18.',
+    emptyMessage: "The list has well-known players from Europe's top five leagues in 2017/18.",
     showAll: 'Show all pros',
     credit: 'Pro data: Wyscout, Pappalardo et al. (2019), CC BY 4.0',
   },

@@ -8,7 +8,7 @@ export const teams = {
   create: 'Create a team',
   manager: 'Manager',
   newEvent: 'New event',
-  notMember: 'Only members can open a team’s schedule and chat.',
+  notMember: "Only members can open a team's schedule and chat.",
   tabs: { schedule: 'Schedule', members: 'Members', chat: 'Chat', settings: 'Settings' },
   form: {
     headline: 'Start your squad',

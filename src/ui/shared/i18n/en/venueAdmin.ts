@@ -3,7 +3,7 @@ export const venueAdmin = {
   listVenue: 'List a venue',
   emptyTitle: 'Run a venue?',
   emptyMessage: 'List your pitches, take bookings online and keep your whole diary in one place.',
-  notOperator: 'Only a venue’s operators can open its diary.',
+  notOperator: "Only a venue's operators can open its diary.",
   tabs: { schedule: 'Diary', revenue: 'Takings', settings: 'Settings' },
   schedule: {
     freeSlot: 'Free, {{time}}, {{pitch}}',
@@ -114,7 +114,7 @@ export const venueAdmin = {
     pitch: 'Pitch',
     date: 'Date',
     amount: 'Price in {{currency}} (optional)',
-    amountHint: 'Leave it empty to use the pitch’s own prices.',
+    amountHint: "Leave it empty to use the pitch's own prices.",
     weekly: 'Repeat weekly',
     weekCount: 'Weeks',
     saved: 'Added to the diary',

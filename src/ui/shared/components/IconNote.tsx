@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { Icon, type IconName, Row, Text } from '@ui/shared/components';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
 
 export function IconNote({ icon, message }: { icon: IconName; message: string }): ReactNode {
   return (
