@@ -3,17 +3,24 @@ import which from 'which';
 import { API_PORT, API_URL, METRO_PORT, PREVIEW_URL } from './e2e/support/addresses';
 
 const ports = { PORT: String(API_PORT), RCT_METRO_PORT: String(METRO_PORT) };
+const screenshotOptions = { testDir: 'e2e/screenshots', timeout: 400_000 };
 
 export default defineConfig({
-  // All tests share one server, and some of them move its clock.
-  workers: 1,
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,
   reporter: 'list',
   projects: [
-    { name: 'e2e', testDir: 'e2e/tests' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 400_000 },
+    // All tests share one server, so those that move its clock run alone.
+    { name: 'e2e', testDir: 'e2e/tests', workers: 1 },
+    {
+      ...screenshotOptions,
+      name: 'screenshots',
+      grepInvert: /@clock/,
+      teardown: 'clock-screenshots',
+    },
+    { ...screenshotOptions, name: 'clock-screenshots', grep: /@clock/, workers: 1 },
   ],
   use: {
     baseURL: PREVIEW_URL,

@@ -40,7 +40,7 @@ test('empty states', async ({ openApp }) => {
   await captureScreen(page, 'fields/bookings-empty');
 });
 
-test('checkout and receipt', async ({ openApp }) => {
+test('checkout and receipt', { tag: '@clock' }, async ({ openApp }) => {
   const manager = await createUser('Priya Shah');
   await createTeam(manager, 'Marsh Athletic');
   const hold = await createHold(manager, await createBookableVenue(LONG_NAME));
@@ -65,7 +65,7 @@ test('checkout and receipt', async ({ openApp }) => {
   await captureScreen(page, 'fields/receipt-refunded');
 });
 
-test('expired, lost and offline holds', async ({ openApp }) => {
+test('expired, lost and offline holds', { tag: '@clock' }, async ({ openApp }) => {
   const venue = await createBookableVenue(LONG_NAME, LONG_NAME);
   const player = await createUser('Leah Novak');
   const page = await openApp(player, `checkout/${(await createHold(player, venue)).id}`);

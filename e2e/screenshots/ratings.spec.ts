@@ -62,6 +62,8 @@ test('team sheet of a manager', async ({ openApp }) => {
   await saveResult(fixture);
   const page = await openApp(manager, `fixtures/${fixture.fixtureId}/rate`);
   await captureScreen(page, 'ratings/rate-unavailable');
+  await getButton(page, /^I played/).click();
+  await captureScreen(page, 'ratings/join-lineup');
   await page.goto(`/fixtures/${fixture.fixtureId}`);
   await getButton(page, 'Edit').click();
   await captureScreen(page, 'ratings/lineup-edit');

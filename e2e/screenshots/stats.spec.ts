@@ -72,7 +72,7 @@ test('stats of a new goalkeeper with a long name', async ({ openApp }) => {
   await writeFile('screenshots/stats/card-long-name.png', await shareStatsCard(page));
 });
 
-test('an answer made offline', async ({ openApp }) => {
+test('an answer made offline', { tag: '@clock' }, async ({ openApp }) => {
   const user = await createUser('Sam Okafor');
   const team = await createTeam(user, 'Marsh Athletic');
   await createEvent(user, team.id);
@@ -85,6 +85,7 @@ test('an answer made offline', async ({ openApp }) => {
   await getButton(page, 'Sign out').click();
   await captureScreen(page, 'offline/sign-out');
   await page.goto('/');
+  await page.getByRole('heading', { name: 'Hi, Sam' }).waitFor();
   await captureScreen(page, 'offline/home');
   await advanceClock(31 * HOUR_SECONDS);
   await reconnectToApi(page);

@@ -80,24 +80,24 @@ export async function createTeam(
   return team;
 }
 
-async function postClockCommand(command: 'advance' | 'reset', body: object): Promise<void> {
-  const response = await fetch(`${API_URL}/dev/clock/${command}`, {
+export async function postDevCommand(command: string, body: object): Promise<void> {
+  const response = await fetch(`${API_URL}/dev/${command}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
   });
   if (!response.ok) {
-    throw new Error(`/dev/clock/${command} returned ${response.status}`);
+    throw new Error(`/dev/${command} returned ${response.status}`);
   }
 }
 
 /** Moves the server's clock and runs every job. */
 export function advanceClock(seconds: number): Promise<void> {
-  return postClockCommand('advance', { seconds });
+  return postDevCommand('clock/advance', { seconds });
 }
 
 export function resetClock(): Promise<void> {
-  return postClockCommand('reset', {});
+  return postDevCommand('clock/reset', {});
 }
 
 /** Lists the SMTP sink's mail for recipient, newest first. */

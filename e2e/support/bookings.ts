@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '@data/api/types';
 import { addDays, buildInstant } from '@domain/dates';
-import { createUser, getData, type TestUser } from './api';
+import { createUser, getData, postDevCommand, type TestUser } from './api';
 import { getButton } from './test';
 
 // A city without seeded venues, so that these venues stay out of other tests' searches.
@@ -54,6 +54,18 @@ export function createHold(
 ): Promise<Schemas['BookingResponse']> {
   const startsAt = buildInstant(date, localTime, SALTO.timezone);
   return getData(user.api.POST('/v1/bookings', { body: { pitchId, startsAt } }));
+}
+
+export async function createPaidBooking(
+  user: TestUser,
+  venue: BookableVenue,
+): Promise<Schemas['BookingResponse']> {
+  const params = { path: { booking_id: (await createHold(user, venue)).id } };
+  const { clientSecret } = await getData(
+    user.api.POST('/v1/bookings/{booking_id}/payment', { params }),
+  );
+  await postDevCommand('payments/authorize', { clientSecret, cardNumber: '4242424242424242' });
+  return getData(user.api.POST('/v1/bookings/{booking_id}/confirm', { params }));
 }
 
 export async function getBookingStatus(user: TestUser, bookingId: string): Promise<string> {

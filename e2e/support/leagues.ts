@@ -34,5 +34,5 @@ export async function generateFixtures(
 }
 
 export function selectTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
+  return page.getByRole('tab', { name, exact: true }).click();
 }

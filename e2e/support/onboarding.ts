@@ -13,13 +13,17 @@ export async function signUp(page: Page, email: string): Promise<void> {
   await getButton(page, 'Create account').click();
 }
 
-export async function completeProfile(page: Page, displayName: string): Promise<void> {
+export async function completeProfile(
+  page: Page,
+  displayName: string,
+  cityLabel = 'Montevideo, Uruguay',
+): Promise<void> {
   await fillField(page, 'Name', displayName);
   await getButton(page, 'Continue').click();
   await page.getByRole('radio', { name: 'Forward' }).click();
   await getButton(page, 'Continue').click();
   await getButton(page, /^City/).click();
-  await fillField(page, 'Search cities', 'montev');
-  await getButton(page, 'Montevideo, Uruguay').click();
+  await fillField(page, 'Search cities', cityLabel.slice(0, 6).toLowerCase());
+  await getButton(page, cityLabel).click();
   await getButton(page, 'Finish').click();
 }

@@ -32,8 +32,9 @@ async function loadApp(page: Page, path: string): Promise<void> {
   await page.getByRole('button').first().waitFor({ timeout: 45_000 });
 }
 
-export const test = baseTest.extend<{ openApp: OpenApp }>({
-  async openApp({ browser }, provideFixture) {
+export const test = baseTest.extend<{ openApp: OpenApp; allowsErrors: boolean }>({
+  allowsErrors: [false, { option: true }],
+  async openApp({ browser, allowsErrors }, provideFixture) {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
@@ -58,7 +59,9 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
     await Promise.all(contexts.map(context => context.close()));
     await resetClock();
     // Mistakes that crash a phone, such as a bare string in a View, only log in a browser.
-    expect(errors).toEqual([]);
+    if (!allowsErrors) {
+      expect(errors).toEqual([]);
+    }
   },
 });
 
@@ -72,6 +75,10 @@ export function getText(page: Page | Locator, text: string | RegExp): Locator {
     .getByText(text)
     .and(page.locator(':not([aria-hidden="true"] *)'))
     .filter({ visible: true });
+}
+
+export function getLoadingIndicators(page: Page): Locator {
+  return page.getByRole('progressbar', { name: 'Loading' });
 }
 
 export { expect };

@@ -89,7 +89,7 @@ test('a cancelled game appears as a card that opens it', async ({ openApp }) => 
   await getData(
     manager.api.POST('/v1/events/{event_id}/cancel', { params: { path: { event_id: event.id } } }),
   );
-  await getButton(page, /^Cancelled, .* Friendly/).click();
+  await getButton(page, /^Cancelled, Friendly/).click();
 
   await expect(page).toHaveURL(new RegExp(`events/${event.id}`));
 });

@@ -104,7 +104,7 @@ test('an answer sent after kick-off is rejected, and the user is told', async ({
 
   await reconnectToApi(page);
 
-  await expect(page.getByRole('alert')).toContainText('Your “Maybe” for Friendly wasn’t saved');
+  await expect(page.getByRole('alert')).toContainText("Your “Maybe” for Friendly wasn't saved");
   await expect(page.getByRole('alert')).toContainText('Answers are locked');
   expect(await getStoredAnswer()).toBeNull();
 });

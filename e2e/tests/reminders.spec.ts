@@ -22,7 +22,7 @@ test('a reminder appears and opens the game', async ({ openApp }) => {
   await advanceClock(6 * HOUR_SECONDS);
   await getButton(getSystemNotification(page), /^Friendly · Dalston City.*Parque Batlle/).click();
 
-  await expect(page.getByRole('heading', { name: 'Who’s coming' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: "Who's coming" })).toBeVisible();
 });
 
 test('each reminder arrives once', async ({ openApp }) => {
