@@ -39,6 +39,7 @@ def build_fuzz_config(resources):
     ids = resources.path_parameters
     path_values = {name: [value] for name, value in ids.items()}
     path_values |= {"fixture_id": [ids["fixture_id"], ids["scheduled_fixture_id"]], "round_number": [1, 2]}
+    path_values["conversation_id"].append(ids["league_id"])
     bindings = [([f"path.{name}"], values, 1.0) for name, values in path_values.items()]
     bindings += [(names, values, KNOWN_VALUE_PROBABILITY) for names, values in list_known_values(resources)]
 
