@@ -25,6 +25,8 @@ test('sign-in', async ({ openApp }) => {
   await fillField(page, 'Six-digit code', '4071');
   await captureScreen(page, 'accounts/verify-code');
   await page.goto(`/forgot-password?email=${generateEmail()}`);
+  await getButton(page, 'Send link').waitFor();
+  await captureScreen(page, 'accounts/forgot-password');
   await getButton(page, 'Send link').click();
   await captureScreen(page, 'accounts/reset-sent');
 });

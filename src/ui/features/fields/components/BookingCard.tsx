@@ -8,6 +8,7 @@ import { t } from '@ui/shared/i18n';
 import { formatZonedDateTime } from '@ui/shared/i18n/formatters';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { formatBookingTime } from '../formatBooking';
+import { CancelBookingButton } from './CancelBookingButton';
 import { VenueThumbnail } from './VenuePhoto';
 
 function BookingCardView({ booking }: { booking: Booking }): ReactNode {
@@ -17,12 +18,12 @@ function BookingCardView({ booking }: { booking: Booking }): ReactNode {
   const time = formatBookingTime(booking);
   const status = t(`bookings.statuses.${booking.status}`);
   return (
-    <Pressable
-      role="button"
-      label={`${venue.name}, ${date}, ${time}, ${status}`}
-      onPress={() => navigation.navigate('BookingReceipt', { bookingId: booking.id })}
-    >
-      <Card>
+    <Card>
+      <Pressable
+        role="button"
+        label={`${venue.name}, ${date}, ${time}, ${status}`}
+        onPress={() => navigation.navigate('BookingReceipt', { bookingId: booking.id })}
+      >
         <Row gap="md">
           <VenueThumbnail venue={venue} />
           <Column flex>
@@ -34,22 +35,23 @@ function BookingCardView({ booking }: { booking: Booking }): ReactNode {
           </Column>
           <Icon name="chevron-right" color="secondaryText" />
         </Row>
-        <Divider />
-        <Row justify="space-between" wrap>
-          <Badge
-            label={joinDetails(status, formatShortAmount(booking.amount, booking.currency))}
-            tone={booking.status === 'paid' ? 'accent' : 'neutral'}
-          />
-          <Text variant="caption" color="secondaryText">
-            {booking.canCancel
-              ? t('bookings.cancelBy', {
-                  deadline: formatZonedDateTime(booking.cancelDeadline, venue.timezone),
-                })
-              : booking.reference}
-          </Text>
-        </Row>
-      </Card>
-    </Pressable>
+      </Pressable>
+      <Divider />
+      <Row justify="space-between" wrap>
+        <Badge
+          label={joinDetails(status, formatShortAmount(booking.amount, booking.currency))}
+          tone={booking.status === 'paid' ? 'accent' : 'neutral'}
+        />
+        <Text variant="caption" color="secondaryText">
+          {booking.canCancel
+            ? t('bookings.cancelBy', {
+                deadline: formatZonedDateTime(booking.cancelDeadline, venue.timezone),
+              })
+            : booking.reference}
+        </Text>
+      </Row>
+      <CancelBookingButton key={booking.id} booking={booking} isSmall />
+    </Card>
   );
 }
 
