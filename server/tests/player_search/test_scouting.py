@@ -44,3 +44,17 @@ async def test_paging_crosses_from_rated_to_unrated_players(viewer):
         cursor = page["nextCursor"]
 
     assert names == ["Zed", "Max", "Ana", "Bea"]
+
+
+async def test_name_search_pages_in_score_order(viewer, create_user):
+    scores = {await create_user("Maxine"): 9, await create_user("Maxim"): 4, await create_user("Tom"): 8}
+    fixture = await create_fixture_between(viewer, [viewer], list(scores))
+    await fixture.save_result_with_all_players()
+    for player, score in scores.items():
+        await fixture.rate_player(player, [score] * 3)
+
+    first_page = get_json(await viewer.get("/players", params={"query": "max", "limit": 2}))
+    second_page = get_json(await viewer.get("/players", params={"query": "max", "cursor": first_page["nextCursor"]}))
+
+    assert [player["displayName"] for player in first_page["items"]] == ["Maxine", "Max"]
+    assert [player["displayName"] for player in second_page["items"]] == ["Maxim"]

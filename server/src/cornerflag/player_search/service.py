@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Double, Select, literal, select, true
+from sqlalchemy import ColumnElement, Double, Select, SQLColumnExpression, literal, select, true
 
 from cornerflag.access.visibility import (
     HAS_BASIC_ACCESS,
@@ -20,6 +20,8 @@ from cornerflag.models.rating import RatingTotal
 from cornerflag.models.user import User
 from cornerflag.player_search.schemas import PlayerFilters, PlayerSearchResult
 from cornerflag.summaries import PLAYER_SUMMARY_COLUMNS, build_player_summary
+
+TRIGRAM_LENGTH = 3
 
 HAS_VISIBLE_SCORE = RatingTotal.negated_score.is_not(None) & HAS_FULL_ACCESS
 
@@ -73,6 +75,12 @@ def get_access_condition(filters: PlayerFilters) -> ColumnElement[bool]:
     return true() if "@" in filters.query and not filters.position else HAS_BASIC_ACCESS
 
 
+def get_score_key(filters: PlayerFilters) -> SQLColumnExpression[float | None]:
+    """Adding 0 rules out the score index, through which a name search would check thousands of other players."""
+    can_use_name_index = any(len(word) >= TRIGRAM_LENGTH for word in filters.query.split())
+    return RatingTotal.negated_score + 0 if can_use_name_index else RatingTotal.negated_score
+
+
 async def search_players(
     tx: Transaction, *, viewer_id: UUID, filters: PlayerFilters, page: PageRequest
 ) -> Page[PlayerSearchResult]:
@@ -81,7 +89,7 @@ async def search_players(
     A player whom the viewer may not see matches only by exact email, and is returned without their name.
     """
     conditions = build_search_conditions(filters)
-    scored = PagedQuery(SCORED_RESULTS.where(*conditions), [RatingTotal.negated_score, User.search_name, User.id])
+    scored = PagedQuery(SCORED_RESULTS.where(*conditions), [get_score_key(filters), User.search_name, User.id])
     keyed_rows = await scored.fetch_keyed_rows(tx.session, page, viewer_id=viewer_id)
     if len(keyed_rows) <= page.limit:
         statement = UNSCORED_RESULTS.where(*conditions, get_access_condition(filters))
