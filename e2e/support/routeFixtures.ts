@@ -29,6 +29,7 @@ export async function createRouteFixtures(): Promise<RouteFixtures> {
   await getData(teammate.api.POST('/v1/teams/join', { body: { inviteCode: team.inviteCode! } }));
   await createMessages(teammate, teamId, ['I can drive, three seats free.']);
   await createActivity(user);
+  const fixtures = await generateFixtures(user, league.id);
   const dreamTeam = await getData(
     user.api.POST('/v1/dream-teams', { body: { name: LONG_NAME, formation: '4-3-3', slots: [] } }),
   );
@@ -38,7 +39,8 @@ export async function createRouteFixtures(): Promise<RouteFixtures> {
     bookingId: (await createPaidBooking(user, venue)).id,
     dreamTeamId: dreamTeam.id,
     eventId: (await createEvent(user, teamId, { title: LONG_NAME })).id,
-    fixtureId: (await generateFixtures(user, league.id))[0]!.id,
+    fixtureId: fixtures.find(fixture => [fixture.homeTeamId, fixture.awayTeamId].includes(teamId))!
+      .id,
     holdId: (await createHold(user, venue, '21:00')).id,
     leagueId: league.id,
     otherPlayerId: (await createUser('Leah Novak')).userId,
