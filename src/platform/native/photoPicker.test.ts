@@ -15,11 +15,9 @@ test.each<[ImagePickerResponse, string]>([
 
 test('puts the picked file in the file part', async () => {
   const appendPart = jest.spyOn(FormData.prototype, 'append');
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      assets: [{ uri: 'file:///a.png', fileName: 'a.png', type: 'image/png' }],
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [{ uri: 'file:///a.png', fileName: 'a.png', type: 'image/png' }],
+  });
 
   await nativePhotoPicker.pickPhoto();
 

@@ -87,7 +87,7 @@ export const common = {
 export const commonErrors = {
   conflict: 'That has just changed. Have another look and try again.',
   forbidden: "You don't have access to this.",
-  image_too_large: 'That picture is too big. Choose one under 15 MB and 60 megapixels.',
+  image_too_large: 'That picture is too big. Choose one under 15 MB and 13 megapixels.',
   internal_error: 'Something went wrong on our side. Please try again.',
   invalid_image: "That file isn't a picture we can use. Choose a JPEG or PNG.",
   invalid_input: "Something you entered doesn't look right. Check it and try again.",
