@@ -33,6 +33,8 @@ class Database:
             pool_size=settings.database_pool_size,
             max_overflow=0,
             hide_parameters=True,
+            # The routes run several hundred distinct statements, each too short to repay JIT compilation.
+            connect_args={"prepared_statement_cache_size": 500, "server_settings": {"jit": "off"}},
         )
         self.clock = clock
         self.socket_server = socket_server
