@@ -57,10 +57,13 @@ async def test_unknown_formation_returns_422(owner):
     assert (await owner.post("/dream-teams", json=build_request(formation="2-3-5"))).status_code == 422
 
 
-async def test_friends_only_stranger_is_refused(owner, create_user):
-    stranger = await create_user(visibility="friends")
+async def test_friends_only_unrelated_user_is_refused(owner, create_user):
+    unrelated_user = await create_user(visibility="friends")
 
-    assert get_error(await owner.post("/dream-teams", json=build_request((0, stranger)))) == (422, "player_unavailable")
+    assert get_error(await owner.post("/dream-teams", json=build_request((0, unrelated_user)))) == (
+        422,
+        "player_unavailable",
+    )
 
 
 @pytest.mark.parametrize("method", ["GET", "PUT", "DELETE"])

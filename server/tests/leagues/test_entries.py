@@ -66,11 +66,11 @@ async def test_player_cannot_request_entry(league, team, create_user):
     assert get_error(await request_entry(player, league, team)) == (403, "forbidden")
 
 
-async def test_stranger_sees_neither_pending_entries_nor_claim_codes(league, team, create_user):
+async def test_unrelated_user_sees_neither_pending_entries_nor_claim_codes(league, team, create_user):
     await invite_team(league, team)
-    stranger = await create_user()
+    unrelated_user = await create_user()
 
-    entries = get_json(await stranger.get(league.path))["entries"]
+    entries = get_json(await unrelated_user.get(league.path))["entries"]
 
     assert [entry["claimCode"] for entry in entries] == [None, None, None]
 

@@ -148,7 +148,7 @@ async def test_search_ignores_accents_and_lists_own_city_first(admin):
     assert await search_league_names(admin, " CORDON") == ["West Cordon Cup", "Liga del Cordón"]
 
 
-async def test_stranger_reads_team_profile_with_form_and_fixtures(league, manager):
+async def test_unrelated_user_reads_team_profile_with_form_and_fixtures(league, manager):
     result = await league.create_result("Bow", 1, 0, "Clapton")
     fixture = await league.create_fixture("Dalston", "Bow", FUTURE_KICKOFF)
 

@@ -29,7 +29,7 @@ async def test_search_treats_percent_as_text(viewer, create_user):
     assert await search_names(viewer, "%") == []
 
 
-async def test_stranger_cannot_find_friends_only_player_by_name(viewer, create_user):
+async def test_unrelated_user_cannot_find_friends_only_player_by_name(viewer, create_user):
     await create_user("Leah Novak", visibility="friends")
 
     assert await search_names(viewer, "leah") == []

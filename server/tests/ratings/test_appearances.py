@@ -66,7 +66,7 @@ async def test_joining_before_kickoff_returns_409(admin, home_players, away_play
     assert get_error(await fixture.add_appearance(home_players[1])) == (409, "fixture_not_played")
 
 
-async def test_stranger_cannot_join(started_fixture, create_user):
+async def test_unrelated_user_cannot_join(started_fixture, create_user):
     assert get_error(await started_fixture.add_appearance(await create_user())) == (403, "not_fixture_member")
 
 
@@ -75,7 +75,7 @@ async def test_linked_activity_adds_appearance(started_fixture, away_players):
     assert await started_fixture.list_lineup_names() == [[], ["Eli"]]
 
 
-async def test_stranger_cannot_link_activity(played_fixture, create_user):
+async def test_unrelated_user_cannot_link_activity(played_fixture, create_user):
     response = await put_activity(await create_user(), fixtureId=played_fixture.id)
     assert get_error(response) == (403, "not_fixture_member")
 
@@ -114,7 +114,7 @@ async def test_candidates_are_members_without_appearance(played_fixture, home_pl
     assert [candidate["displayName"] for candidate in get_items(await manager.get(path))] == ["Ben"]
 
 
-async def test_lineup_hides_private_player_from_stranger(played_fixture, home_players, create_user):
+async def test_lineup_hides_private_player_from_unrelated_user(played_fixture, home_players, create_user):
     get_json(await home_players[0].put("/me/profile", json=build_profile(visibility="friends")))
     lineups = (await played_fixture.get_lineups(await create_user()))["lineups"]
     assert [entry["player"] is None for entry in lineups[0]["entries"]] == [False, False, True]

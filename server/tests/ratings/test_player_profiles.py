@@ -43,9 +43,9 @@ async def test_eligibility_without_shared_fixture(played_fixture, admin, home_pl
     assert eligibility == {"status": "noSharedFixture", "fixtureId": None}
 
 
-async def test_private_profile_returns_404_to_stranger(create_user):
-    player, stranger = await create_user(visibility="friends"), await create_user()
-    assert get_error(await stranger.get(f"/players/{player.id}")) == (404, "not_found")
+async def test_private_profile_returns_404_to_unrelated_user(create_user):
+    player, unrelated_user = await create_user(visibility="friends"), await create_user()
+    assert get_error(await unrelated_user.get(f"/players/{player.id}")) == (404, "not_found")
 
 
 async def test_private_profile_is_restricted_for_opponent(played_fixture, home_players, away_players):

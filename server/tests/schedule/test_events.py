@@ -57,9 +57,9 @@ async def test_manager_action_returns_403_for_player(player, team, event, method
 
 
 async def test_get_event_returns_403_outside_the_team(create_user, event):
-    outsider = await create_user()
+    unrelated_user = await create_user()
 
-    assert get_error(await outsider.get(f"/events/{event['id']}")) == (403, "forbidden")
+    assert get_error(await unrelated_user.get(f"/events/{event['id']}")) == (403, "forbidden")
 
 
 async def test_get_event_returns_404_for_unknown_id(player):

@@ -106,7 +106,7 @@ async def test_private_teammates_match_stats_return_403(player, create_user):
     assert get_error(await player.get(f"/players/{teammate.id}/match-stats")) == (403, "forbidden")
 
 
-async def test_private_strangers_match_stats_return_404(player, create_user):
-    stranger = await create_user("Leah Novak", visibility="friends")
+async def test_private_unrelated_users_match_stats_return_404(player, create_user):
+    unrelated_user = await create_user("Leah Novak", visibility="friends")
 
-    assert get_error(await player.get(f"/players/{stranger.id}/match-stats")) == (404, "not_found")
+    assert get_error(await player.get(f"/players/{unrelated_user.id}/match-stats")) == (404, "not_found")
