@@ -2,21 +2,28 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { getLoadingIndicators } from './test';
 
-const NARROW_VIEWPORT = { width: 320, height: 640 };
-const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+type Variant = {
+  suffix: string;
+  colorScheme: 'light' | 'dark';
+  viewport: { width: number; height: number };
+};
+
 // Each variant differs from the one before it in one setting, and the last is the page's default.
-const ALL_VARIANTS = [
-  { colorScheme: 'dark', viewport: DEFAULT_VIEWPORT },
-  { colorScheme: 'dark', viewport: NARROW_VIEWPORT },
-  { colorScheme: 'light', viewport: NARROW_VIEWPORT },
-  { colorScheme: 'light', viewport: DEFAULT_VIEWPORT },
-] as const;
-// SCREENSHOT_VARIANT selects a subset, such as "dark", "320" or "dark.320".
-const VARIANTS = ALL_VARIANTS.map(variant => ({
-  ...variant,
-  suffix: `${variant.colorScheme}.${variant.viewport.width}`,
-})).filter(({ suffix }) => suffix.includes(process.env.SCREENSHOT_VARIANT ?? ''));
-const AXE_VIEWPORT_WIDTH = Math.max(...VARIANTS.map(({ viewport }) => viewport.width));
+const DEFAULT_VARIANTS = 'dark.390,dark.320,light.320,light.390';
+const SMALL_PHONE_MAX_WIDTH = 360;
+
+function parseVariant(suffix: string): Variant {
+  const [, colorScheme, widthText] = /^(\w+)\.(\d+)$/.exec(suffix) ?? [];
+  if (colorScheme !== 'light' && colorScheme !== 'dark') {
+    throw new Error(`SCREENSHOT_VARIANTS entries must be <light|dark>.<width>, got "${suffix}"`);
+  }
+  const width = Number(widthText);
+  const height = width <= SMALL_PHONE_MAX_WIDTH ? 640 : 844;
+  return { suffix, colorScheme, viewport: { width, height } };
+}
+
+const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? DEFAULT_VARIANTS).split(',').map(parseVariant);
+const AXE_VIEWPORT_WIDTH = VARIANTS.at(-1)!.viewport.width;
 // Longer than the app's transitions.
 const TRANSITION_DELAY_MS = 300;
 // A change takes a frame each to be reported, to be measured by onLayout and to be drawn.
@@ -43,7 +50,7 @@ async function listAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** Saves screenshots/<name>.<theme>.<width>.png for both themes and widths, and checks them with axe. */
+/** Saves screenshots/<name>.<theme>.<width>.png for each variant, and runs axe in each theme. */
 export async function captureScreen(
   page: Page,
   name: string,
