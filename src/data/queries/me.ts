@@ -1,11 +1,13 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api, unwrapResponse } from '../api/client';
 import { buildPhotoUpload } from '../api/photoUpload';
-import type { Schemas } from '../api/types';
+import type { Resource, Schemas } from '../api/types';
 import { useCurrentUserId } from '../auth/session';
 import type { Mutation } from './mutation';
 
 export type Me = Schemas['MeResponse'];
+
+const PROFILE_RESOURCES: Resource[] = ['me', 'players', 'teams', 'rankings', 'search'];
 
 export function useMe(): UseQueryResult<Me> {
   const userId = useCurrentUserId();
@@ -19,7 +21,7 @@ export function useMe(): UseQueryResult<Me> {
 export function useUpdateProfile(): Mutation<Schemas['ProfileRequest'], Me> {
   return useMutation({
     mutationFn: body => unwrapResponse(api.PUT('/v1/me/profile', { body })),
-    meta: { invalidates: ['me', 'players', 'teams'], hasInlineError: true },
+    meta: { invalidates: PROFILE_RESOURCES, hasInlineError: true },
   });
 }
 
@@ -30,6 +32,6 @@ export function useSetProfilePhoto(): Mutation<FormData | null> {
       formData
         ? unwrapResponse(api.PUT('/v1/me/photo', buildPhotoUpload(formData)))
         : unwrapResponse(api.DELETE('/v1/me/photo')),
-    meta: { invalidates: ['me', 'players', 'teams'] },
+    meta: { invalidates: PROFILE_RESOURCES },
   });
 }

@@ -1,14 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, type Query, QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import { version as appVersion } from '../../../package.json';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
 import type { Resource } from '../api/types';
-import {
-  CACHE_POLICIES,
-  IN_MEMORY_QUERY_LIFETIME_MS,
-  STORED_QUERY_LIFETIME_MS,
-} from './cachePolicy';
+import { CACHE_POLICIES, IN_MEMORY_QUERY_LIFETIME_MS } from './cachePolicy';
+import { persistOptions } from './queryStorage';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -55,23 +48,6 @@ export async function refetchFailedQueries(): Promise<void> {
     predicate: query => query.state.status === 'error',
   });
 }
-
-// Unlike the default, this also keeps the data of a query whose latest refetch failed.
-function shouldDehydrateQuery({ queryKey, state }: Query): boolean {
-  const ageMs = Date.now() - state.dataUpdatedAt;
-  return (
-    CACHE_POLICIES[queryKey[0]].isStored &&
-    state.data !== undefined &&
-    ageMs < STORED_QUERY_LIFETIME_MS
-  );
-}
-
-export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'cornerflag.queries' }),
-  maxAge: STORED_QUERY_LIFETIME_MS,
-  buster: appVersion,
-  dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
-};
 
 export async function clearQueryCache(): Promise<void> {
   queryClient.getQueryCache().clear();

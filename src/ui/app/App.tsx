@@ -1,6 +1,7 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ReactNode } from 'react';
-import { persistOptions, queryClient } from '@data/queries/queryClient';
+import { queryClient } from '@data/queries/queryClient';
+import { persistOptions } from '@data/queries/queryStorage';
 import type { PlatformServices } from '@platform/services';
 import { RejectedWriteNotice } from '@ui/features/offline';
 import { AppEffects } from './AppEffects';
