@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { spacing, type SpacingName } from '../theme';
 
-type LayoutProps = ViewProps & {
+type LayoutProps = ComponentProps<typeof View> & {
   gap?: SpacingName;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { type ReactNode, use } from 'react';
+import { type ComponentRef, type ReactNode, type Ref, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
@@ -31,7 +31,7 @@ export function Screen({ header, footer, children }: ScreenLayoutProps): ReactNo
       {header}
       <Column flex>
         {children}
-        {isFocused && <Toast />}
+        {isFocused && <Toast position={{ bottom: spacing.md }} />}
       </Column>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>{footer}</View>
@@ -46,14 +46,21 @@ type ScrollContentProps = {
   children: ReactNode;
   gap?: SpacingName;
   onRefresh?(): Promise<unknown>;
+  ref?: Ref<ComponentRef<typeof ScrollView>>;
 };
 
 /** A screen's scrolling body, inside the gutter. */
-export function ScrollContent({ children, gap = 'md', onRefresh }: ScrollContentProps): ReactNode {
+export function ScrollContent({
+  children,
+  gap = 'md',
+  onRefresh,
+  ref,
+}: ScrollContentProps): ReactNode {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      ref={ref}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { gap: spacing[gap] }]}

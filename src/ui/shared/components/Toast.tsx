@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { getErrorMessage } from '../i18n/formatters';
@@ -10,6 +10,7 @@ import { Text } from './Text';
 type ToastMessage = { text: string; kind: 'success' | 'error' };
 
 export const useToastStore = create<{ toast: ToastMessage | null }>(() => ({ toast: null }));
+const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 
 export function showToast(text: string, kind: ToastMessage['kind'] = 'success'): void {
   useToastStore.setState({ toast: { text, kind } });
@@ -20,9 +21,21 @@ export function showErrorToast(error: unknown): void {
   showToast(getErrorMessage(error), 'error');
 }
 
-/** Rendered by the focused Screen, because a native modal would cover a toast at the app's root. */
-export function Toast(): ReactNode {
+/** True for the Toast that mounted last, which is the one in front. */
+function useIsFrontmostHost(): boolean {
+  const hostId = useId();
+  useEffect(() => {
+    useHostStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () =>
+      useHostStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter(id => id !== hostId) }));
+  }, [hostId]);
+  return useHostStore(({ hostIds }) => hostIds.at(-1) === hostId);
+}
+
+/** Rendered by the focused Screen and by an open Sheet, because a native modal covers the app's root. */
+export function Toast({ position }: { position: { top: number } | { bottom: number } }): ReactNode {
   const styles = useStyles();
+  const isFrontmostHost = useIsFrontmostHost();
   const { toast } = useToastStore();
   useEffect(() => {
     if (toast) {
@@ -31,11 +44,11 @@ export function Toast(): ReactNode {
     }
   }, [toast]);
 
-  if (!toast) {
+  if (!toast || !isFrontmostHost) {
     return null;
   }
   return (
-    <Row role="status" gap="md" style={styles.toast}>
+    <Row role="status" gap="md" style={[styles.toast, position]}>
       <Icon name={toast.kind === 'success' ? 'check-circle' : 'alert-circle'} color="background" />
       <Text variant="bodyStrong" color="background" flex>
         {toast.text}
@@ -49,7 +62,6 @@ const useStyles = createThemedStyles(colors => ({
     position: 'absolute',
     left: gutter,
     right: gutter,
-    bottom: spacing.md,
     padding: spacing.md,
     borderRadius: radius.control,
     backgroundColor: colors.text,

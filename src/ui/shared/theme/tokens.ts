@@ -19,6 +19,7 @@ export const sizes = {
   bar: 6,
   countBadge: 18,
   chip: 36,
+  sheetHandle: 36,
   iconTile: 40,
   ratingBadge: 40,
   touchTarget: 44,

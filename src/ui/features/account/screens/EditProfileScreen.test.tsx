@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeApi } from '@test/api/createFakeApi';
 import { fillField, pressButton } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
 
@@ -29,4 +30,23 @@ test('uploads nothing when photo access is denied', async () => {
 
   await screen.findByText(/Allow photo access/);
   expect(api.listRequestBodies('put', '/v1/me/photo')).toEqual([]);
+});
+
+test('asks before removing the photo', async () => {
+  const api = createFakeApi();
+  api.tables.me.photoUrl = '/v1/photos/photo-1';
+  await renderScreen('settings/profile', { api });
+
+  await pressButton('Remove');
+
+  expect(screen.getByRole('heading', { name: 'Remove this picture?' })).toBeOnTheScreen();
+});
+
+test('says that the form needs a signal before it is submitted', async () => {
+  const api = createFakeApi();
+  api.isOffline = true;
+
+  await renderScreen('settings/profile', { api });
+
+  expect(screen.getByText("You're offline. This needs a signal.")).toBeOnTheScreen();
 });

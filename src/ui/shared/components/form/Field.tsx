@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../Icon';
 import { Column } from '../Layout';
 import { Pressable } from '../Pressable';
 import { Text } from '../Text';
+import { useInvalidFieldRef } from './FormContent';
 
 export type FieldProps = { label: string; error?: string; hint?: string };
 
@@ -16,8 +17,9 @@ export function Field({
   hint,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  const invalidFieldRef = useInvalidFieldRef();
   return (
-    <Column gap="xs">
+    <Column ref={error ? invalidFieldRef : undefined} gap="xs">
       <Text variant="captionStrong" color="secondaryText">
         {label}
       </Text>

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { useIsOnline } from '@data/offline/connectivity';
 import { t } from '../../i18n';
-import { ErrorBanner } from '../Banner';
+import { Banner, ErrorBanner } from '../Banner';
 import { Button } from '../Button';
 import { Header } from '../Header';
 import { QueryView, type QueryState } from '../QueryView';
-import { Screen, ScrollContent } from '../Screen';
+import { Screen } from '../Screen';
 import { SkeletonForm } from '../Skeleton';
 import { DiscardChangesGuard } from './DiscardChangesGuard';
+import { FormContent } from './FormContent';
 
 type FormScreenProps<Values extends FieldValues, Output> = {
   title: string;
@@ -18,6 +20,8 @@ type FormScreenProps<Values extends FieldValues, Output> = {
   submitLabel?: string;
   /** Replaces going back. */
   onClose?(): void;
+  /** The submission joins the offline queue, so the form does not ask for a connection. */
+  canSubmitOffline?: boolean;
   children: ReactNode;
 };
 
@@ -29,20 +33,25 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSubmit,
   onClose,
   submitLabel = t('common.save'),
+  canSubmitOffline,
   children,
 }: FormScreenProps<Values, Output>): ReactNode {
-  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { errors, isDirty, isSubmitting, submitCount } = useFormState({ control: form.control });
+  const needsConnection = !useIsOnline() && !canSubmitOffline;
   return (
     <Screen
       header={<Header title={title} subtitle={subtitle} onBack={onClose} isModal />}
       footer={
         <>
+          {needsConnection && !errors.root && (
+            <Banner icon="cloud-off-outline" tone="neutral" message={t('common.offlineForm')} />
+          )}
           <ErrorBanner message={errors.root?.message} />
           <Button label={submitLabel} isBusy={isSubmitting} onPress={onSubmit} />
         </>
       }
     >
-      <ScrollContent gap="lg">{children}</ScrollContent>
+      <FormContent submitCount={submitCount}>{children}</FormContent>
       <DiscardChangesGuard hasUnsavedChanges={isDirty && !isSubmitting} />
     </Screen>
   );

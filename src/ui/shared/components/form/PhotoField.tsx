@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Mutation } from '@data/queries/mutation';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { t } from '../../i18n';
 import { Button } from '../Button';
+import { ConfirmSheet } from '../ConfirmSheet';
 import { Column, Row } from '../Layout';
 
 type PhotoFieldProps = {
@@ -17,6 +19,7 @@ type PhotoFieldProps = {
 /** Saves a photo as soon as it is picked, independently of the surrounding form. */
 export function PhotoField({ label, hasPhoto, setPhoto, children }: PhotoFieldProps): ReactNode {
   const pickPhoto = usePhotoPicker(setPhoto.mutate);
+  const removalSheet = useDisclosure();
   return (
     <Column gap="md" align="center">
       {children}
@@ -30,14 +33,17 @@ export function PhotoField({ label, hasPhoto, setPhoto, children }: PhotoFieldPr
           onPress={pickPhoto}
         />
         {hasPhoto && (
-          <Button
-            label={t('common.remove')}
-            variant="danger"
-            isSmall
-            onPress={() => setPhoto.mutate(null)}
-          />
+          <Button label={t('common.remove')} variant="danger" isSmall onPress={removalSheet.open} />
         )}
       </Row>
+      <ConfirmSheet
+        isOpen={removalSheet.isOpen}
+        onClose={removalSheet.close}
+        title={t('common.removePhotoTitle')}
+        message={t('common.removePhotoMessage')}
+        confirmLabel={t('common.remove')}
+        onConfirm={() => setPhoto.mutate(null)}
+      />
     </Column>
   );
 }

@@ -18,6 +18,7 @@ export const account = {
     notifications: 'Notifications',
     privacy: 'Privacy',
     about: 'About',
+    version: 'Cornerflag {{version}}',
   },
   signOut: {
     action: 'Sign out',

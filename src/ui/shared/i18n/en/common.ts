@@ -29,6 +29,7 @@ export const common = {
   offlineTitle: "You're offline",
   offlineMessage: "You're offline. Try again when you have a signal.",
   offlineEmpty: "This will load as soon as you're back online.",
+  offlineForm: "You're offline. This needs a signal.",
   refreshFailed: "Couldn't refresh",
   updated: 'Updated {{elapsedTime}}',
   loadFailed: "That didn't load",
@@ -75,6 +76,8 @@ export const common = {
   },
 
   photoDenied: "Allow photo access in your phone's settings to add a picture.",
+  removePhotoTitle: 'Remove this picture?',
+  removePhotoMessage: "It's deleted straight away. You can choose another at any time.",
   photoFailed: "That picture couldn't be opened. Try another one.",
 
   playerCount_one: '{{count}} player',
