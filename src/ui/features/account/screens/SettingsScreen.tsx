@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useExportData } from '@data/queries/account';
 import { useMe } from '@data/queries/me';
+import { appVersion } from '@domain/appVersion';
 import { ConfirmEmailBanner } from '@ui/features/auth';
 import {
   Avatar,
@@ -11,6 +12,7 @@ import {
   Screen,
   ScrollContent,
   Section,
+  Text,
 } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { usePlatform } from '@ui/shared/hooks/usePlatform';
@@ -112,6 +114,9 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
                 onPress={() => navigate('DeleteAccount')}
               />
             </ListGroup>
+            <Text variant="caption" color="secondaryText" align="center">
+              {t('account.settings.version', { version: appVersion })}
+            </Text>
           </ScrollContent>
         )}
       </QueryView>
