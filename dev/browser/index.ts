@@ -1,4 +1,5 @@
 import type { PlatformServices } from '@platform/services';
+import { fakePaymentSheet } from '../payment/fakePaymentSheet';
 import { browserBackgroundRefresh } from './backgroundRefresh';
 import { browserBuildSettings } from './buildSettings';
 import { browserCrashReporter } from './crashReporter';
@@ -6,12 +7,11 @@ import { browserHaptics } from './haptics';
 import { browserLocalNotifications } from './localNotifications';
 import { browserLocation } from './location';
 import { browserMapView } from './mapView';
-import { browserPaymentSheet } from './paymentSheet';
 import { browserPhotoPicker } from './photoPicker';
 import { browserShareSheet } from './shareSheet';
 import { browserTokenStorage } from './tokenStorage';
 
-export const browserServices = {
+export const browserServices: PlatformServices = {
   backgroundRefresh: browserBackgroundRefresh,
   buildSettings: browserBuildSettings,
   crashReporter: browserCrashReporter,
@@ -19,8 +19,8 @@ export const browserServices = {
   localNotifications: browserLocalNotifications,
   location: browserLocation,
   mapView: browserMapView,
-  paymentSheet: browserPaymentSheet,
+  paymentSheet: fakePaymentSheet,
   photoPicker: browserPhotoPicker,
   shareSheet: browserShareSheet,
   tokenStorage: browserTokenStorage,
-} satisfies Partial<PlatformServices>;
+};

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@data/queries/queryClient';
@@ -27,6 +27,11 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
   const systemScheme = useColorScheme();
   const { preference } = useThemePreferenceStore();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+  // The system's own pickers and share sheet follow this.
+  useEffect(
+    () => Appearance.setColorScheme(preference === 'system' ? 'auto' : preference),
+    [preference],
+  );
   useEffect(subscribeToMutationErrors, []);
 
   return (

@@ -1,1 +1,0 @@
-export { fakePaymentSheet as browserPaymentSheet } from '../payment/fakePaymentSheet';
