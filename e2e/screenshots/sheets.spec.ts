@@ -1,8 +1,7 @@
 // The sheets that no journey in the features' specs opens.
 import { createRouteFixtures } from '../support/routeFixtures';
-import { closeScreen, openPath } from '../support/routes';
-import { captureScreen } from '../support/screenshots';
-import { getButton, test } from '../support/test';
+import { captureSheet } from '../support/sheets';
+import { test } from '../support/test';
 
 type SheetCase = [name: string, path: string, ...buttonNames: (string | RegExp)[]];
 
@@ -70,14 +69,7 @@ for (const [groupName, sheetCases] of Object.entries(SHEET_CASES)) {
     const { user, resolvePath } = await createRouteFixtures();
     const page = await openApp(user);
     for (const [name, path, ...buttonNames] of sheetCases) {
-      await closeScreen(page);
-      await openPath(page, resolvePath(path));
-      for (const buttonName of buttonNames) {
-        await getButton(page, buttonName).click();
-      }
-      // A trial click waits for the last sheet's animation to end.
-      await getButton(page.getByRole('dialog'), 'Close').click({ trial: true });
-      await captureScreen(page, `sheets/${name}`);
+      await captureSheet(page, `sheets/${name}`, resolvePath(path), ...buttonNames);
     }
   });
 }

@@ -13,12 +13,14 @@ const DEFAULT_VARIANTS = 'dark.390,dark.320,light.320,light.390';
 const SMALL_PHONE_MAX_WIDTH = 360;
 
 function parseVariant(suffix: string): Variant {
-  const [, colorScheme, widthText] = /^(\w+)\.(\d+)$/.exec(suffix) ?? [];
+  const [, colorScheme, widthText, heightText] = /^(\w+)\.(\d+)(?:x(\d+))?$/.exec(suffix) ?? [];
   if (colorScheme !== 'light' && colorScheme !== 'dark') {
-    throw new Error(`SCREENSHOT_VARIANTS entries must be <light|dark>.<width>, got "${suffix}"`);
+    throw new Error(
+      `SCREENSHOT_VARIANTS entries must be <light|dark>.<width>[x<height>], got "${suffix}"`,
+    );
   }
   const width = Number(widthText);
-  const height = width <= SMALL_PHONE_MAX_WIDTH ? 640 : 844;
+  const height = Number(heightText ?? (width <= SMALL_PHONE_MAX_WIDTH ? 640 : 844));
   return { suffix, colorScheme, viewport: { width, height } };
 }
 
