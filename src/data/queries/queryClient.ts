@@ -42,6 +42,10 @@ export async function invalidateResources(resources: readonly Resource[]): Promi
   });
 }
 
+export async function refetchActiveQueries(): Promise<void> {
+  await queryClient.refetchQueries({ type: 'active' });
+}
+
 export async function refetchFailedQueries(): Promise<void> {
   await queryClient.refetchQueries({
     type: 'active',

@@ -9,7 +9,7 @@ export type SheetAction = Action & {
   description?: string;
   isDestructive?: boolean;
   /** Asked in a ConfirmSheet before `onPress` runs. */
-  confirmation?: { title: string; message: string };
+  confirmation?: { title: string; message: string; cancelLabel?: string };
 };
 
 type ActionSheetProps = SheetStateProps & {
@@ -62,6 +62,7 @@ export function ActionSheet({ actions, ...sheet }: ActionSheetProps): ReactNode 
         title={unconfirmedAction?.confirmation?.title ?? ''}
         message={unconfirmedAction?.confirmation?.message ?? ''}
         confirmLabel={unconfirmedAction?.label ?? ''}
+        cancelLabel={unconfirmedAction?.confirmation?.cancelLabel}
         isDestructive={unconfirmedAction?.isDestructive ?? false}
         onConfirm={() => unconfirmedAction?.onPress()}
       />

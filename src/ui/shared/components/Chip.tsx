@@ -1,10 +1,14 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { type ComponentRef, createContext, type ReactNode, use, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions } from 'react-native';
 import { createThemedStyles, gutter, radius, sizes, spacing } from '../theme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+
+const RevealChipContext = createContext<((event: LayoutChangeEvent) => void) | undefined>(
+  undefined,
+);
 
 type ChipProps = Action & {
   accessibilityLabel?: string;
@@ -22,6 +26,7 @@ export function Chip({
   hasMenu,
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const revealChip = use(RevealChipContext);
   const color = isSelected ? 'accent' : 'text';
   const isChoice = isSelected !== undefined && !hasMenu;
   return (
@@ -30,6 +35,7 @@ export function Chip({
       label={accessibilityLabel}
       aria-checked={isChoice ? isSelected : undefined}
       onPress={() => onPress()}
+      onLayout={isChoice && isSelected ? revealChip : undefined}
       hitSlop={spacing.xs}
       style={[styles.chip, isSelected && styles.selected]}
     >
@@ -42,18 +48,27 @@ export function Chip({
   );
 }
 
-/** A line of chips that scrolls sideways, out to the screen's edges. */
+/** A line of chips that scrolls sideways, out to the screen's edges. It opens on the selected choice. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const windowWidth = useWindowDimensions().width;
+  const revealChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const overflow = layout.x + layout.width + 2 * gutter - windowWidth;
+    if (overflow > 0) {
+      scrollRef.current?.scrollTo({ x: overflow, animated: false });
+    }
+  };
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <RevealChipContext value={revealChip}>{children}</RevealChipContext>
     </ScrollView>
   );
 }

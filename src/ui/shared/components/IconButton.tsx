@@ -4,9 +4,9 @@ import { t } from '../i18n';
 import { createThemedStyles, opacities, radius, sizes, spacing } from '../theme';
 import { CountBadge } from './Badge';
 import { Icon, type IconName } from './Icon';
-import { Pressable } from './Pressable';
+import { Pressable, type PressableProps } from './Pressable';
 
-type IconButtonProps = {
+type IconButtonProps = Pick<PressableProps, 'onLongPress' | 'onPressOut'> & {
   icon: IconName;
   label: string;
   onPress(): void;
@@ -23,10 +23,12 @@ export function IconButton({
   unreadCount = 0,
   isPlain,
   isDisabled,
+  ...pressHandlers
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Pressable
+      {...pressHandlers}
       role="button"
       label={unreadCount > 0 ? t('common.unread', { label, count: unreadCount }) : label}
       onPress={() => onPress()}

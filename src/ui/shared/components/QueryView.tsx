@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { ApiError, OfflineError } from '@data/api/errors';
 import { useIsOnline } from '@data/offline/connectivity';
 import { refetchFailedQueries } from '@data/queries/queryClient';
@@ -10,7 +9,7 @@ import { useGoBack } from '../navigation/useAppNavigation';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { ScrollContent, Toolbar } from './Screen';
-import { SkeletonRows } from './Skeleton';
+import { LoadingState, SkeletonRows } from './Skeleton';
 
 export type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'dataUpdatedAt'> & {
   refetch(): Promise<unknown>;
@@ -92,13 +91,7 @@ export function QueryView<Data>({
   if (data === undefined) {
     return (
       <ScrollContent>
-        {error ? (
-          <LoadErrorState error={error} />
-        ) : (
-          <View accessible role="progressbar" aria-label={t('common.loading')}>
-            {skeleton}
-          </View>
-        )}
+        {error ? <LoadErrorState error={error} /> : <LoadingState>{skeleton}</LoadingState>}
       </ScrollContent>
     );
   }

@@ -1,10 +1,20 @@
 import type { ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
+import { t } from '../i18n';
 import { avatarSizes, radius, sizes, spacing, useTheme } from '../theme';
 import { ListGroup } from './Card';
 import { Column, Row } from './Layout';
 
 const LINE_WIDTHS = ['70%', '52%', '62%'] as const;
+
+/** Presents a skeleton to a screen reader as one progress indicator. */
+export function LoadingState({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      {children}
+    </View>
+  );
+}
 
 type SkeletonBlockProps = { height?: number; width?: DimensionValue; isRound?: boolean };
 

@@ -43,6 +43,7 @@ export * from './QueryView';
 export * from './RequestRow';
 export * from './Screen';
 export * from './Section';
+export * from './SectionPlaceholder';
 export * from './SegmentedControl';
 export * from './ShareImageSheet';
 export * from './Sheet';

@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
+import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
 
 const DEBOUNCE_MS = 200;
 
 type SearchText = {
   text: string;
-  setText(text: string): void;
+  setText: Dispatch<SetStateAction<string>>;
   /** The trimmed text, updated when typing pauses. */
   query: string;
 };

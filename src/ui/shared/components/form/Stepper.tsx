@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { type BoundFieldProps, useFormField } from '../../hooks/useFormField';
@@ -8,6 +8,39 @@ import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { Text } from '../Text';
+
+const REPEAT_INTERVAL_MS = 80;
+
+type StepButtonProps = {
+  icon: 'minus' | 'plus';
+  label: string;
+  isDisabled: boolean;
+  onStep(): void;
+};
+
+/** Steps once on a press, and repeatedly while it is held. */
+function StepButton({ onStep, ...button }: StepButtonProps): ReactNode {
+  const [isHeld, setIsHeld] = useState(false);
+  // A disabled button reports no release.
+  if (isHeld && button.isDisabled) {
+    setIsHeld(false);
+  }
+  const repeatStep = useEffectEvent(onStep);
+  useEffect(() => {
+    if (isHeld) {
+      const timer = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }
+  }, [isHeld]);
+  return (
+    <IconButton
+      {...button}
+      onPress={onStep}
+      onLongPress={() => setIsHeld(true)}
+      onPressOut={() => setIsHeld(false)}
+    />
+  );
+}
 
 type StepperProps = {
   label: string;
@@ -24,11 +57,11 @@ export function Stepper({ label, value, onChange, min, max, step = 1 }: StepperP
   const nextValue = Math.min(max, (Math.floor(value / step) + 1) * step);
   return (
     <Row gap="none">
-      <IconButton
+      <StepButton
         icon="minus"
         label={t('common.decrease', { label })}
         isDisabled={value <= min}
-        onPress={() => onChange(previousValue)}
+        onStep={() => onChange(previousValue)}
       />
       <Text
         variant="title"
@@ -40,11 +73,11 @@ export function Stepper({ label, value, onChange, min, max, step = 1 }: StepperP
       >
         {value}
       </Text>
-      <IconButton
+      <StepButton
         icon="plus"
         label={t('common.increase', { label })}
         isDisabled={value >= max}
-        onPress={() => onChange(nextValue)}
+        onStep={() => onChange(nextValue)}
       />
     </Row>
   );

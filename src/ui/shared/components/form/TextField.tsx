@@ -98,6 +98,7 @@ type SearchFieldProps = {
   label: string;
   value: string;
   onChangeText(text: string): void;
+  onSubmitEditing?(): void;
   autoFocus?: boolean;
 };
 

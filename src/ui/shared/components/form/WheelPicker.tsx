@@ -26,7 +26,7 @@ export function WheelPicker({
     <Field label={label}>
       <View style={styles.frame}>
         <Picker
-          aria-label={label}
+          accessibilityLabel={label}
           selectedValue={value}
           onValueChange={selectedValue => onChange(selectedValue)}
           dropdownIconColor={colors.secondaryText}
