@@ -14,6 +14,7 @@ from cornerflag.core.body_limit import BodyLimitMiddleware
 from cornerflag.core.database import Database
 from cornerflag.core.error_handlers import ErrorResponse, handle_unexpected_error, register_error_handlers
 from cornerflag.core.logging import RequestContextMiddleware
+from cornerflag.core.query_parameters import OmitEmptyParametersMiddleware
 from cornerflag.core.settings import Settings
 from cornerflag.gateways import Gateways
 from cornerflag.routers import API_ROUTERS, PAGE_ROUTERS, SOCKET_HANDLER_REGISTRATIONS
@@ -46,6 +47,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     )
     runtime = Runtime(settings, gateways, Database(settings, gateways.clock, gateways.socket_server))
     app.state.runtime = runtime
+    app.add_middleware(OmitEmptyParametersMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     # Inside RequestContextMiddleware, so that a 500 also has a request id and a log line.
     app.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)

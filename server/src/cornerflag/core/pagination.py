@@ -3,6 +3,7 @@
 import base64
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from functools import cached_property
 from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple
 
@@ -51,7 +52,7 @@ def parse_cursor_value(raw_value: object, column: Label[Any]) -> object:
         validate_storable_text(value)
     if isinstance(value, int) and abs(value) > INT4_MAX:
         raise ValueError(f"integer must not exceed {INT4_MAX}")
-    return value
+    return value.astimezone(UTC) if isinstance(value, datetime) else value
 
 
 def decode_cursor(cursor: str, columns: Sequence[Label[Any]]) -> dict[str, object]:
@@ -61,7 +62,7 @@ def decode_cursor(cursor: str, columns: Sequence[Label[Any]]) -> dict[str, objec
         return {
             column.name: parse_cursor_value(value, column) for value, column in zip(raw_values, columns, strict=True)
         }
-    except (ValueError, TypeError) as error:
+    except (ValueError, TypeError, OverflowError) as error:
         raise InvalidInputError("cursor", "cursor is not a nextCursor of this list") from error
 
 
