@@ -116,6 +116,13 @@ def create_user(app):
     return lambda display_name="Sam Okafor", **profile: insert_signed_in_user(app, display_name, **profile)
 
 
+@pytest.fixture
+def silent_port():
+    """A loopback port that accepts connections and never replies."""
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        yield listener.getsockname()[1]
+
+
 @pytest.fixture(scope="session")
 async def server_url(shared_app):
     """Serves the application on a loopback port, without its scheduler."""

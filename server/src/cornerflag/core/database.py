@@ -9,14 +9,16 @@ from uuid import UUID
 
 import structlog
 from fastapi import Depends, Request
-from sqlalchemy import URL, make_url
-from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
+from sqlalchemy import URL, NullPool, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 from cornerflag.core.clock import Clock
 from cornerflag.core.settings import DatabaseSettings
 from cornerflag.core.sockets import Resource, SocketServer, TopicKind, get_topic_room, get_user_room
 
 logger = structlog.get_logger()
+
+BATCH_TIMEOUT_SECONDS = 15 * 60
 
 
 def build_asyncpg_url(database_url: str) -> URL:
@@ -26,15 +28,30 @@ def build_asyncpg_url(database_url: str) -> URL:
     return url.set(drivername="postgresql+asyncpg", query=query)
 
 
+def create_engine(database_url: str, *, timeout_seconds: float, **pool_options: object) -> AsyncEngine:
+    connect_args = {
+        # Unlike PostgreSQL's statement_timeout, these also end the wait for a server that has stopped responding.
+        "timeout": timeout_seconds,
+        "command_timeout": timeout_seconds,
+        # The routes run several hundred distinct statements, each too short to repay JIT compilation.
+        "prepared_statement_cache_size": 500,
+        "server_settings": {"jit": "off"},
+    }
+    return create_async_engine(
+        build_asyncpg_url(database_url), hide_parameters=True, connect_args=connect_args, **pool_options
+    )
+
+
 class Database:
     def __init__(self, settings: DatabaseSettings, clock: Clock, socket_server: SocketServer) -> None:
-        self.engine = create_async_engine(
-            build_asyncpg_url(settings.database_url),
+        self.engine = create_engine(
+            settings.database_url,
+            timeout_seconds=settings.database_timeout_seconds,
             pool_size=settings.database_pool_size,
             max_overflow=0,
-            hide_parameters=True,
-            # The routes run several hundred distinct statements, each too short to repay JIT compilation.
-            connect_args={"prepared_statement_cache_size": 500, "server_settings": {"jit": "off"}},
+        )
+        self._batch_engine = create_engine(
+            settings.database_url, timeout_seconds=BATCH_TIMEOUT_SECONDS, poolclass=NullPool
         )
         self.clock = clock
         self.socket_server = socket_server
@@ -42,9 +59,13 @@ class Database:
         self.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
 
     @asynccontextmanager
-    async def begin(self) -> AsyncIterator["Transaction"]:
-        """Commit when the block ends, and roll back if it raises. Nested calls can deadlock."""
-        async with self.connection_semaphore, AsyncSession(self.engine, expire_on_commit=False) as session:
+    async def begin(self, *, is_batch: bool = False) -> AsyncIterator["Transaction"]:
+        """Commit when the block ends, and roll back if it raises. Nested calls can deadlock.
+
+        With is_batch, it opens a connection outside the pool, whose statements may take BATCH_TIMEOUT_SECONDS.
+        """
+        engine = self._batch_engine if is_batch else self.engine
+        async with self.connection_semaphore, AsyncSession(engine, expire_on_commit=False) as session:
             tx = Transaction(self, session)
             yield tx
             await session.commit()
@@ -64,10 +85,14 @@ class Transaction:
     def call_after_commit(self, callback: Callable[[], Awaitable[object]]) -> None:
         self._commit_callbacks.append(callback)
 
-    def emit_after_commit(self, event: str, payload: object, *, rooms: list[str]) -> None:
+    def emit_after_commit(
+        self, event: str, payload: object, *, rooms: list[str], excluded_socket_ids: list[str] | None = None
+    ) -> None:
         # Socket.IO treats an empty room list as a broadcast to every client.
         if rooms:
-            self.call_after_commit(partial(self.socket_server.emit, event, payload, to=rooms))
+            self.call_after_commit(
+                partial(self.socket_server.emit, event, payload, to=rooms, skip_sid=excluded_socket_ids)
+            )
 
     def publish_user_change(self, user_ids: Iterable[UUID], *resources: Resource) -> None:
         """Make these users' apps refetch the resources."""

@@ -7,6 +7,7 @@ from pydantic_settings import BaseSettings
 class DatabaseSettings(BaseSettings):
     database_url: str
     database_pool_size: int = Field(default=15, ge=1)
+    database_timeout_seconds: float = Field(default=10, gt=0)
 
 
 class Settings(DatabaseSettings):

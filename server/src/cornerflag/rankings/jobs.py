@@ -6,7 +6,7 @@ from cornerflag.runtime import Job, Runtime
 
 
 async def recompute_period(runtime: Runtime, period: RankingPeriod) -> None:
-    async with runtime.database.begin() as tx:
+    async with runtime.database.begin(is_batch=True) as tx:
         await recompute_stale_ranking(tx, period=period)
 
 
