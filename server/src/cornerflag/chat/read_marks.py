@@ -2,17 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import Integer, Uuid, bindparam, func, select
+from sqlalchemy import Integer, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from cornerflag.chat_rooms.participants import build_is_participant
+from cornerflag.chat_rooms.participants import FORMER_PARTICIPANT_SOCKET_IDS, build_is_participant
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
+from cornerflag.core.parameters import CONVERSATION_ID, USER_ID
 from cornerflag.models.conversation import Conversation, ParticipantState
 
 READABLE_SEQUENCE_QUERY = select(
-    Conversation.chat_channel_id, func.least(Conversation.last_sequence, bindparam("sequence", type_=Integer))
-).where(Conversation.id == bindparam("conversation_id"), build_is_participant(bindparam("user_id", type_=Uuid[UUID]())))
+    Conversation.chat_channel_id,
+    func.least(Conversation.last_sequence, bindparam("sequence", type_=Integer)),
+    FORMER_PARTICIPANT_SOCKET_IDS,
+).where(Conversation.id == CONVERSATION_ID, build_is_participant(USER_ID))
 
 NEW_READ_SEQUENCE = insert(ParticipantState).excluded.read_sequence
 ADVANCE_READ_SEQUENCE = (
@@ -32,7 +35,7 @@ async def mark_conversation_read(tx: Transaction, *, conversation_id: UUID, user
     row = (await tx.session.execute(READABLE_SEQUENCE_QUERY, {**key, "sequence": sequence})).one_or_none()
     if row is None:
         raise NotFoundError(f"conversation {conversation_id} does not exist")
-    room, read_sequence = row
+    room, read_sequence, excluded_socket_ids = row
     if await tx.session.scalar(ADVANCE_READ_SEQUENCE, {**key, "read_sequence": read_sequence}):
         payload = {"conversationId": str(conversation_id), "userId": str(user_id), "sequence": read_sequence}
-        tx.emit_after_commit("message:read", payload, rooms=[room])
+        tx.emit_after_commit("message:read", payload, rooms=[room], excluded_socket_ids=excluded_socket_ids)

@@ -12,7 +12,7 @@ from cornerflag.chat.history import build_chat_user, find_messages
 from cornerflag.chat.notices import NOTIFICATION_DELAY
 from cornerflag.chat.schemas import MessageResponse, SendPayload
 from cornerflag.chat.service import require_can_message
-from cornerflag.chat_rooms.participants import build_is_participant
+from cornerflag.chat_rooms.participants import FORMER_PARTICIPANT_SOCKET_IDS, build_is_participant
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import ConflictError, NotFoundError, RateLimitError
 from cornerflag.core.parameters import NOW, bind_id
@@ -33,10 +33,11 @@ MESSAGE_ID = bind_id("message_id")
 
 IS_TARGET_CONVERSATION = Conversation.id == bindparam("target_id")
 
-BLOCKER_SOCKET_IDS = (
+BLOCKER_SOCKET_IDS = func.array(
     select(SocketConnection.socket_id)
     .join(Block, Block.blocker_id == SocketConnection.user_id)
     .where(Block.blocked_id == SENDER_ID)
+    .scalar_subquery()
 )
 # Counting the messages themselves saves the write and the commit of a RateLimitCounter.
 RECENT_MESSAGE_COUNT = select(func.count()).where(
@@ -54,7 +55,7 @@ SENDER_CONTEXT_QUERY = (
         .label("is_admin"),
         exists().where(Message.id == MESSAGE_ID).label("is_retry"),
         RECENT_MESSAGE_COUNT.label("recent_message_count"),
-        func.array(BLOCKER_SOCKET_IDS.scalar_subquery()).label("blocker_socket_ids"),
+        func.array_cat(BLOCKER_SOCKET_IDS, FORMER_PARTICIPANT_SOCKET_IDS).label("excluded_socket_ids"),
     )
     .join_from(Conversation, User, User.id == SENDER_ID)
     .where(IS_TARGET_CONVERSATION, build_is_participant(SENDER_ID), User.suspended_at.is_(None))
@@ -109,8 +110,8 @@ async def authorize_sender(
 
 
 def broadcast_from_sender(tx: Transaction, context: SenderContext, *, event: str, payload: object) -> None:
-    tx.call_after_commit(
-        lambda: tx.socket_server.emit(event, payload, to=context.chat_channel_id, skip_sid=context.blocker_socket_ids)
+    tx.emit_after_commit(
+        event, payload, rooms=[context.chat_channel_id], excluded_socket_ids=context.excluded_socket_ids
     )
 
 

@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, or_, select, union_all
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, except_, func, or_, select, union_all
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
 from cornerflag.core.parameters import IdExpression, bind_id, match_selected_ids
-from cornerflag.models.conversation import Conversation
+from cornerflag.models.auth import SocketConnection
+from cornerflag.models.conversation import Conversation, ParticipantState
 from cornerflag.models.league import League, LeagueAdmin, LeagueTeam, LeagueTeamStatus
 from cornerflag.models.team import Membership
 from cornerflag.models.user import User
@@ -37,7 +38,7 @@ def build_is_participant(user_id: IdExpression) -> ColumnElement[bool]:
     return match_ref_ids(select_ref_ids(user_id))
 
 
-def select_ref_user_ids(*ref_ids: IdExpression | None) -> Select[UUID]:
+def select_ref_user_ids(*ref_ids: UUID | SQLColumnExpression[UUID | None] | None) -> Select[UUID]:
     return select(USER_REFS.c.user_id).where(USER_REFS.c.ref_id.in_(ref_ids)).distinct()
 
 
@@ -47,6 +48,18 @@ def select_participant_ids(conversation: Conversation) -> Select[UUID]:
 
 # The participants of a conversation, for a statement that runs with build_conversation_parameters.
 PARTICIPANTS = select_ref_user_ids(bind_id("ref_id"), bind_id("other_ref_id")).subquery()
+
+FORMER_PARTICIPANT_IDS = except_(
+    select(ParticipantState.user_id).where(ParticipantState.conversation_id == Conversation.id).correlate(Conversation),
+    select_ref_user_ids(Conversation.ref_id, Conversation.other_ref_id).correlate(Conversation),
+)
+# For each `Conversation` row, the sockets that every event must skip. A socket of another process stays in the
+# room if Redis loses the instruction to leave it.
+FORMER_PARTICIPANT_SOCKET_IDS = func.array(
+    select(SocketConnection.socket_id)
+    .where(match_selected_ids(SocketConnection.user_id, FORMER_PARTICIPANT_IDS))
+    .scalar_subquery()
+)
 
 
 def build_conversation_parameters(conversation: Conversation) -> dict[str, object]:
