@@ -1,10 +1,8 @@
-from io import BytesIO
-
 import pytest
-from PIL import Image
 
 from tests.assertions import get_error, get_items, get_json
 from tests.factories.bookings import get_slot_status, request_hold
+from tests.factories.photos import encode_image
 from tests.factories.venues import build_open_hours, build_pitch_request, build_venue_request, create_pitch
 
 
@@ -102,14 +100,19 @@ async def test_added_operator_runs_the_venue(operator, player, venue):
     assert [item["name"] for item in get_items(await player.get("/me/venues"))] == ["Canalside Arena"]
 
 
+async def test_unrelated_friends_only_player_cannot_be_made_operator(operator, venue, create_user):
+    private_player = await create_user(visibility="friends")
+
+    response = await operator.post(f"/venues/{venue['id']}/operators", json={"userId": private_player.id})
+
+    assert response.status_code == 403
+
+
 async def test_last_operator_cannot_be_removed(operator, venue):
     assert get_error(await operator.delete(f"/venues/{venue['id']}/operators/{operator.id}")) == (409, "last_operator")
 
 
 async def test_uploaded_photo_appears_on_the_venue(operator, venue):
-    image_file = BytesIO()
-    Image.new("RGB", (64, 48)).save(image_file, "PNG")
-
-    await operator.put(f"/venues/{venue['id']}/photo", files={"file": image_file.getvalue()})
+    await operator.put(f"/venues/{venue['id']}/photo", files={"file": encode_image((64, 48), "PNG")})
 
     assert get_json(await operator.get(f"/venues/{venue['id']}"))["photoUrl"].startswith("/v1/photos/")

@@ -5,7 +5,7 @@ import sys
 import pytest
 
 from tests.assertions import get_error
-from tests.profiles.test_photos import encode_image, upload_photo
+from tests.factories.photos import encode_image, upload_photo
 
 SIZE_59_MEGAPIXELS = (8000, 7375)
 SIZE_12_MEGAPIXELS = (4032, 3024)

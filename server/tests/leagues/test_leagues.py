@@ -84,6 +84,21 @@ async def test_added_admin_can_remove_the_creator(admin, league, manager):
     assert [user["displayName"] for user in get_items(await admin.get(f"{league.path}/admins"))] == ["Priya Shah"]
 
 
+async def test_unrelated_friends_only_player_cannot_be_made_admin(admin, league, create_user):
+    private_player = await create_user(visibility="friends")
+
+    assert (await admin.post(f"{league.path}/admins", json={"userId": private_player.id})).status_code == 403
+
+
+async def test_friends_only_teammate_can_be_made_admin(admin, league, create_user):
+    teammate = await create_user(visibility="friends")
+    await create_team(admin, members=[teammate])
+
+    await admin.post(f"{league.path}/admins", json={"userId": teammate.id})
+
+    assert get_json(await teammate.get(league.path))["isAdmin"] is True
+
+
 async def test_admins_who_leave_concurrently_keep_one_admin(admin, league, manager):
     await admin.post(f"{league.path}/admins", json={"userId": manager.id})
 

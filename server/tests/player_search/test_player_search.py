@@ -1,3 +1,6 @@
+import base64
+import json
+
 import pytest
 
 from tests.assertions import get_items
@@ -45,6 +48,15 @@ async def test_exact_email_finds_friends_only_player_without_their_name(viewer, 
     player = await create_user("Leah Novak", visibility="friends")
 
     assert await search_names(viewer, f" {player.email.upper()} ") == ["Private player"]
+
+
+async def test_cursor_does_not_reveal_name_of_player_found_by_email(viewer, create_user):
+    player = await create_user("Leah Novak", visibility="friends")
+    cursors = [base64.urlsafe_b64encode(json.dumps([0.0, name, player.id]).encode()).decode() for name in ("k", "m")]
+
+    responses = [await viewer.get("/players", params={"query": player.email, "cursor": cursor}) for cursor in cursors]
+
+    assert get_items(responses[0]) == get_items(responses[1])
 
 
 async def test_search_omits_player_who_blocked_viewer(viewer, create_user):

@@ -4,19 +4,10 @@ import pytest
 from PIL import ExifTags, Image
 
 from tests.assertions import get_error, get_json
+from tests.factories.photos import encode_image, upload_photo
 from tests.factories.teams import create_team
 
 ROTATE_90_ORIENTATION = 6
-
-
-def encode_image(size, image_format="JPEG", mode="RGB", **options):
-    output = BytesIO()
-    Image.new(mode, size).save(output, image_format, **options)
-    return output.getvalue()
-
-
-async def upload_photo(user, content):
-    return await user.put("/me/photo", files={"file": ("photo.jpg", content)})
 
 
 async def download_photo(user, photo_url):

@@ -8,7 +8,7 @@ from sqlalchemy.orm import aliased
 
 from cornerflag.access.team_roles import select_team_ids
 from cornerflag.core.database import Transaction
-from cornerflag.core.errors import NotFoundError
+from cornerflag.core.errors import ForbiddenError, NotFoundError
 from cornerflag.core.parameters import PLAYER_ID, VIEWER_ID, IdExpression, match_selected_ids
 from cornerflag.models.appearance import Appearance
 from cornerflag.models.booking import Booking
@@ -112,7 +112,7 @@ def select_contactable_users(sender_id: IdExpression) -> Select[User]:
 
 
 async def get_contactable_user(tx: Transaction, *, sender_id: UUID, user_id: UUID) -> User:
-    """Return a user to whom sender_id may send an invite, a request or a role, whatever their visibility.
+    """Return a user to whom sender_id may send an invite or a request, whatever their visibility.
 
     Raises NotFoundError if the user is deleted or suspended, or if either has blocked the other.
     """
@@ -120,3 +120,16 @@ async def get_contactable_user(tx: Transaction, *, sender_id: UUID, user_id: UUI
     if user is None:
         raise NotFoundError(f"player {user_id} does not exist")
     return user
+
+
+async def require_role_candidate(tx: Transaction, *, actor_id: UUID, user_id: UUID) -> None:
+    """Raises NotFoundError as get_contactable_user does, and ForbiddenError if actor_id may not see the user.
+
+    A role takes effect without consent. It shows its holder's name to the others, and lets a league message them.
+    """
+    statement = select_contactable_users(VIEWER_ID).with_only_columns(HAS_BASIC_ACCESS).where(User.id == user_id)
+    is_visible = await tx.session.scalar(statement, {"viewer_id": actor_id})
+    if is_visible is None:
+        raise NotFoundError(f"player {user_id} does not exist")
+    if not is_visible:
+        raise ForbiddenError(f"player {user_id} is friends-only and not visible to the caller")

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete
 
 from cornerflag.access.league_roles import select_admin_ids
-from cornerflag.access.visibility import get_contactable_user
+from cornerflag.access.visibility import require_role_candidate
 from cornerflag.chat.service import create_group_conversation
 from cornerflag.chat_rooms.service import sync_participants
 from cornerflag.cities.service import get_city
@@ -51,13 +51,13 @@ async def update_league(tx: Transaction, *, league: League, request: LeagueReque
 
 
 async def add_admin(tx: Transaction, *, league: League, user_id: UUID, actor_id: UUID) -> None:
-    """Does nothing for an existing admin. Raises NotFoundError or AdminLimitError."""
+    """Does nothing for an existing admin. Raises NotFoundError, ForbiddenError or AdminLimitError."""
     admin_ids = set(await tx.session.scalars(select_admin_ids(league.id)))
     if user_id in admin_ids:
         return
     if len(admin_ids) >= MAX_ADMIN_COUNT:
         raise AdminLimitError(f"league {league.id} already has {MAX_ADMIN_COUNT} admins")
-    await get_contactable_user(tx, sender_id=actor_id, user_id=user_id)
+    await require_role_candidate(tx, actor_id=actor_id, user_id=user_id)
     tx.session.add(LeagueAdmin(league_id=league.id, user_id=user_id))
     await create_league_notifications(tx, league=league, user_ids=[user_id], body="You're now an admin of this league.")
     await publish_participant_change(tx, league_id=league.id, user_ids=[user_id])

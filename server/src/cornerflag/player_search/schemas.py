@@ -11,6 +11,10 @@ class PlayerFilters:
     position: Position | None
     min_rating: float | None
 
+    @property
+    def is_email(self) -> bool:
+        return "@" in self.query
+
 
 class PlayerSearchResult(PlayerSummary):
     # Both are null unless the viewer may see the whole profile.

@@ -54,7 +54,7 @@ def build_search_result(user: User, access: int, city_name: str, rating_avg: flo
 
 
 def build_search_conditions(filters: PlayerFilters) -> list[ColumnElement[bool]]:
-    if "@" in filters.query:
+    if filters.is_email:
         conditions = [User.email == filters.query.strip().lower()]
     else:
         words = normalize_search_text(filters.query).split()
@@ -72,7 +72,7 @@ def get_access_condition(filters: PlayerFilters) -> ColumnElement[bool]:
     """A filter must not reveal a value that the viewer may not see."""
     if filters.city_id or filters.min_rating:
         return HAS_FULL_ACCESS
-    return true() if "@" in filters.query and not filters.position else HAS_BASIC_ACCESS
+    return true() if filters.is_email and not filters.position else HAS_BASIC_ACCESS
 
 
 def get_score_key(filters: PlayerFilters) -> SQLColumnExpression[float | None]:
@@ -88,6 +88,9 @@ async def search_players(
 
     A player whom the viewer may not see matches only by exact email, and is returned without their name.
     """
+    if filters.is_email:
+        # At most one player matches, and comparing a cursor with their name would reveal it.
+        page = PageRequest(page.limit)
     conditions = build_search_conditions(filters)
     scored = PagedQuery(SCORED_RESULTS.where(*conditions), [get_score_key(filters), User.search_name, User.id])
     keyed_rows = await scored.fetch_keyed_rows(tx.session, page, viewer_id=viewer_id)

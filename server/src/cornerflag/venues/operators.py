@@ -6,7 +6,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.access.venue_roles import select_operator_ids
-from cornerflag.access.visibility import PLAYER_ACCESS, get_contactable_user
+from cornerflag.access.visibility import PLAYER_ACCESS, require_role_candidate
 from cornerflag.core.database import Transaction
 from cornerflag.core.pagination import Page
 from cornerflag.core.parameters import VENUE_ID
@@ -28,8 +28,8 @@ async def list_operators(tx: Transaction, *, venue_id: UUID, viewer_id: UUID) ->
 
 
 async def add_operator(tx: Transaction, *, venue: Venue, user_id: UUID, actor: User) -> None:
-    """Does nothing for an existing operator. Raises NotFoundError if actor may not contact the user."""
-    await get_contactable_user(tx, sender_id=actor.id, user_id=user_id)
+    """Does nothing for an existing operator. Raises NotFoundError or ForbiddenError."""
+    await require_role_candidate(tx, actor_id=actor.id, user_id=user_id)
     added_ids = await tx.session.scalars(
         insert(VenueOperator)
         .values(venue_id=venue.id, user_id=user_id)
@@ -48,12 +48,14 @@ async def add_operator(tx: Transaction, *, venue: Venue, user_id: UUID, actor: U
     tx.publish_user_change([user_id], "venues")
 
 
+async def lock_operator_ids(tx: Transaction, *, venue_id: UUID) -> list[UUID]:
+    statement = select_operator_ids(venue_id).order_by(VenueOperator.user_id).with_for_update()
+    return list(await tx.session.scalars(statement))
+
+
 async def remove_operator(tx: Transaction, *, venue_id: UUID, user_id: UUID) -> None:
     """Raises LastOperatorError if the venue would have no operator."""
-    operator_ids = await tx.session.scalars(
-        select_operator_ids(venue_id).order_by(VenueOperator.user_id).with_for_update()
-    )
-    if list(operator_ids) == [user_id]:
+    if await lock_operator_ids(tx, venue_id=venue_id) == [user_id]:
         raise LastOperatorError(f"user {user_id} is the only operator of venue {venue_id}")
     await tx.session.execute(
         delete(VenueOperator).where(VenueOperator.venue_id == venue_id, VenueOperator.user_id == user_id)
