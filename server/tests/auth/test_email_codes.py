@@ -87,6 +87,14 @@ async def test_sixth_code_request_returns_429(client, request_code):
     assert get_error(await client.post("/auth/code", json={"email": EMAIL})) == (429, "rate_limited")
 
 
+async def test_repeated_sign_ups_send_at_most_five_codes(client, mail_gateway):
+    for _ in range(6):
+        token = get_json(await sign_up(client, EMAIL))["token"]
+        get_json(await client.delete("/me", headers=build_auth_headers(token)))
+
+    assert len(mail_gateway.list_mails(EMAIL)) == 5
+
+
 async def test_code_request_returns_503_while_smtp_is_down(client, mail_gateway):
     mail_gateway.is_available = False
 

@@ -13,6 +13,7 @@ from cornerflag.auth.limits import CODES_PER_EMAIL, DAILY_CODES_PER_EMAIL
 from cornerflag.auth.secret_hashes import hash_secret
 from cornerflag.auth.service import confirm_email_ownership, insert_user, lock_user_by_email
 from cornerflag.core.database import Transaction
+from cornerflag.core.errors import RateLimitError
 from cornerflag.core.settings import Settings
 from cornerflag.gateways.mail import Mail, MailDeliveryError
 from cornerflag.models.auth import EmailCode
@@ -54,11 +55,12 @@ async def send_code(tx: Transaction, runtime: Runtime, *, email: str) -> None:
         await runtime.gateways.mail.send(mail)
 
 
-async def send_confirmation_mail(runtime: Runtime, mail: Mail) -> None:
+async def send_confirmation_code(runtime: Runtime, *, email: str) -> None:
     """Runs after sign-up has responded. A user who receives nothing can request another code."""
     try:
-        await runtime.gateways.mail.send(mail)
-    except MailDeliveryError as error:
+        async with runtime.database.begin() as tx:
+            await send_code(tx, runtime, email=email)
+    except (MailDeliveryError, RateLimitError) as error:
         logger.warning("confirmation_mail_failed", detail=error.detail)
 
 

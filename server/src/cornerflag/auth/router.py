@@ -27,8 +27,7 @@ async def sign_up(
     tx: RequestTransaction, runtime: CurrentRuntime, background_tasks: BackgroundTasks, body: SignUpRequest
 ) -> SessionResponse:
     user = await service.register_user(tx, runtime.settings, email=body.email, password=body.password)
-    mail = await email_codes.create_code_mail(tx, runtime.settings, email=body.email)
-    background_tasks.add_task(email_codes.send_confirmation_mail, runtime, mail)
+    background_tasks.add_task(email_codes.send_confirmation_code, runtime, email=body.email)
     return await create_session(tx, runtime.settings, user=user)
 
 
