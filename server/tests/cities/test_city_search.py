@@ -1,6 +1,6 @@
 import pytest
 
-from tests.assertions import get_error, get_items
+from tests.assertions import get_error, get_items, get_json
 
 
 @pytest.mark.parametrize(
@@ -28,3 +28,13 @@ async def test_search_has_no_wildcards(client, query):
 
 async def test_search_returns_422_for_nul(client):
     assert get_error(await client.get("/cities", params={"query": "a\x00"})) == (422, "invalid_input")
+
+
+async def test_cursor_continues_after_the_best_matches(client):
+    first_page = get_json(await client.get("/cities", params={"query": "london, canada", "limit": 2}))
+
+    params = {"query": "london, canada", "limit": 3, "cursor": first_page["nextCursor"]}
+    second_page = get_json(await client.get("/cities", params=params))
+
+    expected_cities = get_items(await client.get("/cities", params={"query": "london, canada", "limit": 5}))
+    assert first_page["items"] + second_page["items"] == expected_cities

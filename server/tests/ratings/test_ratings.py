@@ -50,6 +50,11 @@ async def test_changed_score_replaces_the_rating(played_fixture, home_players):
     assert await get_count_and_average(home_players[0]) == (3, 7)
 
 
+async def test_changed_score_keeps_the_rating_id(played_fixture, home_players):
+    ratings = [get_json(await played_fixture.put_rating(*home_players[:2], score)) for score in (6, 9)]
+    assert ratings[0]["id"] == ratings[1]["id"]
+
+
 async def test_batch_with_ineligible_ratee_saves_nothing(played_fixture, admin, home_players):
     ratings = [{"rateeId": home_players[1].id, "score": 8}, {"rateeId": admin.id, "score": 8}]
     response = await home_players[0].put(f"{played_fixture.path}/ratings", json={"ratings": ratings})

@@ -7,7 +7,7 @@ from cornerflag.core.errors import InvalidInputError
 from cornerflag.core.pagination import Page, PageRequest, fetch_page
 from cornerflag.models.city import City, CityName
 from cornerflag.models.venue import Venue
-from cornerflag.summaries import VenueSummary
+from cornerflag.summaries import CitySummary, VenueSummary
 
 EXACT_MATCH_WEIGHT = 50
 
@@ -20,11 +20,11 @@ async def get_city(tx: Transaction, *, city_id: int) -> City:
     return city
 
 
-async def search_cities(tx: Transaction, *, query: str, limit: int) -> list[City]:
+async def search_cities(tx: Transaction, *, query: str, page: PageRequest) -> Page[CitySummary]:
     """Match a normalised query against every spelling. Text after a comma prefers that country."""
     name, _, country = (part.strip() for part in query.partition(","))
     if not name:
-        return []
+        return Page(items=[])
     score = func.max(CityName.search_weight * case((CityName.search_name == name, EXACT_MATCH_WEIGHT), else_=1))
     # A range, unlike LIKE, uses the index in a prepared statement. Search names are ASCII.
     matches = (
@@ -34,13 +34,11 @@ async def search_cities(tx: Transaction, *, query: str, limit: int) -> list[City
         .subquery()
     )
     is_in_country = City.region_name.icontains(country, autoescape=True) | (City.country_code == country.upper())
-    cities = await tx.session.scalars(
-        select(City)
-        .join(matches, matches.c.city_id == City.id)
-        .order_by(is_in_country.desc(), matches.c.score.desc(), City.id)
-        .limit(limit)
+    statement = select(City).join(matches, matches.c.city_id == City.id)
+    rows, next_cursor = await fetch_page(
+        tx.session, statement, order_by=[case((is_in_country, 0), else_=1), -matches.c.score, City.id], page=page
     )
-    return list(cities)
+    return Page(items=[CitySummary.model_validate(city) for (city,) in rows], next_cursor=next_cursor)
 
 
 async def list_city_venues(tx: Transaction, *, city_id: int, page: PageRequest) -> Page[VenueSummary]:

@@ -21,8 +21,10 @@ async def get_fixture_lineups(
 async def save_rating(
     tx: RequestTransaction, current_user: CurrentUser, fixture_id: UUID, ratee_id: UUID, body: RatingRequest
 ) -> RatingResponse:
-    await service.save_ratings(tx, fixture_id=fixture_id, rater_id=current_user.id, scores={ratee_id: body.score})
-    return RatingResponse(fixture_id=fixture_id, ratee_id=ratee_id, score=body.score)
+    [rating_id] = await service.save_ratings(
+        tx, fixture_id=fixture_id, rater_id=current_user.id, scores={ratee_id: body.score}
+    )
+    return RatingResponse(id=rating_id, fixture_id=fixture_id, ratee_id=ratee_id, score=body.score)
 
 
 @router.put("/fixtures/{fixture_id}/ratings", status_code=204)

@@ -31,6 +31,7 @@ class RatingBatchRequest(RequestModel):
 
 
 class RatingResponse(ResponseModel):
+    id: UUID
     fixture_id: UUID
     ratee_id: UUID
     score: int

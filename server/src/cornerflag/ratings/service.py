@@ -17,8 +17,8 @@ from cornerflag.ratings.errors import NoSharedFixtureError, RatingWindowClosedEr
 from cornerflag.ratings.schemas import RatingStatus
 
 
-async def save_ratings(tx: Transaction, *, fixture_id: UUID, rater_id: UUID, scores: Mapping[UUID, int]) -> None:
-    """Create or change the scores, which are keyed by ratee id.
+async def save_ratings(tx: Transaction, *, fixture_id: UUID, rater_id: UUID, scores: Mapping[UUID, int]) -> list[UUID]:
+    """Create or change the scores, which are keyed by ratee id, and return the ratings' ids.
 
     Raises NotFoundError, InvalidInputError, NoSharedFixtureError or RatingWindowClosedError.
     """
@@ -38,13 +38,14 @@ async def save_ratings(tx: Transaction, *, fixture_id: UUID, rater_id: UUID, sco
         "created_at": tx.now,
     }
     statement = insert(Rating)
-    await tx.session.execute(
+    rating_ids = await tx.session.scalars(
         statement.on_conflict_do_update(
             index_elements=[Rating.fixture_id, Rating.rater_id, Rating.ratee_id],
             set_={"score": statement.excluded.score},
-        ),
+        ).returning(Rating.id),
         [{**shared_values, "ratee_id": ratee_id, "score": score} for ratee_id, score in scores.items()],
     )
     await refresh_rating_totals(tx, user_ids=scores)
     # The ratees get no event, because its timing would identify the rater.
     tx.publish_user_change([rater_id], "fixtures", "players", "home")
+    return list(rating_ids)
