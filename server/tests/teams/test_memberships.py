@@ -34,6 +34,13 @@ async def test_join_accepts_lower_case_code_with_space(manager, player):
     assert await list_member_roles(manager, team) == [("Priya Shah", "manager"), ("Leah Novak", "player")]
 
 
+@pytest.mark.parametrize("link_suffix", ["", "/", "?utm_source=chat", "#top"])
+async def test_join_accepts_pasted_link(manager, player, link_suffix):
+    link = f"https://cornerflag.example/join/{(await create_team(manager))['inviteCode']}{link_suffix}"
+
+    assert (await player.post("/teams/join", json={"inviteCode": link})).status_code == 200
+
+
 async def test_second_join_returns_duplicate_membership(manager, player):
     team = await create_team(manager, members=[player])
 

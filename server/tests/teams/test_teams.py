@@ -18,7 +18,15 @@ async def test_create_team_collapses_whitespace_in_name(create_user):
 
 
 @pytest.mark.parametrize(
-    ("field", "value"), [("name", " M "), ("name", "M" * 51), ("name", "Marsh\x00"), ("cityId", 1), ("cityId", 2**31)]
+    ("field", "value"),
+    [
+        ("name", " M "),
+        ("name", "M" * 51),
+        ("name", "Marsh\x00"),
+        ("name", "\x1f\x1f"),
+        ("cityId", 1),
+        ("cityId", 2**31),
+    ],
 )
 async def test_create_team_returns_422_naming_the_field(create_user, field, value):
     manager = await create_user()

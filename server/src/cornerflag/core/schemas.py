@@ -3,7 +3,16 @@
 from datetime import UTC, date, datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, EmailStr, Field, field_validator
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    EmailStr,
+    Field,
+    field_validator,
+)
 from pydantic.alias_generators import to_camel
 
 from cornerflag.core.text import collapse_whitespace, normalize_search_text, validate_storable_text
@@ -39,8 +48,8 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
-# Add to a name or title, as in Annotated[str, Field(max_length=50), SingleLine].
-SingleLine = AfterValidator(collapse_whitespace)
+# Add to a name or title, as in Annotated[str, Field(max_length=50), SingleLine]. It runs before the length check.
+SingleLine = BeforeValidator(lambda value: collapse_whitespace(value) if isinstance(value, str) else value)
 
 Instant = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 CalendarDate = Annotated[date, Field(ge=MIN_INSTANT.date(), lt=MAX_INSTANT.date())]
