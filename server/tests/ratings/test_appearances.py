@@ -1,7 +1,7 @@
 import pytest
 
 from tests.assertions import get_error, get_items, get_json
-from tests.factories.leagues import FUTURE_KICKOFF
+from tests.factories.leagues import FUTURE_KICKOFF, PAST_KICKOFF
 from tests.factories.ratings import AWAY_NAME, HOME_NAME, create_fixture_between, put_activity
 from tests.factories.users import build_profile
 
@@ -47,6 +47,34 @@ async def test_corrected_result_does_not_restore_removed_player(answered_fixture
     get_json(await answered_fixture.remove_appearance(home_players[0], actor=admin))
     await answered_fixture.save_result(3, 1)
     assert await answered_fixture.list_lineup_names() == [[], ["Dee"]]
+
+
+async def test_fixture_moved_after_a_mistaken_result_takes_its_lineup_from_the_new_answers(
+    answered_fixture, admin, home_players, clock
+):
+    await answered_fixture.save_result()
+    get_json(await admin.delete(f"{answered_fixture.path}/result"))
+    get_json(await admin.post(f"{answered_fixture.path}/move", json={"startsAt": "2027-03-14T10:30:00Z"}))
+    event_id = get_json(await home_players[0].get(answered_fixture.path))["myEventId"]
+    get_json(await home_players[0].put(f"/events/{event_id}/availability", json={"answer": "no"}))
+    clock.advance(days=7)
+
+    await answered_fixture.save_result()
+
+    assert await answered_fixture.list_lineup_names() == [[], ["Dee"]]
+
+
+async def test_moving_a_fixture_keeps_players_with_a_rating_or_an_activity(
+    played_fixture, admin, home_players, away_players
+):
+    get_json(await played_fixture.put_rating(*home_players[:2], 7))
+    get_json(await put_activity(away_players[0], fixtureId=played_fixture.id))
+    get_json(await admin.delete(f"{played_fixture.path}/result"))
+
+    for starts_at in (FUTURE_KICKOFF, PAST_KICKOFF):
+        get_json(await admin.post(f"{played_fixture.path}/move", json={"startsAt": starts_at}))
+
+    assert await played_fixture.list_lineup_names() == [["Ana", "Ben"], ["Dee"]]
 
 
 async def test_player_appears_for_one_side_only(answered_fixture, home_players):

@@ -11,6 +11,7 @@ from tests.factories.events import (
     list_notifications,
     update_event,
 )
+from tests.factories.venues import create_venue
 
 
 async def list_start_times(user, team):
@@ -39,6 +40,23 @@ async def test_create_event_returns_422_naming_the_field(manager, team, field, v
     response = await manager.post(f"/teams/{team['id']}/events", json=build_event(**{field: value}))
 
     assert (response.status_code, list(response.json()["fields"])) == (422, [field])
+
+
+async def test_create_event_returns_422_for_closed_venue(manager, team):
+    venue = await create_venue(manager)
+    get_json(await manager.delete(f"/venues/{venue['id']}"))
+
+    response = await manager.post(f"/teams/{team['id']}/events", json=build_event(venueId=venue["id"]))
+
+    assert get_error(response) == (422, "invalid_input")
+
+
+async def test_event_stays_editable_after_its_venue_closes(manager, team):
+    venue = await create_venue(manager)
+    event = await create_event(manager, team, venueId=venue["id"])
+    get_json(await manager.delete(f"/venues/{venue['id']}"))
+
+    assert (await update_event(manager, event, title="Cup final", venueId=venue["id"]))["title"] == "Cup final"
 
 
 @pytest.mark.parametrize(

@@ -9,7 +9,7 @@ from sqlalchemy.orm import contains_eager
 
 from cornerflag.access.current_user import CurrentUser
 from cornerflag.core.database import RequestTransaction, Transaction
-from cornerflag.core.errors import ForbiddenError, NotFoundError
+from cornerflag.core.errors import ForbiddenError, InvalidInputError, NotFoundError
 from cornerflag.core.parameters import VENUE_ID, VIEWER_ID, IdExpression, bind_id
 from cornerflag.models.venue import Pitch, Venue, VenueOperator
 
@@ -33,6 +33,14 @@ LISTED_PITCH_QUERY = (
     .where(Pitch.id == bind_id("pitch_id"), IS_LISTED_PITCH, IS_LISTED_VENUE)
 )
 LISTED_VENUE_QUERY = select(Venue, build_is_operator(VIEWER_ID)).where(Venue.id == VENUE_ID, IS_LISTED_VENUE)
+
+
+async def get_open_venue(tx: Transaction, *, venue_id: UUID) -> Venue:
+    """Raises InvalidInputError for the `venueId` field."""
+    venue = await tx.session.get(Venue, venue_id)
+    if venue is None or venue.closed_at is not None:
+        raise InvalidInputError("venueId", f"venue {venue_id} does not exist")
+    return venue
 
 
 async def get_listed_pitch(tx: Transaction, *, pitch_id: UUID) -> Pitch:

@@ -2,9 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
+from cornerflag.access.league_roles import build_is_league_admin
 from cornerflag.access.team_roles import select_team_ids
+from cornerflag.access.venue_roles import build_is_operator
 from cornerflag.accounts.sole_roles import list_sole_roles
 from cornerflag.auth.service import revoke_credentials
 from cornerflag.blocks.service import delete_user_blocks
@@ -16,16 +18,18 @@ from cornerflag.league_entries.withdrawal import close_league
 from cornerflag.models.activity import Activity
 from cornerflag.models.dream_team import DreamTeam
 from cornerflag.models.event import Availability
-from cornerflag.models.league import LeagueAdmin
+from cornerflag.models.league import League, LeagueAdmin
 from cornerflag.models.notification import DisabledNotificationKind, Notification, OutboundMail
 from cornerflag.models.reminder import Reminder
 from cornerflag.models.team import Membership, TeamRole
 from cornerflag.models.user import User, Visibility
-from cornerflag.models.venue import VenueOperator
+from cornerflag.models.venue import Venue, VenueOperator
 from cornerflag.photos.service import delete_photo
 from cornerflag.team_closure.service import close_team
+from cornerflag.teams.locks import lock_teams
 from cornerflag.teams.memberships import end_membership, set_member_role
 from cornerflag.venue_admin.service import close_venue
+from cornerflag.venues.operators import lock_operator_ids
 
 DELETED_DISPLAY_NAME = "Former player"
 PERSONAL_MODELS = (
@@ -38,6 +42,16 @@ PERSONAL_MODELS = (
     Reminder,
     VenueOperator,
 )
+
+
+async def lock_roles(tx: Transaction, *, user_id: UUID) -> None:
+    """Lock the user's leagues, teams and venues, so that two users who leave at once cannot each rely on the other."""
+    await tx.session.execute(
+        select(League.id).where(build_is_league_admin(user_id)).order_by(League.id).with_for_update(key_share=True)
+    )
+    await lock_teams(tx, team_ids=list(await tx.session.scalars(select_team_ids(user_id))))
+    for venue_id in await tx.session.scalars(select(Venue.id).where(build_is_operator(user_id)).order_by(Venue.id)):
+        await lock_operator_ids(tx, venue_id=venue_id)
 
 
 async def release_sole_roles(tx: Transaction, *, user_id: UUID) -> None:
@@ -61,6 +75,7 @@ def anonymize_user(tx: Transaction, user: User) -> None:
 
 
 async def delete_account(tx: Transaction, *, user: User) -> None:
+    await lock_roles(tx, user_id=user.id)
     await release_sole_roles(tx, user_id=user.id)
     for team_id in await tx.session.scalars(select_team_ids(user.id).order_by(Membership.team_id)):
         await end_membership(tx, team_id=team_id, user_id=user.id, actor_id=user.id)

@@ -1,8 +1,9 @@
 """Adds players to a fixture's lineups, and removes them."""
 
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import ColumnElement, delete, exists, or_, select
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP, select_member_ids
 from cornerflag.appearances.changes import propagate_appearance_changes
@@ -18,6 +19,8 @@ from cornerflag.appearances.results import create_rating_notifications
 from cornerflag.appearances.roles import FixtureRoles, accepts_appearances, get_fixture_roles
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError, NotFoundError
+from cornerflag.core.parameters import IdExpression
+from cornerflag.models.activity import Activity
 from cornerflag.models.appearance import Appearance
 from cornerflag.models.event import Availability, AvailabilityAnswer, TeamEvent
 from cornerflag.models.fixture import Fixture
@@ -25,11 +28,13 @@ from cornerflag.models.rating import Rating
 from cornerflag.models.team import Membership
 
 
+def build_has_ratings(fixture_id: IdExpression, user_id: IdExpression) -> ColumnElement[bool]:
+    """Return the condition that user_id has given or received a rating in fixture_id."""
+    return exists().where(Rating.fixture_id == fixture_id, or_(Rating.rater_id == user_id, Rating.ratee_id == user_id))
+
+
 async def require_admin_if_rated(tx: Transaction, *, appearance: Appearance, roles: FixtureRoles) -> None:
-    has_ratings = exists().where(
-        Rating.fixture_id == appearance.fixture_id,
-        or_(Rating.rater_id == appearance.user_id, Rating.ratee_id == appearance.user_id),
-    )
+    has_ratings = build_has_ratings(appearance.fixture_id, appearance.user_id)
     if not roles.is_league_admin and await tx.session.scalar(select(has_ratings)):
         raise AppearanceRatedError(f"user {appearance.user_id} has ratings, so the caller must be a league admin")
 
@@ -109,3 +114,13 @@ async def remove_appearance(tx: Transaction, *, fixture_id: UUID, user_id: UUID,
     await require_admin_if_rated(tx, appearance=appearance, roles=roles)
     appearance.is_removed = True
     await publish_lineup_change(tx, fixture=fixture)
+
+
+async def clear_future_lineups(tx: Transaction, *, fixture_ids: Collection[UUID]) -> None:
+    """Delete the appearances in fixtures that were moved into the future, except those with ratings or an activity."""
+    future_fixture_ids = select(Fixture.id).where(Fixture.id.in_(fixture_ids), Fixture.starts_at > tx.now)
+    has_ratings = build_has_ratings(Appearance.fixture_id, Appearance.user_id)
+    has_activity = exists().where(Activity.fixture_id == Appearance.fixture_id, Activity.user_id == Appearance.user_id)
+    await tx.session.execute(
+        delete(Appearance).where(Appearance.fixture_id.in_(future_fixture_ids), ~has_ratings, ~has_activity)
+    )

@@ -6,12 +6,14 @@ from zoneinfo import ZoneInfo
 from babel.dates import format_datetime
 
 from cornerflag.access.venue_roles import select_operator_ids
-from cornerflag.bookings.queries import format_reference, get_cancel_deadline
+from cornerflag.bookings.queries import BOOKINGS_WITH_VENUE, format_reference, get_cancel_deadline
 from cornerflag.core.database import Transaction
 from cornerflag.core.parameters import VENUE_ID
 from cornerflag.models.booking import Booking
+from cornerflag.models.event import TeamEvent
 from cornerflag.models.notification import NotificationKind
 from cornerflag.models.payment import Payment
+from cornerflag.models.team import Team
 from cornerflag.notifications.service import create_notifications, enqueue_mail
 from cornerflag.venues.money import format_amount
 from cornerflag.venues.slots import get_local_date
@@ -25,6 +27,13 @@ def format_venue_time(booking: Booking, instant: datetime) -> str:
 
 def format_booking_summary(booking: Booking) -> str:
     return f"{booking.pitch.venue.name}, {booking.pitch.name}, {format_venue_time(booking, booking.starts_at)}"
+
+
+async def notify_customer(tx: Transaction, booking: Booking, *, title: str, body: str) -> None:
+    link = f"bookings/{booking.id}"
+    await create_notifications(
+        tx, user_ids=booking.customer_ids, kind=NotificationKind.BOOKING, title=title, body=body, link=link
+    )
 
 
 async def notify_operators(tx: Transaction, booking: Booking, *, title: str) -> None:
@@ -73,9 +82,16 @@ async def send_refund_notice(tx: Transaction, booking: Booking, *, is_cancelled_
         tx, user_ids=booking.customer_ids, subject=title, body=f"{body}\n\nReference: {format_reference(booking)}"
     )
     if is_cancelled_by_venue:
-        link = f"bookings/{booking.id}"
-        await create_notifications(
-            tx, user_ids=booking.customer_ids, kind=NotificationKind.BOOKING, title=title, body=body, link=link
-        )
+        await notify_customer(tx, booking, title=title, body=body)
     else:
         await notify_operators(tx, booking, title="Booking cancelled")
+
+
+async def send_team_closure_notices(tx: Transaction, *, team: Team) -> None:
+    """Tell whoever booked for a team that closes that the booking remains, although its event is cancelled."""
+    statement = BOOKINGS_WITH_VENUE.join(TeamEvent, TeamEvent.booking_id == Booking.id)
+    for booking in await tx.session.scalars(statement.where(TeamEvent.team_id == team.id, Booking.starts_at > tx.now)):
+        title = "Your pitch is still booked"
+        body = f"{team.name} has closed, but your booking stands: {format_booking_summary(booking)}."
+        await enqueue_mail(tx, user_ids=booking.customer_ids, subject=title, body=body)
+        await notify_customer(tx, booking, title=title, body=body)

@@ -6,7 +6,6 @@ from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.core.database import Transaction
 from cornerflag.events.availability_requests import calculate_automatic_request_time
-from cornerflag.events.locks import lock_teams
 from cornerflag.events.propagation import propagate_new_events
 from cornerflag.events.service import delete_events
 from cornerflag.models.booking import Booking, BookingStatus
@@ -14,6 +13,7 @@ from cornerflag.models.event import EventType, TeamEvent
 from cornerflag.models.venue import Pitch
 from cornerflag.reminders.service import sync_reminders
 from cornerflag.schedule.text import BOOKING_TITLE
+from cornerflag.teams.locks import lock_teams
 
 
 async def create_booking_event(tx: Transaction, *, booking: Booking) -> None:

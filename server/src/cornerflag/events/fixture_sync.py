@@ -9,7 +9,6 @@ from sqlalchemy.dialects.postgresql import insert
 from cornerflag.core.database import Transaction
 from cornerflag.core.parameters import NOW, match_bound_ids
 from cornerflag.events.availability_requests import AUTOMATIC_REQUEST_LEAD_TIME
-from cornerflag.events.locks import LOCKED_TEAMS
 from cornerflag.events.propagation import propagate_event_changes
 from cornerflag.events.service import delete_events
 from cornerflag.models.event import EventType, TeamEvent
@@ -17,6 +16,7 @@ from cornerflag.models.fixture import Fixture
 from cornerflag.models.team import Team
 from cornerflag.schedule.columns import match_ids
 from cornerflag.schedule.snapshots import SNAPSHOT_QUERY, fetch_event_snapshots
+from cornerflag.teams.locks import LOCKED_TEAMS
 
 TEAM_ID_COLUMNS = (Fixture.home_team_id, Fixture.away_team_id)
 MIRRORED_COLUMN_NAMES = ("starts_at", "ends_at", "venue_id", "status")

@@ -6,11 +6,12 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, and_, delete, select, update
 
+from cornerflag.access.venue_roles import get_open_venue
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError
 from cornerflag.events.availability_requests import calculate_automatic_request_time
 from cornerflag.events.errors import EventCancelledError, LinkedEventError
-from cornerflag.events.locks import lock_event, lock_teams
+from cornerflag.events.locks import lock_event
 from cornerflag.events.propagation import propagate_event_changes, propagate_new_events
 from cornerflag.events.recurrence import list_weekly_start_times, shift_start_time
 from cornerflag.events.schemas import CreateEventRequest, EventDetailsRequest, SeriesScope, UpdateEventRequest
@@ -20,6 +21,7 @@ from cornerflag.models.team import Team
 from cornerflag.models.venue import Venue
 from cornerflag.schedule.columns import IS_SCHEDULED, match_ids
 from cornerflag.schedule.snapshots import list_event_snapshots
+from cornerflag.teams.locks import lock_teams
 
 MAX_EVENT_DURATION = timedelta(days=14)
 
@@ -32,18 +34,16 @@ def calculate_duration(starts_at: datetime, ends_at: datetime) -> timedelta:
 
 
 async def get_event_timezone(tx: Transaction, *, team_id: UUID, venue_id: UUID | None) -> str:
-    """Raises InvalidInputError for an unknown venue."""
     if venue_id is None:
         return (await tx.session.scalars(select(City.timezone).join(Team).where(Team.id == team_id))).one()
-    timezone = await tx.session.scalar(select(Venue.timezone).where(Venue.id == venue_id))
-    if timezone is None:
-        raise InvalidInputError("venueId", f"venue {venue_id} does not exist")
-    return timezone
+    return (await tx.session.get_one(Venue, venue_id)).timezone
 
 
 async def create_event(tx: Transaction, *, team_id: UUID, actor_id: UUID, request: CreateEventRequest) -> TeamEvent:
     """Create one event per week, and return the first. Raises InvalidInputError."""
     duration = calculate_duration(request.starts_at, request.ends_at)
+    if request.venue_id:
+        await get_open_venue(tx, venue_id=request.venue_id)
     timezone = await get_event_timezone(tx, team_id=team_id, venue_id=request.venue_id)
     await lock_teams(tx, team_ids=[team_id])
     series_id = uuid4() if request.week_count > 1 else None
@@ -101,6 +101,8 @@ async def update_event(tx: Transaction, *, event: TeamEvent, actor_id: UUID, req
         return
     duration = calculate_duration(moved_to, ends_at)
     venue_id = changed_fields.get("venue_id", event.venue_id)
+    if venue_id and venue_id != event.venue_id:
+        await get_open_venue(tx, venue_id=venue_id)
     timezone = await get_event_timezone(tx, team_id=event.team_id, venue_id=venue_id)
 
     occurrences = (await tx.session.scalars(select(TeamEvent).where(match_occurrences(event, request.scope)))).all()

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from cornerflag.bookings.notices import send_team_closure_notices
 from cornerflag.core.database import Transaction
 from cornerflag.events.service import cancel_upcoming_team_events
 from cornerflag.invites.service import cancel_pending_memberships
@@ -17,3 +18,4 @@ async def close_team(tx: Transaction, *, team_id: UUID) -> None:
     team = await tx.session.get_one(Team, team_id)
     team.closed_at = tx.now
     await end_all_memberships(tx, team=team)
+    await send_team_closure_notices(tx, team=team)

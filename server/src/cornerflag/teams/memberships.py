@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import Select, select, update
 
 from cornerflag.access.rate_limits import RateLimit, enforce_rate_limit
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP, select_manager_ids, select_member_ids
@@ -22,6 +22,7 @@ from cornerflag.teams.errors import (
     InviteRequiredError,
     LastManagerError,
 )
+from cornerflag.teams.locks import lock_teams
 
 TEAM_RESOURCES: tuple[Resource, ...] = ("teams", "events", "home", "leagues", "conversations", "dreamTeams")
 JOIN_ATTEMPTS_PER_USER = RateLimit("join_attempts_per_user", 60, timedelta(minutes=15))
@@ -41,7 +42,7 @@ async def propagate_membership_change(tx: Transaction, *, team_id: UUID, user_id
 
 async def lock_membership(tx: Transaction, *, team_id: UUID, user_id: UUID) -> Membership | None:
     """Lock the team's row, which serialises its membership changes, and return the current membership."""
-    await tx.session.execute(select(Team.id).where(Team.id == team_id).with_for_update(key_share=True))
+    await lock_teams(tx, team_ids=[team_id])
     return await tx.session.get(Membership, (team_id, user_id), populate_existing=True)
 
 
@@ -69,14 +70,15 @@ async def activate_membership(
     await propagate_membership_change(tx, team_id=team_id, user_id=user_id)
 
 
-async def find_team_by_invite_code(tx: Transaction, *, invite_code: str) -> Team | None:
-    return await tx.session.scalar(select(Team).where(Team.invite_code == invite_code, Team.closed_at.is_(None)))
+def select_team_by_invite_code(invite_code: str) -> Select[Team]:
+    return select(Team).where(Team.invite_code == invite_code, Team.closed_at.is_(None))
 
 
 async def join_team_by_code(tx: Transaction, *, user_id: UUID, invite_code: str) -> Team:
     """Raises InviteNotFoundError, InviteExpiredError, InviteRequiredError or DuplicateMembershipError."""
     await enforce_rate_limit(tx, JOIN_ATTEMPTS_PER_USER, subject=user_id)
-    team = await find_team_by_invite_code(tx, invite_code=invite_code)
+    # With the lock, a team that closes concurrently no longer matches.
+    team = await tx.session.scalar(select_team_by_invite_code(invite_code).with_for_update(key_share=True))
     if team is None:
         raise InviteNotFoundError("inviteCode does not match a team")
     membership = await lock_membership(tx, team_id=team.id, user_id=user_id)
