@@ -8,6 +8,8 @@ export type SlotPosition = (typeof POSITIONS)[number];
 export type FormationSlot = { position: SlotPosition; x: number; y: number; width: number };
 
 const MAX_SLOT_WIDTH = 0.31;
+/** The change in y per unit of distance from the centre: wide forwards are deeper, other wide players higher. */
+const WING_SLOPES = { GK: 0, DEF: -0.08, MID: -0.12, FWD: 0.12 };
 
 function getLinePosition(lineIndex: number, lineCount: number): SlotPosition {
   if (lineIndex === 0) {
@@ -23,13 +25,17 @@ function getLinePosition(lineIndex: number, lineCount: number): SlotPosition {
 export function getFormationSlots(formation: Formation): FormationSlot[] {
   const lineSizes = [1, ...formation.split('-').map(Number)];
   return lineSizes.flatMap((lineSize, lineIndex) => {
+    const position = getLinePosition(lineIndex, lineSizes.length);
     const width = Math.min(1 / lineSize, MAX_SLOT_WIDTH);
-    return Array.from({ length: lineSize }, (_, index) => ({
-      position: getLinePosition(lineIndex, lineSizes.length),
-      x: 0.5 + (index - (lineSize - 1) / 2) * width,
-      y: 1 - (lineIndex + 0.5) / lineSizes.length,
-      width,
-    }));
+    const lineY = 1 - (lineIndex + 0.5) / lineSizes.length;
+    // Five lines leave no room between them for an offset.
+    const slope = lineSizes.length < 5 ? WING_SLOPES[position] : 0;
+    const halfSpan = ((lineSize - 1) / 2) * width;
+    return Array.from({ length: lineSize }, (_, index) => {
+      const offsetX = index * width - halfSpan;
+      const y = lineY + slope * (Math.abs(offsetX) - halfSpan / 2);
+      return { position, x: 0.5 + offsetX, y, width };
+    });
   });
 }
 

@@ -20,7 +20,8 @@ import { Pitch } from './Pitch';
 type BoardProps = {
   draft: Draft;
   savedSlots: DreamTeam['slots'];
-  onChange(lineup: Draft['lineup']): void;
+  /** Takes an updater, because a drop or a fill can finish after a later change. */
+  onChange(update: (draft: Draft) => Draft['lineup']): void;
 };
 
 export function Board({
@@ -37,8 +38,10 @@ export function Board({
   const selectedSlot = selectedIndex === null ? null : slots[selectedIndex];
 
   const movePlayer = (player: PlayerSearchResult, slotIndex: number | null): void => {
-    onChange(
-      slotIndex === null ? removePlayer(lineup, player.id) : assignSlot(lineup, slotIndex, player),
+    onChange(draft =>
+      slotIndex === null
+        ? removePlayer(draft.lineup, player.id)
+        : assignSlot(draft.lineup, slotIndex, player),
     );
     setSelectedIndex(null);
     haptics.playSelection();
@@ -67,9 +70,8 @@ export function Board({
   };
 
   const fillWithPlayers = (players: PlayerSearchResult[]): void => {
-    const filledLineup = fillEmptySlots(lineup, formation, players);
-    onChange(filledLineup);
-    if (filledLineup.includes(null)) {
+    onChange(draft => fillEmptySlots(draft.lineup, draft.formation, players));
+    if (fillEmptySlots(lineup, formation, players).includes(null)) {
       showToast(t('scouting.board.noneToFill'), 'error');
     }
   };

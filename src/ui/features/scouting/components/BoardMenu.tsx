@@ -1,81 +1,11 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { joinDetails } from '@domain/names';
-import {
-  Button,
-  Column,
-  HeroCard,
-  Logo,
-  MenuButton,
-  Row,
-  ShareImageSheet,
-  Sheet,
-  Text,
-  TextField,
-} from '@ui/shared/components';
+import type { ReactNode } from 'react';
+import { MenuButton, ShareImageSheet, Sheet } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
-import { MAX_TEAM_NAME_LENGTH, teamNameSchema } from '@ui/shared/schemas/teamName';
-import { type Draft, formatDraftSummary } from '../draft';
-import { Pitch } from './Pitch';
-import { PlayerMarker } from './PlayerMarker';
-
-const IMAGE_ASPECT_RATIO = 2 / 3;
-
-function RenameForm({
-  initialName,
-  onSubmit,
-}: {
-  initialName: string;
-  onSubmit(name: string): void;
-}): ReactNode {
-  const [text, setText] = useState(initialName);
-  // Invite can create a team with this name.
-  const error = teamNameSchema.safeParse(text).error?.issues[0]?.message;
-  return (
-    <>
-      <TextField
-        label={t('scouting.name')}
-        value={text}
-        onChangeText={setText}
-        error={error}
-        maxLength={MAX_TEAM_NAME_LENGTH}
-        enterKeyHint="done"
-        autoFocus
-        selectTextOnFocus
-      />
-      <Button
-        label={t('common.done')}
-        isDisabled={error !== undefined}
-        onPress={() => onSubmit(text.trim())}
-      />
-    </>
-  );
-}
-
-function LineupImage({ draft }: { draft: Draft }): ReactNode {
-  return (
-    <HeroCard gap="sm" style={styles.image}>
-      <Column>
-        <Text variant="title" color="heroText" isCompact>
-          {draft.name}
-        </Text>
-        <Text variant="caption" color="heroSecondaryText" isCompact>
-          {joinDetails(draft.formation, formatDraftSummary(draft))}
-        </Text>
-      </Column>
-      <Pitch
-        formation={draft.formation}
-        renderSlot={(slot, index) => (
-          <PlayerMarker player={draft.lineup[index] ?? null} slotPosition={slot.position} />
-        )}
-      />
-      <Row justify="center">
-        <Logo isSmall />
-      </Row>
-    </HeroCard>
-  );
-}
+import { scoutingSizes } from '@ui/shared/theme/features/scouting';
+import type { Draft } from '../draft';
+import { LineupImage } from './LineupImage';
+import { RenameForm } from './RenameForm';
 
 type BoardMenuProps = { draft: Draft; onRename(name: string): void; onDelete?(): void };
 
@@ -116,7 +46,8 @@ export function BoardMenu({ draft, onRename, onDelete }: BoardMenuProps): ReactN
       <ShareImageSheet
         title={t('scouting.board.share')}
         fileName="dream-team"
-        aspectRatio={IMAGE_ASPECT_RATIO}
+        aspectRatio={scoutingSizes.imageAspectRatio}
+        layoutWidth={scoutingSizes.imageWidth}
         isOpen={shareSheet.isOpen}
         onClose={shareSheet.close}
       >
@@ -125,7 +56,3 @@ export function BoardMenu({ draft, onRename, onDelete }: BoardMenuProps): ReactN
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  image: { flex: 1, borderRadius: 0 },
-});

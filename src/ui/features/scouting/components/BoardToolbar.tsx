@@ -58,6 +58,7 @@ export function BoardToolbar({
           label={t('scouting.searchByName')}
           value={filters.nameText}
           onChangeText={filters.setNameText}
+          onSubmitEditing={nameSheet.close}
           autoFocus
         />
         <Button label={t('common.done')} onPress={nameSheet.close} />

@@ -7,19 +7,20 @@ import {
   usePlayerSearch,
 } from '@data/queries/playerSearch';
 import { type Lineup, listUnassignedPlayers } from '@domain/lineup';
-import { getLastName } from '@domain/names';
+import { getLastName, joinDetails } from '@domain/names';
 import {
   Avatar,
   Banner,
   Card,
+  formatSearchResultDetails,
   Pressable,
   RatingBadge,
   Row,
+  SectionPlaceholder,
   SkeletonBlock,
   Text,
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import { getErrorMessage } from '@ui/shared/i18n/formatters';
 import { gutter, spacing } from '@ui/shared/theme';
 import { scoutingSizes } from '@ui/shared/theme/features/scouting';
 import type { BoardDrag } from '../hooks/useBoardDrag';
@@ -43,6 +44,10 @@ function CandidateCard({
     <Pressable
       role="button"
       label={t('scouting.board.addPlayer', { name: player.displayName })}
+      accessibilityHint={joinDetails(
+        formatSearchResultDetails(player),
+        player.ratingAvg !== null && t('common.rating', { value: player.ratingAvg.toFixed(1) }),
+      )}
       onPress={onPress}
     >
       <Card padding="xs" gap="xxs" style={styles.card}>
@@ -52,7 +57,7 @@ function CandidateCard({
         </Text>
         <Row gap="xs">
           <Text variant="small" color="secondaryText" isCompact>
-            {player.position}
+            {player.position && t(`rankings.shortPositions.${player.position}`)}
           </Text>
           {player.ratingAvg !== null && <RatingBadge rating={player.ratingAvg} isSmall />}
         </Row>
@@ -67,21 +72,14 @@ export function CandidateList({ drag, filters, lineup, onSelect }: CandidateList
 
   if (candidates.length === 0) {
     return (
-      <View style={[styles.list, styles.padded]}>
-        {query.isPending && (
-          <View accessible role="progressbar" aria-label={t('common.loading')}>
-            <SkeletonBlock height={scoutingSizes.candidateHeight} />
-          </View>
-        )}
-        {query.isError && (
-          <Banner
-            icon="alert-outline"
-            message={getErrorMessage(query.error)}
-            action={{ label: t('common.tryAgain'), onPress: query.refetch }}
-          />
-        )}
-        {query.isSuccess && (
+      <View style={[styles.placeholder, styles.padded]}>
+        {query.isSuccess ? (
           <Banner icon="binoculars" tone="neutral" message={t('scouting.board.noneToFill')} />
+        ) : (
+          <SectionPlaceholder
+            query={query}
+            skeleton={<SkeletonBlock height={scoutingSizes.candidateHeight} />}
+          />
         )}
       </View>
     );
@@ -108,6 +106,7 @@ export function CandidateList({ drag, filters, lineup, onSelect }: CandidateList
 
 const styles = StyleSheet.create({
   list: { height: scoutingSizes.candidateHeight, marginBottom: spacing.sm },
+  placeholder: { minHeight: scoutingSizes.candidateHeight, marginBottom: spacing.sm },
   padded: { paddingHorizontal: gutter },
   card: {
     width: scoutingSizes.candidateWidth,

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { type DreamTeam, useInviteDreamTeam } from '@data/queries/dreamTeams';
+import type { InviteResult } from '@data/queries/invites';
 import { useMe } from '@data/queries/me';
+import type { Mutation } from '@data/queries/mutation';
 import { useCreateTeam, useMyTeams } from '@data/queries/teams';
 import { joinDetails } from '@domain/names';
 import { InviteOutcomeBadge } from '@ui/features/invites';
@@ -10,46 +12,29 @@ import {
   ErrorBanner,
   ListGroup,
   ListRow,
+  LoadingState,
   PlayerRow,
   Sheet,
+  type SheetStateProps,
   SkeletonRows,
   Text,
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { getErrorMessage } from '@ui/shared/i18n/formatters';
 
-function InviteSteps({ dreamTeam, onClose }: { dreamTeam: DreamTeam; onClose(): void }): ReactNode {
+type TeamPickerProps = { dreamTeam: DreamTeam; inviteDreamTeam: Mutation<string, InviteResult[]> };
+
+function TeamPicker({ dreamTeam, inviteDreamTeam }: TeamPickerProps): ReactNode {
   const city = useMe().data?.city;
   const teamsQuery = useMyTeams();
   const createTeam = useCreateTeam();
-  const inviteDreamTeam = useInviteDreamTeam(dreamTeam.id);
-  const results = inviteDreamTeam.data;
   const error = inviteDreamTeam.error ?? createTeam.error ?? teamsQuery.error;
 
   if (teamsQuery.isPending || createTeam.isPending || inviteDreamTeam.isPending) {
-    return <SkeletonRows rowCount={2} />;
-  }
-  if (results) {
     return (
-      <>
-        <ListGroup>
-          {dreamTeam.slots.map(({ player }) => (
-            <PlayerRow
-              key={player.id}
-              player={player}
-              onPress={undefined}
-              trailing={
-                <InviteOutcomeBadge
-                  outcome={
-                    results.find(({ userId }) => userId === player.id)?.outcome ?? 'unavailable'
-                  }
-                />
-              }
-            />
-          ))}
-        </ListGroup>
-        <Button label={t('common.done')} onPress={onClose} />
-      </>
+      <LoadingState>
+        <SkeletonRows rowCount={2} />
+      </LoadingState>
     );
   }
   return (
@@ -85,17 +70,49 @@ function InviteSteps({ dreamTeam, onClose }: { dreamTeam: DreamTeam; onClose(): 
   );
 }
 
-/** Open while dreamTeam is not null. */
-export function InviteLineupSheet({
+function InviteResults({
   dreamTeam,
-  onClose,
+  results,
 }: {
-  dreamTeam: DreamTeam | null;
-  onClose(): void;
+  dreamTeam: DreamTeam;
+  results: InviteResult[];
 }): ReactNode {
   return (
-    <Sheet title={t('scouting.invite.title')} isOpen={dreamTeam !== null} onClose={onClose}>
-      {dreamTeam && <InviteSteps dreamTeam={dreamTeam} onClose={onClose} />}
+    <ListGroup>
+      {dreamTeam.slots.map(({ player }) => (
+        <PlayerRow
+          key={player.id}
+          player={player}
+          onPress={undefined}
+          trailing={
+            <InviteOutcomeBadge
+              outcome={results.find(({ userId }) => userId === player.id)?.outcome ?? 'unavailable'}
+            />
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+export function InviteLineupSheet({
+  dreamTeam,
+  ...sheet
+}: SheetStateProps & { dreamTeam: DreamTeam }): ReactNode {
+  const inviteDreamTeam = useInviteDreamTeam(dreamTeam.id);
+  const results = inviteDreamTeam.data;
+  return (
+    <Sheet
+      {...sheet}
+      title={t('scouting.invite.title')}
+      footer={results && <Button label={t('common.done')} onPress={sheet.onClose} />}
+      onHidden={inviteDreamTeam.reset}
+    >
+      {results ? (
+        <InviteResults dreamTeam={dreamTeam} results={results} />
+      ) : (
+        <TeamPicker dreamTeam={dreamTeam} inviteDreamTeam={inviteDreamTeam} />
+      )}
     </Sheet>
   );
 }

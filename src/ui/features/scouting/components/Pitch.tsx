@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { type Formation, type FormationSlot, getFormationSlots } from '@domain/formations';
@@ -16,10 +16,12 @@ type PitchProps = {
   renderSlot(slot: FormationSlot, index: number): ReactNode;
 };
 
-/** Fills its parent with a pitch, and centres each slot's content on the slot. */
+/** Fills its parent with a pitch, and centres each slot's content on the slot, smaller on a short pitch. */
 export function Pitch({ formation, renderSlot }: PitchProps): ReactNode {
+  const [height, setHeight] = useState(0);
+  const scale = Math.min(1, height / scoutingSizes.fullSizePitchHeight);
   return (
-    <View style={styles.pitch}>
+    <View style={styles.pitch} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox="0 0 360 440" preserveAspectRatio="none">
           <Rect width={360} height={440} fill={pitchColors.grass} />
@@ -37,6 +39,7 @@ export function Pitch({ formation, renderSlot }: PitchProps): ReactNode {
               left: `${(slot.x - slot.width / 2) * 100}%`,
               top: `${slot.y * 100}%`,
               width: `${slot.width * 100}%`,
+              transform: [{ scale }],
             },
           ]}
         >

@@ -5,6 +5,7 @@ import type { PlayerSearchResult } from '@data/queries/playerSearch';
 import type { SlotPosition } from '@domain/formations';
 import { getLastName } from '@domain/names';
 import { Avatar, Icon, RatingBadge, Row, Text } from '@ui/shared/components';
+import { t } from '@ui/shared/i18n';
 import { avatarSizes, fixedColors, radius, sizes, spacing } from '@ui/shared/theme';
 import { scoutingSizes } from '@ui/shared/theme/features/scouting';
 
@@ -26,7 +27,7 @@ export function PlayerMarker({
           <Icon name="plus" color="heroText" />
         </View>
         <Text variant="small" color="heroText" isCompact>
-          {slotPosition}
+          {slotPosition && t(`rankings.shortPositions.${slotPosition}`)}
         </Text>
       </View>
     );

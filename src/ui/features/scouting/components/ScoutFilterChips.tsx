@@ -7,7 +7,7 @@ import type { ScoutFilters } from '../hooks/useScoutFilters';
 
 const POSITION_OPTIONS = [
   { value: undefined, label: t('scouting.anyPosition') },
-  ...POSITIONS.map(value => ({ value, label: t(`scouting.positions.${value}`) })),
+  ...POSITIONS.map(value => ({ value, label: t(`rankings.positions.${value}`) })),
 ];
 const RATING_OPTIONS = [
   { value: undefined, label: t('scouting.anyRating') },
@@ -34,6 +34,7 @@ export function ScoutFilterChips({ filters }: { filters: ScoutFilters }): ReactN
       {filters.city ? (
         <Chip
           label={filters.city.name}
+          accessibilityLabel={t('scouting.clearCity', { city: filters.city.name })}
           icon="close"
           isSelected
           onPress={() => updateValues({ city: undefined })}

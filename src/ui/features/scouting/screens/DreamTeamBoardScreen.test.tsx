@@ -1,7 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { invalidateResources } from '@data/queries/queryClient';
 import { createFakeApi } from '@test/api/createFakeApi';
+import { buildPage } from '@test/api/FakeRouter';
+import { createDeferred } from '@test/deferred';
 import { buildPlayerSearchResult } from '@test/factories/playerSearch';
-import { pressButton } from '@test/interactions';
+import { pressButton, selectOption } from '@test/interactions';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
@@ -20,7 +23,7 @@ testQueryStates({
 test('puts a tapped player in the tapped slot', async () => {
   await renderEmptyBoard();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Goalkeeper slot 1, empty' }));
+  await selectOption('Goalkeeper slot 1, empty');
   await pressButton('Add Leah Novak');
 
   expect(
@@ -36,12 +39,53 @@ test('shows the average rating after filling with the best players', async () =>
   expect(await screen.findByText('1 of 11 · average 8.4')).toBeOnTheScreen();
 });
 
+test('keeps a change that is made while the best players load', async () => {
+  const { api } = await renderEmptyBoard();
+  await screen.findByRole('button', { name: 'Add Leah Novak' });
+  const response = createDeferred<void>();
+  api.setHandler('get', '/v1/players', () =>
+    response.promise.then(() => buildPage(api.tables.playerSearchResults)),
+  );
+  await pressButton('Fill with best');
+
+  await pressButton(/^Formation/);
+  await selectOption('4-4-2');
+  response.resolve();
+
+  await screen.findByText('1 of 11 · average 8.4');
+  expect(screen.getByRole('button', { name: 'Formation: 4-4-2' })).toBeOnTheScreen();
+});
+
+test('the return key submits a new name', async () => {
+  await renderEmptyBoard();
+  await pressButton('More options');
+  await pressButton('Rename');
+
+  await userEvent.type(await screen.findByDisplayValue('My dream team'), ' B', {
+    submitEditing: true,
+  });
+
+  expect(screen.getByRole('heading', { name: 'My dream team B' })).toBeOnTheScreen();
+});
+
+test('empties the slot of a player who becomes unavailable after a save', async () => {
+  const { api } = await renderEmptyBoard();
+  await pressButton('Add Leah Novak');
+  await pressButton('Save');
+  await screen.findByText('Dream team saved');
+
+  api.tables.dreamTeams[0]!.slots = [];
+  await act(() => invalidateResources(['dreamTeams']));
+
+  expect(await screen.findByRole('radio', { name: 'Forward slot 9, empty' })).toBeOnTheScreen();
+});
+
 test('keeps the players when the formation changes', async () => {
   await renderEmptyBoard();
   await pressButton('Add Leah Novak');
 
   await pressButton(/^Formation/);
-  await userEvent.press(screen.getByRole('radio', { name: '4-4-2' }));
+  await selectOption('4-4-2');
 
   expect(
     await screen.findByRole('radio', { name: /^Midfielder slot 9, Leah Novak/ }),

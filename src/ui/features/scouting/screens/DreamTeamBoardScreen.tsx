@@ -17,6 +17,7 @@ import {
   showToast,
   SkeletonDetail,
 } from '@ui/shared/components';
+import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useAppNavigation, useGoBack } from '@ui/shared/navigation/useAppNavigation';
@@ -39,36 +40,43 @@ function DreamTeamEditor({ dreamTeam }: { dreamTeam: DreamTeam | undefined }): R
   const saveDreamTeam = useSaveDreamTeam(dreamTeam?.id);
   const deleteDreamTeam = useDeleteDreamTeam();
   const [editedDraft, setEditedDraft] = useState<Draft | null>(null);
-  const [invitedDreamTeam, setInvitedDreamTeam] = useState<DreamTeam | null>(null);
+  const inviteSheet = useDisclosure();
   const savedDraft = buildDraft(dreamTeam);
   const draft = editedDraft ?? savedDraft;
+  const hasPlayers = draft.lineup.some(Boolean);
 
-  const saveDraft = (onSaved: (savedDreamTeam: DreamTeam) => void): void =>
+  const updateDraft = (getChanges: (currentDraft: Draft) => Partial<Draft>): void =>
+    setEditedDraft(previousDraft => {
+      const currentDraft = previousDraft ?? savedDraft;
+      return { ...currentDraft, ...getChanges(currentDraft) };
+    });
+
+  const saveDraft = (onSaved: () => void): void =>
     saveDreamTeam.mutate(buildDreamTeamRequest(draft), {
       onSuccess(savedDreamTeam) {
         navigation.setParams({ dreamTeamId: savedDreamTeam.id });
-        onSaved(savedDreamTeam);
+        // The board follows the server again, unless it was edited during the request.
+        setEditedDraft(currentDraft => (currentDraft === draft ? null : currentDraft));
+        onSaved();
       },
     });
 
   const startInvite = (): void =>
-    draft.lineup.some(Boolean)
-      ? saveDraft(setInvitedDreamTeam)
-      : showToast(t('scouting.board.needsPlayers'), 'error');
+    hasPlayers ? saveDraft(inviteSheet.open) : showToast(t('scouting.board.needsPlayers'), 'error');
 
   return (
     <Screen
       header={
         <Header
           title={draft.name}
-          subtitle={formatDraftSummary(draft)}
+          subtitle={hasPlayers ? formatDraftSummary(draft) : t('scouting.board.hint')}
           isModal
           actions={
             <FilterChip
               title={t('scouting.board.formation')}
               options={FORMATION_OPTIONS}
               value={draft.formation}
-              onChange={formation => setEditedDraft({ ...draft, formation })}
+              onChange={formation => updateDraft(() => ({ formation }))}
             />
           }
         />
@@ -77,7 +85,7 @@ function DreamTeamEditor({ dreamTeam }: { dreamTeam: DreamTeam | undefined }): R
         <Row>
           <BoardMenu
             draft={draft}
-            onRename={name => setEditedDraft({ ...draft, name })}
+            onRename={name => updateDraft(() => ({ name }))}
             onDelete={
               dreamTeam && (() => deleteDreamTeam.mutate(dreamTeam.id, { onSuccess: goBack }))
             }
@@ -101,9 +109,15 @@ function DreamTeamEditor({ dreamTeam }: { dreamTeam: DreamTeam | undefined }): R
       <Board
         draft={draft}
         savedSlots={dreamTeam?.slots ?? []}
-        onChange={lineup => setEditedDraft({ ...draft, lineup })}
+        onChange={getLineup => updateDraft(currentDraft => ({ lineup: getLineup(currentDraft) }))}
       />
-      <InviteLineupSheet dreamTeam={invitedDreamTeam} onClose={() => setInvitedDreamTeam(null)} />
+      {dreamTeam && (
+        <InviteLineupSheet
+          dreamTeam={dreamTeam}
+          isOpen={inviteSheet.isOpen}
+          onClose={inviteSheet.close}
+        />
+      )}
       <DiscardChangesGuard
         hasUnsavedChanges={!isSameDraft(draft, savedDraft) && !deleteDreamTeam.isPending}
       />

@@ -1,42 +1,9 @@
 import type { ReactNode } from 'react';
-import { type DreamTeam, useDreamTeams } from '@data/queries/dreamTeams';
-import { calculateAverageRating } from '@domain/lineup';
-import { joinDetails } from '@domain/names';
-import {
-  Button,
-  EmptyState,
-  Header,
-  ListRow,
-  PagedList,
-  RatingBadge,
-  Screen,
-} from '@ui/shared/components';
+import { useDreamTeams } from '@data/queries/dreamTeams';
+import { Button, EmptyState, Header, PagedList, Screen } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
-
-function DreamTeamRow({
-  dreamTeam: { name, formation, slots },
-  onPress,
-}: {
-  dreamTeam: DreamTeam;
-  onPress(): void;
-}): ReactNode {
-  const rating = calculateAverageRating(slots.map(slot => slot.player));
-  const joinedCount = slots.filter(slot => slot.membershipStatus === 'active').length;
-  return (
-    <ListRow
-      icon="soccer-field"
-      title={name}
-      subtitle={joinDetails(
-        formation,
-        t('scouting.board.filledCount', { count: slots.length }),
-        joinedCount > 0 && t('scouting.board.joinedCount', { count: joinedCount }),
-      )}
-      trailing={rating === null ? undefined : <RatingBadge rating={rating} />}
-      onPress={onPress}
-    />
-  );
-}
+import { DreamTeamCard } from '../components/DreamTeamCard';
 
 export function DreamTeamsScreen({ navigation }: ScreenProps<'DreamTeams'>): ReactNode {
   return (
@@ -52,9 +19,10 @@ export function DreamTeamsScreen({ navigation }: ScreenProps<'DreamTeams'>): Rea
     >
       <PagedList
         query={useDreamTeams()}
+        layout="cards"
         getKey={dreamTeam => dreamTeam.id}
         renderItem={dreamTeam => (
-          <DreamTeamRow
+          <DreamTeamCard
             dreamTeam={dreamTeam}
             onPress={() => navigation.navigate('DreamTeamBoard', { dreamTeamId: dreamTeam.id })}
           />

@@ -8,6 +8,12 @@ export const pitchColors = {
 export const scoutingSizes = {
   markerHeight: 64,
   markerWidth: 84,
+  /** Holds five lines of markers. */
+  fullSizePitchHeight: 350,
+  thumbnailWidth: 92,
+  thumbnailHeight: 112,
   candidateWidth: 96,
   candidateHeight: 100,
+  imageWidth: 360,
+  imageAspectRatio: 2 / 3,
 };
