@@ -2,19 +2,10 @@ import { BOW, buildFixture, buildPlayedFixture, LEYTON, MARSH } from '@test/fact
 import {
   findByes,
   findNextGameDate,
-  formatSignedNumber,
   getOutcome,
   groupByRoundAndDate,
   listWeekDates,
 } from './fixtures';
-
-test.each([
-  [3, '+3'],
-  [0, '0'],
-  [-1, '−1'],
-])('formats %i as %s', (value, expected) => {
-  expect(formatSignedNumber(value)).toBe(expected);
-});
 
 test.each([
   [MARSH.id, 'win'],

@@ -10,9 +10,9 @@ export function formatScore({ homeGoals, awayGoals }: Score): string {
   return `${homeGoals}–${awayGoals}`;
 }
 
-/** Returns "+3", "0" or "−3". */
-export function formatSignedNumber(value: number): string {
-  return value > 0 ? `+${value}` : String(value).replace('-', '−');
+/** Returns "Bow United 2–1 Leyton Lions". */
+export function formatResult(result: Score & Pairing<{ name: string }>): string {
+  return `${result.homeTeam.name} ${formatScore(result)} ${result.awayTeam.name}`;
 }
 
 type Result = Score & { homeTeamId: string };
@@ -27,12 +27,15 @@ export function getTeamScore(
   return teamId === result.homeTeamId ? [homeGoals, awayGoals] : [awayGoals, homeGoals];
 }
 
-export function getOutcome(result: Result, teamId: string): Outcome {
-  const [goalsFor, goalsAgainst] = getTeamScore(result, teamId);
+export function getScoreOutcome(goalsFor: number, goalsAgainst: number): Outcome {
   if (goalsFor === goalsAgainst) {
     return 'draw';
   }
   return goalsFor > goalsAgainst ? 'win' : 'loss';
+}
+
+export function getOutcome(result: Result, teamId: string): Outcome {
+  return getScoreOutcome(...getTeamScore(result, teamId));
 }
 
 export function hasAnyTeam(
@@ -44,6 +47,10 @@ export function hasAnyTeam(
 
 export function isUnplayed({ status }: { status: string }): boolean {
   return status === 'scheduled' || status === 'postponed';
+}
+
+export function hasStarted(fixture: { status: string; startsAt: string }, nowMs: number): boolean {
+  return fixture.status !== 'cancelled' && Date.parse(fixture.startsAt) <= nowMs;
 }
 
 export function getFixtureDate({ startsAt, timezone }: DatedFixture): string {

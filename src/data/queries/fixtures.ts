@@ -107,12 +107,15 @@ export function useMoveRound(
   });
 }
 
-export function useSetRoundStatus(leagueId: string, round: number): Mutation<StatusAction> {
-  const path = { league_id: leagueId, round_number: round };
+export function useSetRoundStatus(
+  leagueId: string,
+): Mutation<{ round: number; action: StatusAction }> {
   return useMutation({
-    mutationFn: action =>
+    mutationFn: ({ round, action }) =>
       unwrapResponse(
-        api.POST(`/v1/leagues/{league_id}/rounds/{round_number}/${action}`, { params: { path } }),
+        api.POST(`/v1/leagues/{league_id}/rounds/{round_number}/${action}`, {
+          params: { path: { league_id: leagueId, round_number: round } },
+        }),
       ),
     meta: { invalidates: LEAGUE_RESOURCES },
   });

@@ -14,7 +14,7 @@ export type FixtureWithScorers = Schemas['FixtureWithScorersResponse'];
 export type FixtureResult = Schemas['FixtureResultRequest'];
 export type Scorer = Schemas['ScorerResponse'];
 
-const RESULT_RESOURCES: Resource[] = [...LEAGUE_RESOURCES, 'ratings'];
+const RESULT_RESOURCES: Resource[] = [...LEAGUE_RESOURCES, 'players', 'activities'];
 
 export function useRoundFixtures(
   leagueId: string,

@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api, unwrapResponse } from '../api/client';
 import type { Schemas } from '../api/types';
 import type { Mutation } from './mutation';
@@ -26,7 +21,6 @@ export function useStandings(
       unwrapResponse(
         api.GET('/v1/leagues/{league_id}/standings', { params: { path, query: { scope } } }),
       ),
-    placeholderData: keepPreviousData,
     enabled: isEnabled,
   });
 }

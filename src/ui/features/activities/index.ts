@@ -1,3 +1,3 @@
 export { FriendActivitySection } from './components/FriendActivitySection';
-export { formatMetricCount, METRIC_ICONS, METRICS } from './metrics';
+export { COUNT_METRICS, formatCounts, formatMetricCount, METRIC_ICONS, METRICS } from './metrics';
 export { activitiesRoutes } from './routes';

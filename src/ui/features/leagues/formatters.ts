@@ -1,8 +1,9 @@
 import type { Fixture } from '@data/queries/fixtures';
 import type { League, LeagueSearchResult } from '@data/queries/leagues';
 import { formatCalendarDate } from '@domain/dates';
-import { formatScore, formatSignedNumber, type Outcome } from '@domain/fixtures';
+import { formatResult, type Outcome } from '@domain/fixtures';
 import { joinDetails } from '@domain/names';
+import { formatSignedInteger } from '@domain/numbers';
 import { t } from '@ui/shared/i18n';
 import { formatZonedDateTime } from '@ui/shared/i18n/formatters';
 import { listAcceptedTeams } from './leagueTeams';
@@ -14,20 +15,15 @@ export function formatLeagueDetails(league: League): string {
   );
 }
 
-export function formatSearchResultDetails({
-  season,
-  teamCount,
-  cityName,
-}: LeagueSearchResult): string {
+export function formatLeagueSummary({ season, teamCount, cityName }: LeagueSearchResult): string {
   return joinDetails(season, t('leagues.teamCount', { count: teamCount }), cityName);
 }
 
 /** Returns "Bow United 2–1 Leyton Lions", or "Bow United v Leyton Lions" before a result. */
 export function formatFixtureTitle(fixture: Fixture): string {
-  const names = { home: fixture.homeTeam.name, away: fixture.awayTeam.name };
   return fixture.status === 'played'
-    ? `${names.home} ${formatScore(fixture)} ${names.away}`
-    : t('leagues.fixture.versus', names);
+    ? formatResult(fixture)
+    : t('leagues.fixture.versus', { home: fixture.homeTeam.name, away: fixture.awayTeam.name });
 }
 
 export function formatFixtureStatus(fixture: Fixture): string {
@@ -62,6 +58,6 @@ export function formatForm(form: readonly Outcome[]): string {
 export function formatPointsAdjustment(points: number): string {
   return t('leagues.table.adjustedPoints', {
     count: Math.abs(points),
-    points: formatSignedNumber(points),
+    points: formatSignedInteger(points),
   });
 }

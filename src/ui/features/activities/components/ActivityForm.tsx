@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useIsOnline } from '@data/offline/connectivity';
 import { type Activity, useDeleteActivity, useSaveActivity } from '@data/queries/activities';
 import { getDeviceCalendarDate } from '@domain/dates';
@@ -18,20 +18,16 @@ import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { useServerTime } from '@ui/shared/hooks/useServerTime';
 import { t } from '@ui/shared/i18n';
 import { useGoBack } from '@ui/shared/navigation/useAppNavigation';
-import { METRIC_ICONS } from '../metrics';
+import { COUNT_METRICS, METRIC_ICONS } from '../metrics';
 import { FixtureField } from './FixtureField';
+import { MinutesField } from './MinutesField';
 
 const MAX_NOTE_LENGTH = 200;
+const MAX_METRIC_COUNT = 99;
 const TYPE_OPTIONS = (['match', 'training'] as const).map(value => ({
   value,
   label: t(`activities.types.${value}`),
 }));
-const STEPPERS = [
-  { name: 'minutes', min: 1, max: 180, step: 5 },
-  { name: 'goals', min: 0, max: 99 },
-  { name: 'assists', min: 0, max: 99 },
-  { name: 'saves', min: 0, max: 99 },
-] as const;
 
 type ActivityValues = Activity & { note: string };
 
@@ -55,7 +51,8 @@ export function ActivityForm({
   const typeField = useFormField(control, 'type');
   const dateField = useFormField(control, 'date');
   const fixtureField = useFormField(control, 'fixture');
-  const isMatch = useWatch({ control, name: 'type' }) === 'match';
+  const minutesField = useFormField(control, 'minutes');
+  const isMatch = typeField.value === 'match';
 
   const submitForm = useFormSubmit(form, async values => {
     const fixture = isMatch ? values.fixture : null;
@@ -76,6 +73,7 @@ export function ActivityForm({
       title={t(isNew ? 'activities.log' : 'activities.edit')}
       form={form}
       onSubmit={submitForm}
+      canSubmitOffline
     >
       <SegmentedControl {...typeField} options={TYPE_OPTIONS} />
       <DateField {...dateField} label={t('activities.form.date')} maxDate={today} />
@@ -92,10 +90,12 @@ export function ActivityForm({
         />
       )}
       <ListGroup>
-        {STEPPERS.map(({ name, ...limits }) => (
+        <MinutesField {...minutesField} />
+        {COUNT_METRICS.map(name => (
           <FormStepperRow
             key={name}
-            {...limits}
+            min={0}
+            max={MAX_METRIC_COUNT}
             control={control}
             name={name}
             icon={METRIC_ICONS[name]}

@@ -8,7 +8,7 @@ import { Badge, IconTile, ListRow } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { formatActivityFixture } from '../formatActivityFixture';
-import { formatMetricCount, METRICS } from '../metrics';
+import { formatCounts } from '../metrics';
 
 function formatDetails(activity: Activity): string {
   const currentYear = formatCalendarDate(getDeviceCalendarDate(getServerTime()), 'year');
@@ -16,10 +16,8 @@ function formatDetails(activity: Activity): string {
     formatCalendarDate(activity.date, activity.date.startsWith(currentYear) ? 'short' : 'full'),
     t('activities.minuteCount', { count: activity.minutes }),
   );
-  const counts = METRICS.filter(metric => metric !== 'minutes' && activity[metric] > 0).map(
-    metric => formatMetricCount(metric, activity[metric]),
-  );
-  return counts.length > 0 ? `${summary}\n${joinDetails(...counts)}` : summary;
+  const counts = formatCounts(activity);
+  return counts ? `${summary}\n${counts}` : summary;
 }
 
 function ActivityRowView({ activity }: { activity: Activity }): ReactNode {

@@ -5,6 +5,7 @@ import { getFirstName, joinDetails } from '@domain/names';
 import { ListGroup, PlayerRow, RatingBadge, Section } from '@ui/shared/components';
 import { useServerTime } from '@ui/shared/hooks/useServerTime';
 import { t } from '@ui/shared/i18n';
+import { COUNT_METRICS } from '../metrics';
 
 function formatHeadline({ player, activity }: FriendActivity): string {
   const name = getFirstName(player.displayName);
@@ -17,7 +18,7 @@ function formatHeadline({ player, activity }: FriendActivity): string {
   if (activity.goals === 3) {
     return t('activities.friends.threeGoals', { name });
   }
-  const metric = (['goals', 'assists', 'saves'] as const).find(key => activity[key] > 0);
+  const metric = COUNT_METRICS.find(key => activity[key] > 0);
   return metric
     ? t(`activities.friends.${metric}`, { name, count: activity[metric] })
     : t('activities.friends.played', { name });

@@ -1,7 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeApi, type FakeApi } from '@test/api/createFakeApi';
 import { ACTIVITY_FIXTURE } from '@test/factories/stats';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, pressButton, selectOption } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
 
 async function renderForm(linkedActivityId: string | null = null): Promise<FakeApi> {
@@ -13,9 +13,7 @@ async function renderForm(linkedActivityId: string | null = null): Promise<FakeA
 
 async function selectFixture(): Promise<void> {
   await pressButton(/^Fixture/);
-  await userEvent.press(
-    await screen.findByRole('radio', { name: 'Marsh Athletic 3–1 Leyton Lions' }),
-  );
+  await selectOption('Marsh Athletic 3–1 Leyton Lions');
 }
 
 async function saveActivity(api: FakeApi): Promise<unknown> {
@@ -42,6 +40,15 @@ test("saves a match on today's date", async () => {
   });
 });
 
+test('saves minutes that are not a multiple of five', async () => {
+  const api = await renderForm();
+
+  await selectOption('45 minutes');
+  await pressButton('Increase Minutes');
+
+  expect(await saveActivity(api)).toMatchObject({ minutes: 46 });
+});
+
 test('takes the date of a linked fixture', async () => {
   const api = await renderForm();
 
@@ -54,7 +61,7 @@ test('saves training without the fixture', async () => {
   const api = await renderForm();
   await selectFixture();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Training' }));
+  await selectOption('Training');
 
   expect(await saveActivity(api)).toMatchObject({ type: 'training', fixtureId: null });
 });

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { TeamSummary } from '@data/api/types';
 import {
@@ -11,7 +12,6 @@ import { FixtureList, formatGroupTitle, MatchupRow, TimezoneNote } from '@ui/fea
 import {
   Button,
   ConfirmSheet,
-  DiscardChangesGuard,
   Header,
   Row,
   Screen,
@@ -57,6 +57,8 @@ export function FixturePreview({
   const goBack = useGoBack();
   const replaceSheet = useDisclosure();
   const generateFixtures = useGenerateFixtures(league.id);
+  // Android's back button returns to the options, as the header's does.
+  usePreventRemove(generateFixtures.isIdle || generateFixtures.isError, () => onBack());
 
   const teams = new Map(league.entries.map(entry => [entry.teamId, entry.team]));
   const previewFixtures = plan.flatMap((fixture): PreviewFixture[] => {
@@ -123,9 +125,6 @@ export function FixturePreview({
         onConfirm={publishFixtures}
         isOpen={replaceSheet.isOpen}
         onClose={replaceSheet.close}
-      />
-      <DiscardChangesGuard
-        hasUnsavedChanges={generateFixtures.isIdle || generateFixtures.isError}
       />
     </Screen>
   );

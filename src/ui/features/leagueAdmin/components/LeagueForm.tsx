@@ -64,12 +64,16 @@ export function LeagueForm({
         label={t('leagueAdmin.form.name')}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('season')}
       />
       <FormTextField
         control={control}
         name="season"
         label={t('leagueAdmin.form.season')}
         maxLength={MAX_SEASON_LENGTH}
+        enterKeyHint="done"
       />
       <CityField {...cityField} />
       <ListGroup>

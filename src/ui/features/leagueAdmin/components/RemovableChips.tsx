@@ -30,7 +30,7 @@ export function RemovableChips<Value>({
           <Chip
             label={getLabel(value)}
             accessibilityLabel={t('leagueAdmin.generate.removeValue', { value: getLabel(value) })}
-            icon="close-circle"
+            icon="close"
             onPress={() => onChange(values.filter((_, otherIndex) => otherIndex !== index))}
           />
         </View>

@@ -10,6 +10,7 @@ import {
   Chip,
   Column,
   Crest,
+  Divider,
   ListGroup,
   ListRow,
   Row,
@@ -160,6 +161,7 @@ export function ResultCard(props: ResultCardProps): ReactNode {
         value={draft.home}
         onChange={home => onChange({ ...draft, home })}
       />
+      <Divider />
       <SideEditor
         leagueId={leagueId}
         team={fixture.awayTeam}

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import type { PlayerSummary } from '@data/api/types';
 import { useScorerCandidates } from '@data/queries/results';
 import { useTopScorers } from '@data/queries/standings';
 import {
@@ -30,7 +31,12 @@ function normalizeName(name: string): string {
   return name
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/\s+/g, ' ')
     .toLowerCase();
+}
+
+function buildMemberScorer(player: PlayerSummary): GoalScorer {
+  return { userId: player.id, name: player.displayName };
 }
 
 /** Chooses a team member, a name that was typed before, or a new name. It fills a full-height sheet. */
@@ -54,6 +60,17 @@ export function ScorerPicker({
   ];
   const knownNames = [...new Set(namedScorers.map(scorer => scorer.name))].filter(matchesText);
   const players = playersQuery.data?.filter(player => matchesText(player.displayName)) ?? [];
+  const exactMatch = [
+    ...players.map(buildMemberScorer),
+    ...knownNames.map(name => ({ userId: null, name })),
+  ].find(({ name }) => normalizeName(name) === normalizeName(typedName));
+  const submitText = (): void => {
+    if (exactMatch) {
+      onSelect(exactMatch);
+    } else if (typedName !== '' && playersQuery.data && players.length + knownNames.length === 0) {
+      selectName(typedName);
+    }
+  };
 
   return (
     <>
@@ -65,6 +82,8 @@ export function ScorerPicker({
           maxLength={MAX_NAME_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}
+          enterKeyHint="done"
+          onSubmitEditing={submitText}
         />
       </Toolbar>
       <QueryView query={playersQuery}>
@@ -79,7 +98,7 @@ export function ScorerPicker({
                     key={player.id}
                     player={player}
                     trailing={false}
-                    onPress={() => onSelect({ userId: player.id, name: player.displayName })}
+                    onPress={() => onSelect(buildMemberScorer(player))}
                   />
                 ))}
                 {knownNames.map(name => (
@@ -91,7 +110,7 @@ export function ScorerPicker({
                     onPress={() => selectName(name)}
                   />
                 ))}
-                {typedName !== '' && (
+                {typedName !== '' && !exactMatch && (
                   <ListRow
                     icon="plus"
                     title={t('leagueAdmin.results.useName', { name: typedName })}

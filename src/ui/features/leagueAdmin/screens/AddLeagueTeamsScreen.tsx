@@ -43,7 +43,8 @@ function TeamSearch({ league }: { league: League }): ReactNode {
             team: team.name,
           }),
         );
-        search.setText('');
+        // The next name may have been typed during the request.
+        search.setText(text => (text === search.text ? '' : text));
       },
     });
   };

@@ -125,6 +125,7 @@ function AdjustmentForm({ league }: { league: League }): ReactNode {
         label={t('leagueAdmin.points.reason')}
         hint={t('leagueAdmin.points.reasonHint')}
         maxLength={MAX_REASON_LENGTH}
+        enterKeyHint="done"
       />
       {adjustments.length > 0 && (
         <Section title={t('leagueAdmin.points.existing')} isMinor>

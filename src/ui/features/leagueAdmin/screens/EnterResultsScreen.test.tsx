@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import type { FixtureDetail } from '@data/queries/fixtures';
+import { invalidateResources } from '@data/queries/queryClient';
 import type { FakeApi } from '@test/api/createFakeApi';
 import {
   buildFixture,
@@ -8,7 +9,8 @@ import {
   LEYTON,
   MARSH,
 } from '@test/factories/leagues';
-import { createLeagueApi, pressButton } from '@test/leagueScreens';
+import { pressButton } from '@test/interactions';
+import { createLeagueApi } from '@test/leagueApi';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
@@ -62,6 +64,20 @@ test('saves a typed name as scorer', async () => {
   });
 });
 
+test("the return key takes a member's typed name as that member", async () => {
+  const { api } = await renderRound(buildPlayedFixture());
+
+  await pressButton('Add a scorer for Bow United');
+  await screen.findByText('Leah Novak');
+  await userEvent.type(screen.getByLabelText('Search or type a name'), 'leah  novák ', {
+    submitEditing: true,
+  });
+
+  expect(await saveResult(api)).toMatchObject({
+    results: [{ scorers: [{ teamId: 'team-2', userId: 'user-2' }] }],
+  });
+});
+
 test('lowering a score drops the surplus scorer', async () => {
   const { api } = await renderRound(
     buildPlayedFixture({ scorers: [{ teamId: MARSH.id, player: null, name: 'Hale', goals: 2 }] }),
@@ -86,4 +102,29 @@ test('explains why a future fixture takes no score', async () => {
   await renderRound(buildFixture());
 
   expect(await screen.findByText(/^Not kicked off/)).toBeOnTheScreen();
+});
+
+test('does not save an unchanged walkover as a played result', async () => {
+  await renderScreen(`${SCREEN_PATH}?fixtureId=fixture-1`, {
+    api: createLeagueApi({ isAdmin: true }, [buildPlayedFixture({ isWalkover: true })]),
+  });
+
+  await pressButton('Save result');
+
+  expect(await screen.findByText('Enter or change a score first.')).toBeOnTheScreen();
+});
+
+test('omits a fixture that is cancelled while its score is being entered', async () => {
+  const fixture = buildStartedFixture();
+  const { api } = await renderRound(
+    fixture,
+    buildStartedFixture({ id: 'fixture-2', homeTeam: LEYTON }),
+  );
+  await pressButton('Increase Marsh Athletic goals');
+  await pressButton('Increase Leyton Lions goals');
+
+  Object.assign(fixture, { status: 'cancelled', acceptsResult: false });
+  await act(() => invalidateResources(['fixtures']));
+
+  expect(await saveResult(api)).toMatchObject({ results: [{ fixtureId: 'fixture-2' }] });
 });

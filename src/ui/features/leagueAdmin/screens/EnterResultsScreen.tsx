@@ -27,8 +27,11 @@ function ResultsForm({ leagueId, fixtures, isRound, ...screen }: ResultsFormProp
   const form = useForm<ResultValues>({ defaultValues: { draftsByFixtureId: {} } });
   const field = useFormField(form.control, 'draftsByFixtureId');
 
+  // On its own, a fixture without a result is saved even if it is left at 0–0.
+  const hasNewResult = ({ id, status }: FixtureWithScorers): boolean =>
+    id in field.value || (!isRound && status !== 'played');
   const results = fixtures
-    .filter(fixture => !isRound || fixture.id in field.value)
+    .filter(fixture => fixture.acceptsResult && hasNewResult(fixture))
     .map(fixture =>
       buildResultRequest(fixture, field.value[fixture.id] ?? buildResultDraft(fixture)),
     );
@@ -52,7 +55,7 @@ function ResultsForm({ leagueId, fixtures, isRound, ...screen }: ResultsFormProp
     <FormScreen
       {...screen}
       form={form}
-      submitLabel={t('leagueAdmin.results.save', { count: results.length })}
+      submitLabel={t('leagueAdmin.results.save', { count: isRound ? results.length : 1 })}
       onSubmit={submitForm}
     >
       {fixtures.map(fixture => (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useCloseLeague } from '@data/queries/leagues';
+import { type League, useCloseLeague } from '@data/queries/leagues';
+import { hasStarted } from '@domain/fixtures';
 import { formatLeagueDetails, hasEnoughTeams } from '@ui/features/leagues';
 import {
   ActionSheet,
@@ -20,6 +21,10 @@ import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useAppNavigation, useGoBack } from '@ui/shared/navigation/useAppNavigation';
 import { AdminSeasonLoader, type Season } from '../components/AdminLoaders';
+
+function getMissingTeamsReason(league: League): string | false {
+  return !hasEnoughTeams(league) && t('leagueAdmin.manage.needsTeams');
+}
 
 /** A row that shows disabledReason in place of its action. */
 function ActionRow({
@@ -42,10 +47,10 @@ function EnterResultsRow({ league, fixtures }: Season): ReactNode {
   const navigation = useAppNavigation();
   const roundSheet = useDisclosure();
   const nowMs = useServerTime();
-  const startedFixtures = fixtures.filter(
-    fixture => fixture.status !== 'cancelled' && Date.parse(fixture.startsAt) <= nowMs,
+  const startedFixtures = fixtures.filter(fixture => hasStarted(fixture, nowMs));
+  const rounds = [...new Set(startedFixtures.map(fixture => fixture.round))].sort(
+    (first, second) => second - first,
   );
-  const rounds = [...new Set(startedFixtures.map(fixture => fixture.round))].sort((a, b) => b - a);
 
   const buildRoundAction = (round: number): SheetAction => {
     const roundFixtures = startedFixtures.filter(fixture => fixture.round === round);
@@ -84,7 +89,7 @@ function EnterResultsRow({ league, fixtures }: Season): ReactNode {
 function FixtureActions({ league, fixtures }: Season): ReactNode {
   const navigation = useAppNavigation();
   const params = { leagueId: league.id };
-  const missingTeamsReason = !hasEnoughTeams(league) && t('leagueAdmin.manage.needsTeams');
+  const missingTeamsReason = getMissingTeamsReason(league);
   const hasResult = fixtures.some(fixture => fixture.status === 'played');
   return (
     <ListGroup>
@@ -113,7 +118,7 @@ export function ManageLeagueScreen({
 }: ScreenProps<'ManageLeague'>): ReactNode {
   const goBack = useGoBack();
   const closeLeague = useCloseLeague(params.leagueId);
-  const closeAndLeave = (): void =>
+  const submitClosure = (): void =>
     closeLeague.mutate(undefined, {
       onSuccess() {
         showToast(t('leagueAdmin.manage.closed'));
@@ -137,10 +142,11 @@ export function ManageLeagueScreen({
                   subtitle={formatLeagueDetails(league)}
                   onPress={() => navigation.navigate('LeagueTeams', params)}
                 />
-                <ListRow
+                <ActionRow
                   icon="plus-minus-variant"
                   title={t('leagueAdmin.points.title')}
                   subtitle={t('leagueAdmin.manage.adjustHint')}
+                  disabledReason={getMissingTeamsReason(league)}
                   onPress={() => navigation.navigate('AdjustPoints', params)}
                 />
                 <ListRow
@@ -162,7 +168,7 @@ export function ManageLeagueScreen({
                 label={t('leagueAdmin.manage.close')}
                 title={t('leagueAdmin.manage.closeTitle', { league: league.name })}
                 message={t('leagueAdmin.manage.closeMessage')}
-                onConfirm={closeAndLeave}
+                onConfirm={submitClosure}
               />
             </ListGroup>
           </ScrollContent>

@@ -33,7 +33,9 @@ function RenameForm({ league, teamId }: { league: League; teamId: string }): Rea
         label={t('teams.form.name')}
         maxLength={MAX_TEAM_NAME_LENGTH}
         autoCapitalize="words"
+        autoCorrect={false}
         autoFocus
+        enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
     </FormScreen>

@@ -1,7 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import type { FakeApi } from '@test/api/createFakeApi';
 import { buildFixture } from '@test/factories/leagues';
-import { createLeagueApi, pressButton, selectOption } from '@test/leagueScreens';
+import { pressButton, selectOption } from '@test/interactions';
+import { createLeagueApi } from '@test/leagueApi';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
@@ -54,6 +56,18 @@ test('asks before replacing fixtures', async () => {
   expect(api.listRequestBodies('post', '/v1/leagues/{league_id}/fixtures/generate')).toEqual([]);
 });
 
+test("Android's back button returns from the preview to the options", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderScreen('leagues/league-1/generate', { api: createAdminApi() });
+  await selectOption('Home and away');
+  await pressButton('Preview fixtures');
+  await screen.findByRole('button', { name: 'Publish fixtures' });
+
+  await act(() => addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(await screen.findByRole('radio', { name: 'Home and away' })).toBeChecked();
+});
+
 test('a new fixture needs both teams', async () => {
   await renderScreen('leagues/league-1/new-fixture', { api: createAdminApi() });
 
@@ -96,4 +110,19 @@ test('moves a round to the chosen date', async () => {
   expect(
     api.listRequestBodies('post', '/v1/leagues/{league_id}/rounds/{round_number}/move'),
   ).toEqual([{ date: '2027-01-24', allowOverlap: false }]);
+});
+
+test("starts moving a round from its date in the venue's time zone", async () => {
+  const fixture = buildFixture({
+    startsAt: '2027-01-11T01:00:00Z',
+    timezone: 'America/Montevideo',
+  });
+
+  await renderScreen('leagues/league-1/rounds/2/move', {
+    api: createLeagueApi({ isAdmin: true }, [fixture]),
+  });
+
+  expect(await screen.findByRole('button', { name: /^New date/ })).toHaveAccessibleName(
+    'New date: Sunday 10 January',
+  );
 });

@@ -1,7 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPlayedFixture } from '@test/factories/leagues';
 import { buildPlayerSummary } from '@test/factories/users';
-import { confirmAction, createLeagueApi, pressButton, selectOption } from '@test/leagueScreens';
+import { confirmAction, pressButton, selectOption } from '@test/interactions';
+import { createLeagueApi } from '@test/leagueApi';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
@@ -45,6 +46,15 @@ test('explains why fixtures cannot be generated after a result', async () => {
   });
 
   expect(await screen.findByText('Locked, because results are in')).toBeOnTheScreen();
+});
+
+test('does not offer to adjust points in a league without teams', async () => {
+  await renderScreen('leagues/league-1/manage', {
+    api: createLeagueApi({ isAdmin: true, entries: [] }),
+  });
+
+  await screen.findByText('Adjust points');
+  expect(screen.queryByRole('button', { name: /^Adjust points/ })).not.toBeOnTheScreen();
 });
 
 test('sends a deduction as negative points', async () => {

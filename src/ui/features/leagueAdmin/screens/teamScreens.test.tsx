@@ -1,6 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import type { LeagueEntry } from '@data/queries/leagueEntries';
+import { createDeferred } from '@test/deferred';
 import { BOW, buildLeagueEntry } from '@test/factories/leagues';
-import { confirmAction, createLeagueApi, pressButton } from '@test/leagueScreens';
+import { confirmAction, fillField, pressButton } from '@test/interactions';
+import { createLeagueApi } from '@test/leagueApi';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
@@ -26,6 +29,21 @@ test('invites a registered team', async () => {
       { teamId: 'team-2' },
     ]),
   );
+});
+
+test('keeps the next name that is typed while a team is being added', async () => {
+  const api = createLeagueApi({ isAdmin: true, entries: [] });
+  const response = createDeferred<LeagueEntry>();
+  api.setHandler('post', '/v1/leagues/{league_id}/teams', () => response.promise);
+  await renderScreen('leagues/league-1/add-teams', { api });
+  await fillField('Team name', 'Bow United');
+  await pressButton(/^Add “Bow United”/);
+
+  await fillField('Team name', 'Leyton');
+  response.resolve(buildLeagueEntry(BOW));
+
+  await screen.findByText('Bow United added');
+  expect(screen.getByLabelText('Team name')).toHaveDisplayValue('Leyton');
 });
 
 test.each([

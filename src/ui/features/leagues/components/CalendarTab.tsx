@@ -65,7 +65,7 @@ function Calendar({ league, fixtures, onRefresh }: CalendarProps): ReactNode {
               today={today}
               gameDates={gameDates}
             />
-            <Row gap="xs" justify="space-between" wrap>
+            <Row gap="xs" justify={ownTeamIds.length > 0 ? 'space-between' : 'flex-end'} wrap>
               {ownTeamIds.length > 0 && (
                 <Row>
                   <Chip

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TeamSummary } from '@data/api/types';
 import type { Fixture, FixtureDetail } from '@data/queries/fixtures';
 import { useStandings } from '@data/queries/standings';
@@ -7,15 +7,16 @@ import { getOutcome, getTeamScore, hasAnyTeam } from '@domain/fixtures';
 import { Column, Crest, ListGroup, Pressable, Row, Section, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { spacing } from '@ui/shared/theme';
+import { fixedColors, radius, spacing } from '@ui/shared/theme';
 import { formatFixtureTitle } from '../formatters';
 import { DatedFixtures } from './DatedFixtures';
-import { OutcomeBadge } from './FormBadges';
 import { StandingsTable } from './StandingsTable';
 
 function FormResult({ result, teamId }: { result: Fixture; teamId: string }): ReactNode {
   const navigation = useAppNavigation();
   const outcome = getOutcome(result, teamId);
+  // A word joiner keeps the score on one line when large text wraps it below the letter.
+  const score = getTeamScore(result, teamId).join('–\u2060');
   return (
     <Pressable
       role="button"
@@ -23,13 +24,12 @@ function FormResult({ result, teamId }: { result: Fixture; teamId: string }): Re
       onPress={() => navigation.push('FixtureDetail', { fixtureId: result.id })}
       style={styles.result}
     >
-      <Row gap="none">
-        <OutcomeBadge outcome={outcome} />
-        <Crest team={result.homeTeamId === teamId ? result.awayTeam : result.homeTeam} size="xs" />
-      </Row>
-      <Text variant="captionStrong" isTabular isCompact>
-        {getTeamScore(result, teamId).join('–')}
-      </Text>
+      <View style={[styles.score, { backgroundColor: fixedColors[outcome] }]}>
+        <Text variant="badge" color="heroText" align="center" isCompact numberOfLines={2}>
+          {`${t(`leagues.outcomeLetters.${outcome}`)} ${score}`}
+        </Text>
+      </View>
+      <Crest team={result.homeTeamId === teamId ? result.awayTeam : result.homeTeam} size="xs" />
     </Pressable>
   );
 }
@@ -83,5 +83,12 @@ export function FixtureComparison({ fixture }: { fixture: FixtureDetail }): Reac
 
 const styles = StyleSheet.create({
   form: { padding: spacing.md },
-  result: { width: '20%', alignItems: 'center', gap: spacing.xs },
+  result: { width: '20%', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xxs },
+  score: {
+    alignSelf: 'stretch',
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radius.badge,
+  },
 });

@@ -2,34 +2,19 @@ import type { ReactNode } from 'react';
 import type { TeamSummary } from '@data/api/types';
 import { type FixtureDetail, useDeleteFixture, useSetFixtureStatus } from '@data/queries/fixtures';
 import { useAwardWalkover, useClearResult } from '@data/queries/results';
-import { isUnplayed } from '@domain/fixtures';
-import { ActionSheet, Button, MenuButton, type SheetAction } from '@ui/shared/components';
+import { formatScore, isUnplayed } from '@domain/fixtures';
+import { ActionSheet, MenuButton, type SheetAction } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
-import { useAppNavigation, useGoBack } from '@ui/shared/navigation/useAppNavigation';
-
-function useResultAction(fixture: FixtureDetail): SheetAction {
-  const navigation = useAppNavigation();
-  const { id: fixtureId, leagueId, round, status } = fixture;
-  return {
-    label: t(status === 'played' ? 'leagueAdmin.results.correct' : 'leagueAdmin.results.enter'),
-    icon: 'scoreboard-outline',
-    onPress: () =>
-      navigation.navigate('EnterResults', { leagueId, round: String(round), fixtureId }),
-  };
-}
-
-export function EnterResultButton({ fixture }: { fixture: FixtureDetail }): ReactNode {
-  return <Button {...useResultAction(fixture)} />;
-}
+import { useGoBack } from '@ui/shared/navigation/useAppNavigation';
+import { useFixtureActions } from '../hooks/useFixtureActions';
 
 /** An admin's actions on one fixture. */
 export function FixtureMenu({ fixture }: { fixture: FixtureDetail }): ReactNode {
-  const { id: fixtureId, leagueId, status } = fixture;
-  const navigation = useAppNavigation();
+  const { id: fixtureId, status } = fixture;
   const goBack = useGoBack();
   const walkoverSheet = useDisclosure();
-  const resultAction = useResultAction(fixture);
+  const { resultAction, moveAction } = useFixtureActions(fixture);
   const setFixtureStatus = useSetFixtureStatus(fixtureId);
   const clearResult = useClearResult(fixtureId);
   const awardWalkover = useAwardWalkover(fixtureId);
@@ -39,6 +24,14 @@ export function FixtureMenu({ fixture }: { fixture: FixtureDetail }): ReactNode 
     label: t('leagueAdmin.fixture.walkoverTo', { team: team.name }),
     description: t('leagueAdmin.fixture.walkoverHint'),
     icon: 'flag-checkered',
+    isDestructive: status === 'played',
+    confirmation:
+      status === 'played'
+        ? {
+            title: t('leagueAdmin.fixture.replaceTitle', { score: formatScore(fixture) }),
+            message: t('leagueAdmin.fixture.replaceMessage'),
+          }
+        : undefined,
     onPress: () => awardWalkover.mutate(team.id),
   });
 
@@ -48,15 +41,7 @@ export function FixtureMenu({ fixture }: { fixture: FixtureDetail }): ReactNode 
         title={t('leagueAdmin.fixture.menuTitle')}
         actions={[
           fixture.acceptsResult && resultAction,
-          status !== 'played' && {
-            label: t(
-              status === 'scheduled'
-                ? 'leagueAdmin.fixture.move'
-                : 'leagueAdmin.fixture.reschedule',
-            ),
-            icon: 'calendar-arrow-right',
-            onPress: () => navigation.navigate('MoveFixture', { leagueId, fixtureId }),
-          },
+          status !== 'played' && moveAction,
           status === 'scheduled' && {
             label: t('leagueAdmin.fixture.postpone'),
             icon: 'weather-pouring',

@@ -7,7 +7,7 @@ import { fixedColors, radius, spacing } from '@ui/shared/theme';
 import { leagueSizes } from '@ui/shared/theme/features/leagues';
 import { formatForm } from '../formatters';
 
-export function OutcomeBadge({ outcome }: { outcome: Outcome }): ReactNode {
+function OutcomeBadge({ outcome }: { outcome: Outcome }): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: fixedColors[outcome] }]}>
       <Text variant="small" color="heroText" isCompact>

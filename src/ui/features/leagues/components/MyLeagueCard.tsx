@@ -21,7 +21,7 @@ import {
   formatFixtureStatus,
   formatFixtureTitle,
   formatPosition,
-  formatSearchResultDetails,
+  formatLeagueSummary,
 } from '../formatters';
 import { getStandingTeam } from '../leagueTeams';
 import { FormBadges } from './FormBadges';
@@ -83,18 +83,20 @@ export function MyLeagueCard({ league }: { league: MyLeague }): ReactNode {
         onPress={() => navigation.navigate('LeagueDetail', params)}
       >
         <HeroCard gap="lg" style={styles.hero}>
-          <Row>
-            <Column gap="xxs" flex>
-              <Text variant="title" color="heroText" numberOfLines={2}>
+          <Column gap="xxs">
+            <Row>
+              <Text variant="title" color="heroText" flex>
                 {league.name}
               </Text>
+              <Icon name="chevron-right" color="heroText" />
+            </Row>
+            <Row gap="xs" justify="space-between" wrap>
               <Text variant="caption" color="heroSecondaryText">
-                {formatSearchResultDetails(league)}
+                {formatLeagueSummary(league)}
               </Text>
-            </Column>
-            {league.isAdmin && <Badge label={t('leagues.admin')} tone="hero" />}
-            <Icon name="chevron-right" color="heroText" />
-          </Row>
+              {league.isAdmin && <Badge label={t('leagues.admin')} tone="hero" />}
+            </Row>
+          </Column>
           {league.standings.map(standing => (
             <OwnStanding key={standing.teamId} standing={standing} />
           ))}

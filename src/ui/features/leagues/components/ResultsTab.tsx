@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type Fixture, useLeagueFixtures } from '@data/queries/fixtures';
 import type { League } from '@data/queries/leagues';
-import { groupByRoundAndDate, hasAnyTeam } from '@domain/fixtures';
+import { groupByRoundAndDate, hasAnyTeam, hasStarted } from '@domain/fixtures';
 import { Banner, EmptyState, QueryView, SegmentedControl, Toolbar } from '@ui/shared/components';
 import { useServerTime } from '@ui/shared/hooks/useServerTime';
 import { t } from '@ui/shared/i18n';
@@ -23,7 +23,7 @@ function MissingResultsBanner({ fixtures }: { fixtures: Fixture[] }): ReactNode 
   const navigation = useAppNavigation();
   const nowMs = useServerTime();
   const overdueFixtures = fixtures.filter(
-    fixture => fixture.status === 'scheduled' && Date.parse(fixture.startsAt) <= nowMs,
+    fixture => fixture.status === 'scheduled' && hasStarted(fixture, nowMs),
   );
   if (!overdueFixtures[0]) {
     return null;

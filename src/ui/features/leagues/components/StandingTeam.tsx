@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Standing } from '@data/queries/standings';
-import { formatSignedNumber } from '@domain/fixtures';
+import { formatSignedInteger } from '@domain/numbers';
 import { Crest, Icon, Pressable, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -16,7 +16,7 @@ function formatRowLabel(standing: Standing): string {
   const parts = [
     t('leagues.table.rowLabel', {
       ...values,
-      goalDifference: formatSignedNumber(values.goalDifference),
+      goalDifference: formatSignedInteger(values.goalDifference),
     }),
     t('leagues.table.recordLabel', values),
     positionChange !== 0 &&
@@ -37,7 +37,7 @@ function StandingTeamView({
 }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowScreen(isSmall ? leagueSizes.fullTableScreen : undefined);
   const { position, positionChange } = standing;
   return (
     <Pressable
@@ -50,7 +50,7 @@ function StandingTeamView({
       <Text variant="bodyBold" align="center" isTabular isCompact style={styles.position}>
         {position}
       </Text>
-      <Crest team={getStandingTeam(standing)} size="xs" />
+      {!(isSmall && isNarrow) && <Crest team={getStandingTeam(standing)} size="xs" />}
       <Text
         variant={isSmall || isNarrow ? 'captionStrong' : 'bodyStrong'}
         color={standing.isWithdrawn ? 'secondaryText' : 'text'}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 import type { Standing } from '@data/queries/standings';
-import { formatSignedNumber } from '@domain/fixtures';
+import { formatSignedInteger } from '@domain/numbers';
 import { Card, Column, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
@@ -87,7 +87,7 @@ function TableColumn({
 
 function formatStat(standing: Standing, stat: Stat): string {
   const value = standing[stat];
-  const text = stat === 'goalDifference' || value < 0 ? formatSignedNumber(value) : String(value);
+  const text = stat === 'goalDifference' || value < 0 ? formatSignedInteger(value) : String(value);
   return stat === 'points' && standing.pointsAdjustment !== 0 ? `${text}*` : text;
 }
 
@@ -103,10 +103,7 @@ function StatColumn({
     <TableColumn
       {...rows}
       header={<ColumnTitle name={stat} />}
-      style={[
-        { minWidth: STAT_WIDTHS[stat] + (isSmall || isPoints ? 0 : spacing.sm) },
-        isSmall && styles.grow,
-      ]}
+      style={{ minWidth: STAT_WIDTHS[stat] + (isSmall || isPoints ? 0 : spacing.sm) }}
       renderCell={standing => (
         <Text
           variant={isPoints ? 'bodyBold' : variant}
@@ -130,7 +127,7 @@ export function StandingsTable({ view, ...rows }: TableRows & { view: TableView 
       <TableColumn
         {...rows}
         isAccessible
-        style={view === 'full' ? styles.fixedTeamColumn : styles.flexibleColumn}
+        style={view === 'full' ? styles.narrowTeamColumn : styles.flexibleColumn}
         header={
           <Row gap="xs" style={styles.value}>
             <ColumnTitle name="position" style={styles.position} />
@@ -146,12 +143,7 @@ export function StandingsTable({ view, ...rows }: TableRows & { view: TableView 
         </>
       )}
       {view === 'full' && (
-        <ScrollView
-          horizontal
-          persistentScrollbar
-          style={[styles.flexibleColumn, styles.scrollingColumns]}
-          contentContainerStyle={styles.grow}
-        >
+        <ScrollView horizontal persistentScrollbar style={styles.scrollingColumns}>
           {FULL_STATS.map(stat => (
             <StatColumn key={stat} {...rows} stat={stat} isSmall />
           ))}
@@ -181,13 +173,13 @@ export function StandingsTable({ view, ...rows }: TableRows & { view: TableView 
 const useStyles = createThemedStyles(colors => ({
   table: { flexDirection: 'row' },
   flexibleColumn: { flex: 1 },
-  fixedTeamColumn: { width: leagueSizes.teamColumn },
+  narrowTeamColumn: { width: leagueSizes.teamColumn, flexGrow: 1 },
   scrollingColumns: {
+    flexGrow: 0,
     borderLeftWidth: sizes.border,
     borderRightWidth: sizes.border,
     borderColor: colors.border,
   },
-  grow: { flexGrow: 1 },
   headerCell: { height: leagueSizes.tableHeaderRow },
   cell: { height: leagueSizes.tableRow, borderTopWidth: sizes.border, borderColor: colors.border },
   highlighted: { backgroundColor: colors.accentTint },

@@ -1,13 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import type { League } from '@data/queries/leagues';
-import { type Standings, type StandingsScope, useStandings } from '@data/queries/standings';
-import { joinDetails } from '@domain/names';
+import { type StandingsScope, useStandings } from '@data/queries/standings';
 import {
   Button,
   Column,
   EmptyState,
   FilterChip,
-  HeroCard,
   QueryView,
   Row,
   ScrollContent,
@@ -19,72 +17,16 @@ import {
 } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
-import { createThemedStyles, spacing } from '@ui/shared/theme';
-import { formatPointsAdjustment } from '../formatters';
 import { useSetupActions } from '../hooks/useSetupActions';
 import { listOwnTeamIds } from '../leagueTeams';
 import { StandingsTable, type TableView } from './StandingsTable';
+import { TableImage } from './TableImage';
+import { TableNotes } from './TableNotes';
 
 const VIEWS: TableView[] = ['short', 'full', 'form'];
 const VIEW_OPTIONS = VIEWS.map(value => ({ value, label: t(`leagues.table.views.${value}`) }));
 const SCOPES: StandingsScope[] = ['overall', 'home', 'away'];
 const SCOPE_OPTIONS = SCOPES.map(value => ({ value, label: t(`leagues.table.scopes.${value}`) }));
-
-function listNotes({ items, adjustments }: Standings, scope: StandingsScope): string[] {
-  const adjustmentNotes = adjustments.map(({ teamId, points, reason }) =>
-    t('leagues.table.adjustment', {
-      team: items.find(standing => standing.teamId === teamId)?.teamName ?? '',
-      points: formatPointsAdjustment(points),
-      reason,
-    }),
-  );
-  const withdrawalNotes = items
-    .filter(standing => standing.isWithdrawn)
-    .map(standing => t('leagues.table.withdrawn', { team: standing.teamName }));
-  return scope === 'overall' ? [...adjustmentNotes, ...withdrawalNotes] : withdrawalNotes;
-}
-
-function Notes({ notes }: { notes: string[] }): ReactNode {
-  return notes.map((note, index) => (
-    <Text key={index} variant="caption" color="secondaryText">
-      {note}
-    </Text>
-  ));
-}
-
-type TableImageProps = {
-  league: League;
-  standings: Standings;
-  view: TableView;
-  scope: StandingsScope;
-};
-
-function TableImage({ league, standings, view, scope }: TableImageProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <Column gap="sm" style={styles.image}>
-      <HeroCard gap="xs">
-        <Text variant="overline" color="heroSecondaryText">
-          {joinDetails(
-            t('common.appName'),
-            league.season,
-            scope !== 'overall' && t(`leagues.table.scopes.${scope}`),
-          )}
-        </Text>
-        <Text variant="title" color="heroText">
-          {league.name}
-        </Text>
-      </HeroCard>
-      {/* The full view scrolls sideways, which an image cannot. */}
-      <StandingsTable
-        standings={standings.items}
-        highlightedTeamIds={listOwnTeamIds(league)}
-        view={view === 'full' ? 'short' : view}
-      />
-      <Notes notes={listNotes(standings, scope)} />
-    </Column>
-  );
-}
 
 export function TableTab({ league }: { league: League }): ReactNode {
   const [view, setView] = useState<TableView>('short');
@@ -129,12 +71,10 @@ export function TableTab({ league }: { league: League }): ReactNode {
               highlightedTeamIds={listOwnTeamIds(league)}
               view={view}
             />
-            <Notes
-              notes={[
-                ...listNotes(standings, scope),
-                t('leagues.table.rules', { pointsWin, pointsDraw }),
-              ]}
-            />
+            <TableNotes standings={standings} scope={scope} />
+            <Text variant="caption" color="secondaryText">
+              {t('leagues.table.rules', { pointsWin, pointsDraw })}
+            </Text>
             <Button
               label={t('leagues.table.share')}
               icon="share-variant"
@@ -155,7 +95,3 @@ export function TableTab({ league }: { league: League }): ReactNode {
     </>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  image: { padding: spacing.sm, backgroundColor: colors.background, pointerEvents: 'none' },
-}));

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { FixtureDetail } from '@data/queries/fixtures';
 import { buildFixture, buildPlayedFixture, MARSH } from '@test/factories/leagues';
-import { createLeagueApi, pressButton } from '@test/leagueScreens';
+import { pressButton } from '@test/interactions';
+import { createLeagueApi } from '@test/leagueApi';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
@@ -55,4 +56,14 @@ test('an admin awards a walkover', async () => {
       { winnerTeamId: 'team-2' },
     ]),
   );
+});
+
+test('asks before a walkover replaces a result', async () => {
+  await renderFixture(buildPlayedFixture({ isAdmin: true }));
+
+  await pressButton('Game options');
+  await pressButton('Award a walkover');
+  await pressButton(/^Walkover to Bow United/);
+
+  expect(await screen.findByRole('heading', { name: 'Replace the 2–1 result?' })).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { MessageOpponentRow } from '@ui/features/chat';
 import { EventAvailability } from '@ui/features/events';
 import { FixtureLineupsSection } from '@ui/features/ratings';
 import {
+  Button,
   Header,
   IconButton,
   QueryView,
@@ -20,8 +21,9 @@ import type { ScreenProps } from '@ui/shared/navigation/types';
 import { FixtureComparison } from '../components/FixtureComparison';
 import { FixtureHero } from '../components/FixtureHero';
 import { FixtureInfo, FixtureStatusBanner } from '../components/FixtureInfo';
-import { EnterResultButton, FixtureMenu } from '../components/FixtureMenu';
+import { FixtureMenu } from '../components/FixtureMenu';
 import { formatFixtureSummary } from '../formatters';
+import { useFixtureActions } from '../hooks/useFixtureActions';
 
 function FixtureHeader({ fixture }: { fixture: FixtureDetail }): ReactNode {
   const { shareSheet } = usePlatform();
@@ -50,6 +52,11 @@ function FixtureHeader({ fixture }: { fixture: FixtureDetail }): ReactNode {
   );
 }
 
+function AdminButton({ fixture }: { fixture: FixtureDetail }): ReactNode {
+  const { resultAction, moveAction } = useFixtureActions(fixture);
+  return <Button {...(fixture.status === 'postponed' ? moveAction : resultAction)} />;
+}
+
 function FixtureSections({ fixture }: { fixture: FixtureDetail }): ReactNode {
   return (
     <>
@@ -72,11 +79,13 @@ export function FixtureDetailScreen({ route }: ScreenProps<'FixtureDetail'>): Re
   const fixtureQuery = useFixture(route.params.fixtureId);
   const fixture = fixtureQuery.data;
   useTopicSubscription('league', fixture?.leagueId);
-  const needsResult = fixture?.isAdmin && fixture.acceptsResult && fixture.status === 'scheduled';
+  const needsAdminAction =
+    fixture?.isAdmin &&
+    (fixture.status === 'postponed' || (fixture.status === 'scheduled' && fixture.acceptsResult));
   return (
     <Screen
       header={fixture ? <FixtureHeader fixture={fixture} /> : <Header />}
-      footer={needsResult && <EnterResultButton fixture={fixture} />}
+      footer={needsAdminAction && <AdminButton fixture={fixture} />}
     >
       <QueryView query={fixtureQuery} skeleton={<SkeletonDetail />}>
         {loadedFixture => (

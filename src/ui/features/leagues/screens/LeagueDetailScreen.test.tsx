@@ -9,7 +9,8 @@ import {
   MARSH,
 } from '@test/factories/leagues';
 import { buildTeam } from '@test/factories/teams';
-import { createLeagueApi, pressButton, selectOption } from '@test/leagueScreens';
+import { pressButton, selectOption } from '@test/interactions';
+import { createLeagueApi } from '@test/leagueApi';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
@@ -86,6 +87,29 @@ test('explains a deduction below the table', async () => {
   expect(
     await screen.findByText('* Marsh Athletic, −3 points: Ineligible player'),
   ).toBeOnTheScreen();
+});
+
+test('does not show the overall table while the home table loads', async () => {
+  const api = createLeagueApi();
+  api.tables.standings.push(buildStanding());
+  await renderScreen('leagues/league-1?tab=table', { api });
+  await screen.findByText(MARSH.name);
+  api.setPending('get', '/v1/leagues/{league_id}/standings');
+
+  await pressButton('Games: Overall');
+  await selectOption('Home');
+
+  expect(screen.queryByText(MARSH.name)).not.toBeOnTheScreen();
+});
+
+test('does not offer to postpone a postponed round', async () => {
+  const api = createLeagueApi({ isAdmin: true }, [buildFixture({ status: 'postponed' })]);
+  await renderScreen('leagues/league-1', { api });
+
+  await pressButton('Round 2 options');
+
+  await screen.findByRole('button', { name: 'Move round' });
+  expect(screen.queryByRole('button', { name: 'Postpone round' })).not.toBeOnTheScreen();
 });
 
 test('lists the newest round of results first', async () => {

@@ -7,7 +7,7 @@ import {
   buildStanding,
   MARSH,
 } from '@test/factories/leagues';
-import { pressButton } from '@test/leagueScreens';
+import { pressButton } from '@test/interactions';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 

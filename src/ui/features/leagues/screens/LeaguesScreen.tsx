@@ -24,7 +24,7 @@ import { useSearchText } from '@ui/shared/hooks/useSearchText';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { MyLeagueCard } from '../components/MyLeagueCard';
-import { formatSearchResultDetails } from '../formatters';
+import { formatLeagueSummary } from '../formatters';
 
 function LeagueRow({ league }: { league: LeagueSearchResult }): ReactNode {
   const navigation = useAppNavigation();
@@ -32,7 +32,7 @@ function LeagueRow({ league }: { league: LeagueSearchResult }): ReactNode {
     <ListRow
       icon="trophy-outline"
       title={league.name}
-      subtitle={formatSearchResultDetails(league)}
+      subtitle={formatLeagueSummary(league)}
       onPress={() => navigation.navigate('LeagueDetail', { leagueId: league.id })}
     />
   );

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '@test/api/createFakeApi';
 import { buildPlayedFixture, buildTeamProfile } from '@test/factories/leagues';
-import { pressButton } from '@test/leagueScreens';
+import { pressButton } from '@test/interactions';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 

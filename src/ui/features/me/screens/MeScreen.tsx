@@ -3,7 +3,6 @@ import { useMe } from '@data/queries/me';
 import { usePlayerProfile } from '@data/queries/players';
 import { ConfirmEmailBanner } from '@ui/features/auth';
 import { PlayerHero, PlayerHistory, PlayerTotals } from '@ui/features/players';
-import { SectionPlaceholder } from '@ui/features/ratings';
 import {
   IconButton,
   ListGroup,
@@ -11,6 +10,7 @@ import {
   QueryView,
   Screen,
   ScrollContent,
+  SectionPlaceholder,
   SkeletonDetail,
   TabHeader,
 } from '@ui/shared/components';
@@ -50,7 +50,7 @@ export function MeScreen(): ReactNode {
           <ScrollContent onRefresh={() => Promise.all([meQuery.refetch(), profileQuery.refetch()])}>
             <ConfirmEmailBanner />
             <PlayerHero player={{ ...me, cityName: me.city?.name ?? null }} profile={profile} />
-            {profile && <PlayerTotals profile={profile} />}
+            <PlayerTotals profile={profile} />
             <MeMenu />
             <ListGroup>
               <ListRow

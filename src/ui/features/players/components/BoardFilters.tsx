@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { City } from '@data/api/types';
 import type { Board } from '@data/queries/rankings';
+import { POSITIONS } from '@domain/formations';
 import {
   Chip,
   ChipRow,
@@ -12,7 +13,6 @@ import {
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 
-const POSITIONS = ['GK', 'DEF', 'MID', 'FWD'] as const;
 const PERIODS = ['allTime', 'last12Months', 'last90Days', 'last30Days'] as const;
 
 type BoardFiltersProps = {

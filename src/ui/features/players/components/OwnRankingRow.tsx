@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PlayerSummary } from '@data/api/types';
 import type { Ranking } from '@data/queries/rankings';
 import { joinDetails } from '@domain/names';
@@ -11,13 +12,16 @@ import { formatOwnRanking, formatRank } from '../formatters';
 
 type OwnRankingRowProps = { player: PlayerSummary; ownRanking: Ranking['me']; onPress(): void };
 
-/** The user's own row, pinned below the board. */
+/** The user's own row, pinned below the board. Its background extends under the home bar. */
 export function OwnRankingRow({ player, ownRanking, onPress }: OwnRankingRowProps): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { rank, score } = ownRanking;
   const subtitle = formatOwnRanking(ownRanking);
   return (
-    <View style={styles.container}>
+    <View
+      style={[styles.container, { marginBottom: -insets.bottom, paddingBottom: insets.bottom }]}
+    >
       <ListRow
         title={t('common.you')}
         subtitle={subtitle}

@@ -27,13 +27,19 @@ function formatRatingSummary(profile: PlayerProfile): string {
   );
 }
 
-function RatingFigures({ profile }: { profile: PlayerProfile }): ReactNode {
+function RatingFigures({
+  profile,
+  cityName,
+}: {
+  profile?: PlayerProfile;
+  cityName: string | null;
+}): ReactNode {
   const { navigate } = useAppNavigation();
-  const summary = formatRatingSummary(profile);
+  const summary = profile ? formatRatingSummary(profile) : t('rankings.title');
   const figures = [
-    { label: t('players.rating'), value: profile.ratingAvg?.toFixed(1) },
-    { label: t('players.global'), value: formatRank(profile.rankGlobal) },
-    { label: profile.cityName ?? t('common.city'), value: formatRank(profile.rankCity) },
+    { label: t('players.rating'), value: profile?.ratingAvg?.toFixed(1) },
+    { label: t('players.global'), value: formatRank(profile?.rankGlobal ?? null) },
+    { label: cityName ?? t('common.city'), value: formatRank(profile?.rankCity ?? null) },
   ];
   const hasLongValue = figures.some(({ value = '' }) => value.length > MAX_DISPLAY_VALUE_LENGTH);
   const figureLabels = figures.map(
@@ -100,7 +106,7 @@ export function PlayerHero({
           </Text>
         </Column>
       </Row>
-      {profile && !profile.isRestricted && <RatingFigures profile={profile} />}
+      {!profile?.isRestricted && <RatingFigures profile={profile} cityName={player.cityName} />}
     </HeroCard>
   );
 }

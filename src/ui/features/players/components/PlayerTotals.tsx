@@ -4,21 +4,24 @@ import { formatInteger } from '@domain/numbers';
 import { Row, StatTile } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 
-export function PlayerTotals({
-  profile: { totals, position },
-}: {
-  profile: PlayerProfile;
-}): ReactNode {
-  if (!totals) {
+/** Shows dashes until the profile has loaded. */
+export function PlayerTotals({ profile }: { profile: PlayerProfile | undefined }): ReactNode {
+  const totals = profile?.totals;
+  if (totals === null) {
     return null;
   }
-  const names = ['games', position === 'GK' ? 'saves' : 'goals', 'assists', 'minutes'] as const;
+  const names = [
+    'games',
+    profile?.position === 'GK' ? 'saves' : 'goals',
+    'assists',
+    'minutes',
+  ] as const;
   return (
     <Row>
       {names.map(name => (
         <StatTile
           key={name}
-          value={formatInteger(totals[name])}
+          value={totals ? formatInteger(totals[name]) : '–'}
           label={t(`players.totals.${name}`)}
         />
       ))}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '@domain/numbers';
 import { Icon, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import type { ColorName } from '@ui/shared/theme';
+import { type ColorName, spacing } from '@ui/shared/theme';
 
 type RankMovementProps = { movement: number | null; color?: ColorName };
 
@@ -15,7 +16,9 @@ export function RankMovement({ movement, color }: RankMovementProps): ReactNode 
   return (
     <Row gap="none">
       {movement !== null && (
-        <Icon name={isDown ? 'menu-down' : 'menu-up'} size="sm" color={textColor} />
+        <View style={styles.arrow}>
+          <Icon name={isDown ? 'menu-down' : 'menu-up'} size="sm" color={textColor} />
+        </View>
       )}
       <Text variant="badge" color={textColor} isTabular isCompact>
         {movement === null ? t('rankings.new') : formatInteger(Math.abs(movement))}
@@ -23,3 +26,8 @@ export function RankMovement({ movement, color }: RankMovementProps): ReactNode 
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // The glyph is much narrower than its box.
+  arrow: { marginLeft: -spacing.xs, marginRight: -spacing.xxs },
+});

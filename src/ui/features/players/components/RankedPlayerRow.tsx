@@ -3,7 +3,7 @@ import type { RankingRow } from '@data/queries/rankings';
 import { joinDetails } from '@domain/names';
 import { formatInteger } from '@domain/numbers';
 import { OptionalAvatar } from '@ui/features/ratings';
-import { Column, RatingBadge, Row, Text } from '@ui/shared/components';
+import { Column, RatingBadge, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
 import { playerSizes } from '@ui/shared/theme/features/players';
@@ -16,22 +16,17 @@ function RankedPlayerRowView({ row, isMe }: { row: RankingRow; isMe: boolean }):
   const position = row.player?.position;
   return (
     <RankedPlayerLink row={row} style={[styles.row, isMe && styles.ownRow]}>
-      <Text variant="bodyBold" align="center" isTabular isCompact style={styles.rank}>
-        {formatInteger(row.rank)}
-      </Text>
+      <Column align="center" style={styles.rank}>
+        <Text variant="bodyBold" isTabular isCompact>
+          {formatInteger(row.rank)}
+        </Text>
+        <RankMovement movement={row.movement} />
+      </Column>
       <OptionalAvatar player={row.player} size="sm" />
       <Column flex>
-        <Row gap="xs">
-          <Text
-            variant="bodyStrong"
-            color={row.player ? 'text' : 'secondaryText'}
-            numberOfLines={2}
-            flex
-          >
-            {formatRowName(row)}
-          </Text>
-          <RankMovement movement={row.movement} />
-        </Row>
+        <Text variant="bodyStrong" color={row.player ? 'text' : 'secondaryText'} numberOfLines={2}>
+          {formatRowName(row)}
+        </Text>
         <Text variant="caption" color="secondaryText">
           {joinDetails(
             position && t(`rankings.shortPositions.${position}`),
@@ -58,5 +53,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.sm,
   },
   ownRow: { backgroundColor: colors.accentTint },
-  rank: { minWidth: playerSizes.rankColumn, flexShrink: 0 },
+  rank: { minWidth: playerSizes.rankColumn },
 }));

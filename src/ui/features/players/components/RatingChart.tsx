@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TeamSummary } from '@data/api/types';
 import { calculateAxis, createLinearScale, getBandCenter } from '@domain/chartScales';
-import { Card, Column, Crest, Icon, RatingBadge, Row, Text } from '@ui/shared/components';
+import { Card, Column, Crest, RatingBadge, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { sizes, textVariants, useTheme } from '@ui/shared/theme';
 import { playerOpacities, playerSizes } from '@ui/shared/theme/features/players';
@@ -51,6 +51,20 @@ function Plot({ width, pointYs, gridYs, averageY }: PlotProps): ReactNode {
   );
 }
 
+function AverageLegend({ average }: { average: number }): ReactNode {
+  const dashStyle = [styles.dash, { backgroundColor: useTheme().colors.inputOutline }];
+  return (
+    <Row gap="xs">
+      <View style={dashStyle} />
+      <View style={dashStyle} />
+      <View style={dashStyle} />
+      <Text variant="caption" color="secondaryText" isCompact>
+        {t('players.chart.average', { value: average.toFixed(1) })}
+      </Text>
+    </Row>
+  );
+}
+
 /** Plots `games`, oldest first, against the all-time average. Labels and points are views above the canvas. */
 export function RatingChart({
   games,
@@ -72,14 +86,11 @@ export function RatingChart({
   });
   return (
     <Card gap="xs">
-      <Row gap="xs">
-        <Text role="heading" variant="heading" flex>
+      <Row gap="xs" justify="space-between" wrap>
+        <Text role="heading" variant="heading">
           {t('players.chart.title')}
         </Text>
-        <Icon name="dots-horizontal" size="sm" color="inputOutline" />
-        <Text variant="caption" color="secondaryText" isCompact>
-          {t('players.chart.average', { value: average.toFixed(1) })}
-        </Text>
+        <AverageLegend average={average} />
       </Row>
       <View accessible role="img" aria-label={label} style={styles.chart}>
         {axis.ticks.map(tick => (
@@ -119,6 +130,7 @@ export function RatingChart({
 }
 
 const styles = StyleSheet.create({
+  dash: { width: playerSizes.chartDash, height: sizes.border },
   chart: { paddingLeft: playerSizes.chartAxis },
   tick: { position: 'absolute', left: 0 },
   band: { paddingTop: playerSizes.chartHeight },

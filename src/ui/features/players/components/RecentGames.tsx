@@ -1,31 +1,25 @@
 import { type ReactNode, useState } from 'react';
 import type { PlayerGame } from '@data/queries/players';
 import { formatDate } from '@domain/dates';
-import type { Outcome } from '@domain/fixtures';
+import { getScoreOutcome } from '@domain/fixtures';
 import { joinDetails } from '@domain/names';
-import { formatGameStats, GameRating } from '@ui/features/ratings';
+import { formatCounts } from '@ui/features/activities';
+import { GameRating } from '@ui/features/ratings';
 import { Crest, ListGroup, ListRow, Section, TextButton } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 
 const COLLAPSED_GAME_COUNT = 5;
 
-function getGameOutcome({ goalsFor, goalsAgainst }: PlayerGame): Outcome {
-  if (goalsFor === goalsAgainst) {
-    return 'draw';
-  }
-  return goalsFor > goalsAgainst ? 'win' : 'loss';
-}
-
 function GameRow({ game }: { game: PlayerGame }): ReactNode {
   const { navigate } = useAppNavigation();
   const title = t('players.games.opponent', { name: game.opponent.name });
   const subtitle = joinDetails(
     formatDate(game.startsAt, game.timezone, 'dayMonth'),
-    t(`players.games.outcomes.${getGameOutcome(game)}`, {
+    t(`players.games.outcomes.${getScoreOutcome(game.goalsFor, game.goalsAgainst)}`, {
       score: `${game.goalsFor}–${game.goalsAgainst}`,
     }),
-    formatGameStats(game),
+    formatCounts(game),
   );
   return (
     <ListRow

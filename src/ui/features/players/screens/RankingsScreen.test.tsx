@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { Ranking } from '@data/queries/rankings';
 import { createFakeApi } from '@test/api/createFakeApi';
 import { buildRankingRow } from '@test/factories/players';
-import { pressButton } from '@test/interactions';
-import { selectOption } from '@test/leagueScreens';
+import { pressButton, selectOption } from '@test/interactions';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
@@ -29,6 +28,15 @@ test('shows the empty state', async () => {
   await renderRankings({});
 
   expect(await screen.findByText('Nobody is ranked here yet')).toBeOnTheScreen();
+});
+
+test('Find a league returns to the tabs instead of opening a second set', async () => {
+  await renderRankings({});
+
+  await pressButton('Find a league');
+
+  await screen.findByRole('heading', { name: 'Leagues' });
+  expect(screen.getAllByRole('tab', { name: 'Home', includeHiddenElements: true })).toHaveLength(1);
 });
 
 test('a private player has no link', async () => {

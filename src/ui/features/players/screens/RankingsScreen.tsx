@@ -24,7 +24,7 @@ import { ScoreFormulaSheet } from '../components/ScoreFormulaSheet';
 const GLOBAL_BOARD: Board = { period: 'allTime', cityId: null, position: null };
 
 function EmptyBoard({ board, onReset }: { board: Board; onReset(): void }): ReactNode {
-  const { navigate } = useAppNavigation();
+  const { popTo } = useAppNavigation();
   const isFiltered = board.period !== 'allTime' || board.cityId !== null || board.position !== null;
   return (
     <EmptyState
@@ -36,7 +36,7 @@ function EmptyBoard({ board, onReset }: { board: Board; onReset(): void }): Reac
           ? { label: t('rankings.clearFilters'), onPress: onReset }
           : {
               label: t('rankings.findLeague'),
-              onPress: () => navigate('Tabs', { screen: 'LeaguesTab' }),
+              onPress: () => popTo('Tabs', { screen: 'LeaguesTab' }),
             }
       }
     />

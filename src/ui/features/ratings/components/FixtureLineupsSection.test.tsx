@@ -3,7 +3,7 @@ import type { Lineup } from '@data/queries/lineups';
 import { buildPlayedFixture } from '@test/factories/leagues';
 import { buildFixtureLineups, buildLineupEntry } from '@test/factories/ratings';
 import { pressButton } from '@test/interactions';
-import { createLeagueApi } from '@test/leagueScreens';
+import { createLeagueApi } from '@test/leagueApi';
 import { renderScreen } from '@test/renderScreen';
 
 const APPEARANCE_PATH = '/v1/fixtures/{fixture_id}/appearances/{user_id}';

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type FixtureLineups, type Lineup, useFixtureLineups } from '@data/queries/lineups';
 import { joinDetails } from '@domain/names';
+import { formatCounts } from '@ui/features/activities';
 import {
   Button,
   Card,
@@ -8,19 +9,18 @@ import {
   ListGroup,
   Row,
   Section,
+  SectionPlaceholder,
   SegmentedControl,
   Text,
   TextButton,
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { formatGameStats } from '../formatters';
 import { listRatees } from '../hooks/useRatingForm';
 import { JoinLineupCard } from './JoinLineupCard';
 import { LineupEntryRow } from './LineupEntryRow';
 import { LineupList } from './LineupList';
 import { RemainingTimeBadge } from './RemainingTimeBadge';
-import { SectionPlaceholder } from './SectionPlaceholder';
 
 function RatingPrompt({ fixture, lineups, ratingClosesAt }: FixtureLineups): ReactNode {
   const { navigate } = useAppNavigation();
@@ -58,7 +58,7 @@ function PlayerOfMatch({ team, entries }: Lineup): ReactNode {
   return (
     <Section title={t('ratings.playerOfMatch')}>
       <ListGroup>
-        <LineupEntryRow entry={entry} subtitle={joinDetails(team.name, formatGameStats(entry))} />
+        <LineupEntryRow entry={entry} subtitle={joinDetails(team.name, formatCounts(entry))} />
       </ListGroup>
     </Section>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ApiError } from '@data/api/errors';
 import { useIsOnline } from '@data/offline/connectivity';
 import type { FixtureLineups } from '@data/queries/lineups';
+import type { Mutation } from '@data/queries/mutation';
 import { type PlayerRating, useSaveRatings } from '@data/queries/ratings';
 import {
   Banner,
@@ -23,17 +24,12 @@ import { RateeList } from './RateeList';
 import { RemainingTimeBadge } from './RemainingTimeBadge';
 import { ScoreKeypad } from './ScoreKeypad';
 
-function SubmitControls({
-  fixtureId,
-  ratings,
-}: {
-  fixtureId: string;
-  ratings: PlayerRating[];
-}): ReactNode {
+type SubmitControlsProps = { ratings: PlayerRating[]; saveRatings: Mutation<PlayerRating[]> };
+
+function SubmitControls({ ratings, saveRatings }: SubmitControlsProps): ReactNode {
   const { haptics } = usePlatform();
   const goBack = useGoBack();
   const isOnline = useIsOnline();
-  const saveRatings = useSaveRatings(fixtureId);
   const count = ratings.length;
   const submitRatings = (): void =>
     saveRatings.mutate(ratings, {
@@ -74,6 +70,7 @@ export function RatingForm({
 }: RatingFormProps): ReactNode {
   const { fixture, ratingClosesAt } = fixtureLineups;
   const { ratees, selectedRatee, ...form } = useRatingForm(fixtureLineups, initialPlayerId);
+  const saveRatings = useSaveRatings(fixture.id);
   if (!selectedRatee) {
     return null;
   }
@@ -87,11 +84,12 @@ export function RatingForm({
           <ScoreKeypad
             ratee={selectedRatee}
             canSkip={selectedRatee !== ratees.at(-1)}
+            isDisabled={saveRatings.isPending}
             onScore={form.setScore}
             onReset={form.resetScore}
             onSkip={form.selectNextPlayer}
           />
-          <SubmitControls fixtureId={fixture.id} ratings={form.unsentRatings} />
+          <SubmitControls ratings={form.unsentRatings} saveRatings={saveRatings} />
         </>
       }
     >

@@ -10,15 +10,17 @@ const KEY_ROWS = [SCORES.slice(0, SCORES.length / 2), SCORES.slice(SCORES.length
 type ScoreKeypadProps = {
   ratee: Ratee;
   canSkip: boolean;
+  isDisabled: boolean;
   onScore(score: number): void;
   onReset(): void;
   onSkip(): void;
 };
 
-/** It stays in one place while the selection advances, so a whole fixture takes one tap a player. */
+/** Its position is fixed while the selection advances, so a whole fixture takes one tap a player. */
 export function ScoreKeypad({
   ratee,
   canSkip,
+  isDisabled,
   onScore,
   onReset,
   onSkip,
@@ -30,11 +32,11 @@ export function ScoreKeypad({
       <Row gap="xxl">
         <Row flex>
           <Avatar player={ratee.player} size="xs" />
-          <Text variant="heading" aria-live="polite" isCompact flex>
+          <Text variant="heading" isCompact flex>
             {name}
           </Text>
         </Row>
-        {ratee.score !== ratee.myScore && (
+        {ratee.score !== ratee.myScore && !isDisabled && (
           <TextButton label={t('ratings.undo')} onPress={onReset} />
         )}
         {canSkip && <TextButton label={t('ratings.skip')} onPress={onSkip} />}
@@ -48,6 +50,7 @@ export function ScoreKeypad({
                 role="radio"
                 label={`${score}, ${t(`ratings.scores.score${score}`)}`}
                 aria-checked={score === ratee.score}
+                disabled={isDisabled}
                 onPress={() => onScore(score)}
                 style={[styles.key, score === ratee.score && styles.selectedKey]}
               >

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { UnratedFixture } from '@data/queries/ratings';
+import { formatResult } from '@domain/fixtures';
 import { Card, Column, IconTile, Pressable, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { formatResult } from '../formatters';
 import { RemainingTimeBadge } from './RemainingTimeBadge';
 
 export function UnratedFixtureCard({ fixture, ratingClosesAt }: UnratedFixture): ReactNode {

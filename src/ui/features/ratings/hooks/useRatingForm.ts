@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import type { PlayerSummary } from '@data/api/types';
 import type { FixtureLineups, Lineup, LineupEntry } from '@data/queries/lineups';
 import {
@@ -8,6 +9,7 @@ import {
   useRatingDraft,
 } from '@data/queries/ratings';
 import { usePlatform } from '@ui/shared/hooks/usePlatform';
+import { t } from '@ui/shared/i18n';
 
 export type Ratee = LineupEntry & {
   player: PlayerSummary;
@@ -55,8 +57,16 @@ export function useRatingForm(
   );
   const selectedRatee = ratees[selectedIndex];
 
-  const selectNextPlayer = (): void =>
-    setPlayerId(ratees[selectedIndex + 1]?.player.id ?? playerId);
+  const selectNextPlayer = (): void => {
+    const nextPlayer = ratees[selectedIndex + 1]?.player;
+    if (nextPlayer) {
+      setPlayerId(nextPlayer.id);
+      // A screen reader's focus stays on the keypad.
+      AccessibilityInfo.announceForAccessibility(
+        t('ratings.scoreFor', { name: nextPlayer.displayName }),
+      );
+    }
+  };
   const updateDraft = (score: number | null): void => {
     if (selectedRatee) {
       haptics.playSelection();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { FixtureLineups } from '@data/queries/lineups';
 import { createFakeApi } from '@test/api/createFakeApi';
 import { buildFixtureLineups, buildLineupEntry } from '@test/factories/ratings';
-import { pressButton } from '@test/interactions';
-import { selectOption } from '@test/leagueScreens';
+import { pressButton, selectOption } from '@test/interactions';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
@@ -39,6 +39,24 @@ test('rates both sides with one press per player', async () => {
       ],
     },
   ]);
+});
+
+test('announces the next player to a screen reader', async () => {
+  await renderRatePlayers();
+
+  await selectOption('9, Outstanding');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Score for Tom Reid');
+});
+
+test('takes no score while the ratings are being sent', async () => {
+  const { api } = await renderRatePlayers();
+  api.setPending('put', '/v1/fixtures/{fixture_id}/ratings');
+  await selectOption('9, Outstanding');
+
+  await pressButton('Send 1 rating');
+
+  expect(await screen.findByRole('radio', { name: '6, Solid', disabled: true })).toBeOnTheScreen();
 });
 
 test('starts at the player of the playerId parameter', async () => {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { type FixtureLineups, useFixtureLineups } from '@data/queries/lineups';
+import { formatResult } from '@domain/fixtures';
 import { EmptyState, Header, QueryView, Screen, ScrollContent } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useGoBack } from '@ui/shared/navigation/useAppNavigation';
 import { JoinLineupCard } from '../components/JoinLineupCard';
 import { RatingForm } from '../components/RatingForm';
-import { formatResult } from '../formatters';
 import { listRatees } from '../hooks/useRatingForm';
 
 function getUnavailableMessage({ fixture, ratingStatus, isCallerRemoved }: FixtureLineups): string {

@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import {
-  Banner,
   Button,
   Card,
+  LoadingState,
   Row,
+  SectionPlaceholder,
   SegmentedControl,
   SkeletonBlock,
   Text,
   TextButton,
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import { getErrorMessage } from '@ui/shared/i18n/formatters';
 import { statsSizes } from '@ui/shared/theme/features/stats';
 import {
   type Comparison,
@@ -68,17 +68,16 @@ function ComparisonContent({
     return <ComparisonCard comparison={comparison} onChoose={onChoose} />;
   }
   if (kind === 'past' || (kind === 'friend' && friendQuery.isLoading)) {
-    return <SkeletonBlock height={statsSizes.comparisonSkeleton} />;
+    return (
+      <LoadingState>
+        <SkeletonBlock height={statsSizes.comparisonSkeleton} />
+      </LoadingState>
+    );
   }
   return (
     <Card>
       {kind === 'friend' && friendQuery.error ? (
-        <Banner
-          icon="sync-alert"
-          tone="neutral"
-          message={getErrorMessage(friendQuery.error)}
-          action={{ label: t('common.tryAgain'), onPress: friendQuery.refetch }}
-        />
+        <SectionPlaceholder query={friendQuery} />
       ) : (
         <Text color="secondaryText" align="center">
           {t(`stats.compare.prompts.${kind}`)}

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { Stats, StatsMetric, StatsPeriod } from '@data/queries/stats';
 import { formatCalendarDate } from '@domain/dates';
-import { formatInteger } from '@domain/numbers';
+import { formatInteger, formatSignedInteger } from '@domain/numbers';
 import { formatMetricCount, METRICS } from '@ui/features/activities';
 import { Badge, Card, Chip, ChipRow, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
@@ -22,7 +22,7 @@ function buildBars({ buckets, bucketUnit }: Stats, metric: StatsMetric): Bar[] {
 
 function ChangeBadge({ change, period }: { change: number; period: StatsPeriod }): ReactNode {
   const label = t(change === 0 ? 'stats.chart.noChange' : 'stats.chart.change', {
-    change: `${change > 0 ? '+' : '−'}${formatInteger(Math.abs(change))}`,
+    change: formatSignedInteger(change),
     period: formatPeriodLength(period),
   });
   return <Badge label={label} tone={change > 0 ? 'accent' : 'neutral'} />;

@@ -3,11 +3,9 @@ import type { Stats } from '@data/queries/stats';
 import { formatPer90 } from '@domain/comparison';
 import { formatCalendarDate } from '@domain/dates';
 import { formatInteger } from '@domain/numbers';
-import { METRIC_ICONS } from '@ui/features/activities';
+import { COUNT_METRICS, METRIC_ICONS } from '@ui/features/activities';
 import { Column, ListGroup, ListRow, Row, Section, StatTile, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-
-const COUNT_METRICS = ['goals', 'assists', 'saves'] as const;
 
 type SummarySectionProps = { name: 'totals' | 'per90' | 'bests'; children: ReactNode };
 

@@ -1,16 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '@test/api/createFakeApi';
 import { EMPTY_MATCH_STATS } from '@test/factories/stats';
 import { buildPlayerSummary } from '@test/factories/users';
-import { pressButton } from '@test/interactions';
+import { pressButton, selectOption } from '@test/interactions';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
 testQueryStates({ screenPath: 'stats', apiPath: '/v1/me/stats' });
-
-async function selectOption(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
 
 test('shows the empty state without activities', async () => {
   const api = createFakeApi();

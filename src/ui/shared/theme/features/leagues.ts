@@ -2,7 +2,7 @@ export const leagueSizes = {
   tableHeaderRow: 36,
   tableRow: 48,
   positionColumn: 22,
-  teamColumn: 134,
+  teamColumn: 104,
   narrowStatColumn: 22,
   statColumn: 28,
   wideStatColumn: 34,
@@ -12,4 +12,6 @@ export const leagueSizes = {
   scoreColumn: 52,
   gameDayDot: 5,
   narrowScreen: 360,
+  /** The narrowest screen on which the full table has room for crests. */
+  fullTableScreen: 390,
 };

@@ -6,7 +6,7 @@ export const playerSizes = {
   chartPoint: 28,
   chartDash: 4,
   medal: 22,
-  rankColumn: 22,
+  rankColumn: 28,
 };
 
 export const playerOpacities = { chartArea: 0.14 };
