@@ -95,6 +95,44 @@ test.each([
   expect(listErrorCodes()).toEqual([null, null]);
 });
 
+async function flushThreeTimes(): Promise<void> {
+  await Promise.all([flushWriteQueue(), flushWriteQueue(), flushWriteQueue()]);
+}
+
+test('sends later writes once a write has had three 5xx responses', async () => {
+  const { api } = await configureQueue();
+  api.setError('put', ACTIVITY_PATH, { status: 500, code: 'internal_error' });
+  await storeActivityWrite();
+  await storeAnswers('yes');
+
+  await flushThreeTimes();
+
+  expect(api.tables.events[0]?.myAnswer).toBe('yes');
+});
+
+test('keeps retrying a write after three 5xx responses', async () => {
+  const { api } = await configureQueue();
+  const removeError = api.setError('put', ACTIVITY_PATH, { status: 500, code: 'internal_error' });
+  await storeActivityWrite();
+  await flushThreeTimes();
+  removeError();
+
+  await flushWriteQueue();
+
+  expect([...api.tables.activities.keys()]).toEqual(['activity-1']);
+});
+
+test('drops a failing write when a later write to its target is accepted', async () => {
+  const { api } = await configureQueue();
+  api.setError('put', ACTIVITY_PATH, { status: 500, code: 'internal_error' });
+  await storeActivityWrite();
+  await storeActivityWrite('deleteActivity');
+
+  await flushThreeTimes();
+
+  expect(listErrorCodes()).toEqual([]);
+});
+
 test('continues after a rejection, and keeps the latest one of its target', async () => {
   const { api } = await configureQueue();
   api.setError('put', AVAILABILITY_PATH, { status: 409, code: 'availability_locked' });

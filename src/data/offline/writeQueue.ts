@@ -9,68 +9,75 @@ import { refetchWrittenResources, sendWrite } from './writeRequests';
 import { type QueuedWrite, updateWrites, useWriteStore, type Write } from './writeStore';
 
 const RETRY_INTERVAL_MS = 15_000;
-const RETRYABLE_ERROR_CODES: ErrorCode[] = [
-  'internal_error',
-  'rate_limited',
-  'service_unavailable',
-  'unauthorized',
-];
+// After this many 5xx responses, a write no longer blocks the writes behind it.
+const MAX_BLOCKING_ERROR_COUNT = 3;
+const RETRYABLE_ERROR_CODES: ErrorCode[] = ['rate_limited', 'unauthorized'];
+const SERVER_ERROR_CODES: ErrorCode[] = ['internal_error', 'service_unavailable'];
 
 // By session, so that a slow request of an ended session does not delay the next one.
 const lastFlushes = new WeakMap<Credentials, Promise<unknown>>();
 
-function isRetryable(error: unknown): boolean {
-  return (
-    error instanceof OfflineError ||
-    (error instanceof ApiError && RETRYABLE_ERROR_CODES.includes(error.code))
-  );
-}
-
-function getNextWrite(credentials: Credentials): QueuedWrite | undefined {
-  return useWriteStore
-    .getState()
-    .writes.find(write => write.userId === credentials.userId && write.errorCode === null);
-}
-
-/** Removes the write, or keeps it with errorCode. Either outcome supersedes its target's earlier rejection. */
+/** Removes the write, or keeps it with errorCode. Either outcome supersedes the earlier writes to its target. */
 async function settleWrite(settled: QueuedWrite, errorCode: ErrorCode | null): Promise<void> {
-  const isSuperseded = (write: QueuedWrite): boolean =>
-    write.errorCode !== null &&
-    write.userId === settled.userId &&
-    write.targetId === settled.targetId;
-  await updateWrites(writes =>
-    writes.flatMap(write => {
-      if (write.id === settled.id) {
+  await updateWrites(writes => {
+    const settledIndex = writes.findIndex(write => write.id === settled.id);
+    return writes.flatMap((write, index) => {
+      if (index === settledIndex) {
         return errorCode ? [{ ...write, errorCode }] : [];
       }
-      return isSuperseded(write) ? [] : [write];
-    }),
-  );
+      const hasSameTarget = write.userId === settled.userId && write.targetId === settled.targetId;
+      return hasSameTarget && index < settledIndex ? [] : [write];
+    });
+  });
   void refetchWrittenResources(settled);
 }
 
-async function sendPendingWrites(credentials: Credentials): Promise<void> {
-  let write = getNextWrite(credentials);
-  while (write && isCurrentSession(credentials)) {
-    try {
-      await sendWrite(write, credentials);
-      await settleWrite(write, null);
-    } catch (error) {
-      if (isRetryable(error)) {
-        return;
-      }
-      if (!(error instanceof ApiError)) {
-        throw error;
-      }
-      // An activity whose save was rejected never existed, so there is nothing left to delete.
-      const isAlreadyAbsent = write.kind === 'deleteActivity' && error.code === 'not_found';
-      await settleWrite(write, isAlreadyAbsent ? null : error.code);
+/** Returns the write's new count of 5xx responses. */
+async function recordServerError(failed: QueuedWrite): Promise<number> {
+  const serverErrorCount = failed.serverErrorCount + 1;
+  await updateWrites(writes =>
+    writes.map(write => (write.id === failed.id ? { ...write, serverErrorCount } : write)),
+  );
+  return serverErrorCount;
+}
+
+/** Sends the write once and stores the outcome. Returns false if later writes must wait for a retry. */
+async function attemptWrite(write: QueuedWrite, credentials: Credentials): Promise<boolean> {
+  try {
+    await sendWrite(write, credentials);
+    await settleWrite(write, null);
+  } catch (error) {
+    if (error instanceof OfflineError) {
+      return false;
     }
-    write = getNextWrite(credentials);
+    if (!(error instanceof ApiError)) {
+      throw error;
+    }
+    if (RETRYABLE_ERROR_CODES.includes(error.code)) {
+      return false;
+    }
+    if (SERVER_ERROR_CODES.includes(error.code)) {
+      return (await recordServerError(write)) >= MAX_BLOCKING_ERROR_COUNT;
+    }
+    // An activity whose save failed never existed, so there is nothing left to delete.
+    const isAlreadyAbsent = write.kind === 'deleteActivity' && error.code === 'not_found';
+    await settleWrite(write, isAlreadyAbsent ? null : error.code);
+  }
+  return true;
+}
+
+async function sendPendingWrites(credentials: Credentials): Promise<void> {
+  const pendingWrites = useWriteStore
+    .getState()
+    .writes.filter(write => write.userId === credentials.userId && write.errorCode === null);
+  for (const write of pendingWrites) {
+    if (!isCurrentSession(credentials) || !(await attemptWrite(write, credentials))) {
+      return;
+    }
   }
 }
 
-/** Resolves when every pending write is settled, or one has to be retried later. */
+/** Resolves when every pending write has been attempted, or one blocks the rest. */
 export async function flushWriteQueue(): Promise<void> {
   const { credentials } = useSessionStore.getState();
   if (credentials) {
@@ -91,7 +98,7 @@ export async function storeWrite(write: Write): Promise<string> {
   const id = generateUuid();
   await updateWrites(writes => [
     ...writes,
-    { ...write, id, userId: credentials.userId, errorCode: null },
+    { ...write, id, userId: credentials.userId, errorCode: null, serverErrorCount: 0 },
   ]);
   return id;
 }

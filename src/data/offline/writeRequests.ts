@@ -8,7 +8,7 @@ import { invalidateResources, queryClient } from '../queries/queryClient';
 import { updateCachedActivities, updateCachedAnswer } from './cacheUpdates';
 import type { Write } from './writeStore';
 
-const ACTIVITY_RESOURCES: Resource[] = ['activities', 'stats', 'players', 'ratings', 'home'];
+const ACTIVITY_RESOURCES: Resource[] = ['activities', 'stats', 'players', 'fixtures', 'home'];
 
 function sendRequest(write: Write, credentials: Credentials): Promise<unknown> {
   // The token is fixed here, so a sign-in during the call cannot send the write as another user.

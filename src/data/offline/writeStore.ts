@@ -20,6 +20,8 @@ export type QueuedWrite = Write & {
   userId: string;
   /** Null while the write is pending. A rejected write stays stored until the user dismisses it. */
   errorCode: ErrorCode | null;
+  /** The number of 5xx responses so far. */
+  serverErrorCount: number;
 };
 
 /** Mirrors the storage: the writes of every user of this device, oldest first. */

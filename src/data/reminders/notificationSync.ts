@@ -1,4 +1,4 @@
-// Keeps the device's notifications in step with the server, in the foreground and in the background.
+// Synchronises the device's notifications with the server, in the foreground and in the background.
 import { QueryObserver } from '@tanstack/react-query';
 import type { PlatformServices } from '@platform/services';
 import type { LocalNotification, LocalNotifications } from '@platform/services/localNotifications';
@@ -59,7 +59,7 @@ async function showMissedNotifications(device: LocalNotifications): Promise<void
   for (const notification of items.reverse()) {
     const { kind, readAt, createdAt } = notification;
     const isRecent = getServerTime() - Date.parse(createdAt) < MAX_MISSED_AGE_MS;
-    // An old reminder may be for a game that has been called off since.
+    // An old reminder may be for a game that has since been cancelled.
     if (readAt === null && isRecent && kind !== 'reminder' && !disabledKinds.includes(kind)) {
       await showNotificationOnce(device, notification);
     }

@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { LocalNotifications } from '@platform/services/localNotifications';
 
 type PermissionState = {
-  /** Null until the system has been asked. */
+  /** Null until the permission has been read. */
   isGranted: boolean | null;
   /** Stored by the app, because Android does not tell "never asked" from "denied". */
   promptResult: 'none' | 'dismissed' | 'requested';
