@@ -4,14 +4,14 @@ import { createMessages, getComposer, sendMessage } from '../support/chat';
 import { createEvent } from '../support/events';
 import { expect, getButton, getText, test } from '../support/test';
 
-async function createSquad() {
+async function createTeamWithPlayer() {
   const manager = await createUser('Priya Shah');
   const player = await createUser('Leah Novak');
   return { manager, player, team: await createTeam(manager, 'Dalston City', [player]) };
 }
 
 test('two browsers chat, with typing and read marks', async ({ openApp }) => {
-  const { manager, player, team } = await createSquad();
+  const { manager, player, team } = await createTeamWithPlayer();
   const managerPage = await openApp(manager, `teams/${team.id}?tab=chat`);
   const playerPage = await openApp(player, 'chats');
 
@@ -28,7 +28,7 @@ test('two browsers chat, with typing and read marks', async ({ openApp }) => {
 });
 
 test('a draft survives a restart', async ({ openApp }) => {
-  const { player, team } = await createSquad();
+  const { player, team } = await createTeamWithPlayer();
   const page = await openApp(player, `chats/${team.id}`);
   await getComposer(page).fill('Running late');
 
@@ -38,7 +38,7 @@ test('a draft survives a restart', async ({ openApp }) => {
 });
 
 test('an older page loads without moving the visible messages', async ({ openApp }) => {
-  const { manager, player, team } = await createSquad();
+  const { manager, player, team } = await createTeamWithPlayer();
   await createMessages(
     manager,
     team.id,
@@ -67,7 +67,7 @@ test('an older page loads without moving the visible messages', async ({ openApp
 });
 
 test('the list follows new messages', async ({ openApp }) => {
-  const { manager, player, team } = await createSquad();
+  const { manager, player, team } = await createTeamWithPlayer();
   await createMessages(manager, team.id, ['First']);
   const page = await openApp(player, `chats/${team.id}`);
   await expect(getText(page, 'First')).toBeVisible();
@@ -82,7 +82,7 @@ test('the list follows new messages', async ({ openApp }) => {
 });
 
 test('a cancelled game appears as a card that opens it', async ({ openApp }) => {
-  const { manager, player, team } = await createSquad();
+  const { manager, player, team } = await createTeamWithPlayer();
   const event = await createEvent(manager, team.id);
   const page = await openApp(player, `teams/${team.id}?tab=chat`);
 
@@ -95,7 +95,7 @@ test('a cancelled game appears as a card that opens it', async ({ openApp }) => 
 });
 
 test('a manager messages another team from its page', async ({ openApp }) => {
-  const { player, team } = await createSquad();
+  const { player, team } = await createTeamWithPlayer();
   const otherManager = await createUser('Tom Reid');
   await createTeam(otherManager, 'Bow United');
   const playerPage = await openApp(player, 'chats');
@@ -108,7 +108,7 @@ test('a manager messages another team from its page', async ({ openApp }) => {
 });
 
 test('a removed member loses the open chat', async ({ openApp }) => {
-  const { manager, player, team } = await createSquad();
+  const { manager, player, team } = await createTeamWithPlayer();
   await createMessages(manager, team.id, ['Team talk']);
   const page = await openApp(player, `chats/${team.id}`);
   await expect(getText(page, 'Team talk')).toBeVisible();

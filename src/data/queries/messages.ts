@@ -1,4 +1,4 @@
-// The cache holds one unbroken run of each conversation's newest messages.
+// The cache holds one contiguous range of each conversation's newest messages.
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api, unwrapResponse } from '../api/client';
@@ -7,7 +7,7 @@ import type { Mutation } from './mutation';
 import { queryClient } from './queryClient';
 
 const PAGE_SIZE = 50;
-const CATCH_UP_PAGE_SIZE = 200;
+const MAX_PAGE_SIZE = 200;
 
 export type Message = Schemas['MessageResponse'];
 export type MessageHistory = {
@@ -73,7 +73,7 @@ async function reloadHistory(
 ): Promise<MessageHistory> {
   let history = await fetchMessages(conversationId, { limit: PAGE_SIZE });
   while (history.hasOlder && history.messages[0] && history.messages[0].sequence > firstSequence) {
-    const range = { limit: CATCH_UP_PAGE_SIZE, beforeId: history.messages[0].id };
+    const range = { limit: MAX_PAGE_SIZE, beforeId: history.messages[0].id };
     history = prependPage(history, await fetchMessages(conversationId, range));
   }
   return history;
@@ -85,7 +85,7 @@ async function fetchMissedMessages(conversationId: string): Promise<MessageHisto
   if (!cached || !afterId) {
     return reloadHistory(conversationId);
   }
-  const missed = await fetchMessages(conversationId, { limit: CATCH_UP_PAGE_SIZE, afterId });
+  const missed = await fetchMessages(conversationId, { limit: MAX_PAGE_SIZE, afterId });
   if (missed.hasOlder) {
     // The page does not reach the cached messages. Scrolling back loads the rest.
     return missed;

@@ -64,7 +64,7 @@ export function formatFailureReason(failure: SendFailure): string {
     case 'offline':
       return t('chat.status.offline');
     case 'rate_limited':
-      return t('chat.status.tooFast');
+      return t('chat.status.rateLimited');
     case 'not_found':
       return t('chat.status.noAccess');
     default:

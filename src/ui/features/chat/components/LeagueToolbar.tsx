@@ -16,9 +16,9 @@ import {
   Toolbar,
 } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
+import { useIsKeyboardVisible } from '@ui/shared/hooks/useIsKeyboardVisible';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, radius, spacing } from '@ui/shared/theme';
-import { useIsKeyboardVisible } from '@ui/shared/hooks/useIsKeyboardVisible';
 import { useOpenConversation } from '../hooks/useOpenConversation';
 import { MessageText } from './MessageText';
 

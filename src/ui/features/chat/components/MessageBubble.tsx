@@ -13,6 +13,8 @@ type MessageBubbleProps = {
   /** The text is empty for a deleted message. */
   message: { text: string; createdAt: string };
   isOwn: boolean;
+  /** For a screen reader, because only the first bubble of a group shows it. */
+  senderName?: string;
   header?: ReactNode;
   statusIcon?: IconName;
   onOpenMenu(): void;
@@ -21,6 +23,7 @@ type MessageBubbleProps = {
 export function MessageBubble({
   message,
   isOwn,
+  senderName = t('common.you'),
   header,
   statusIcon,
   onOpenMenu,
@@ -55,6 +58,7 @@ export function MessageBubble({
         <MessageText
           text={message.text}
           color={isOwn ? 'onPrimary' : 'text'}
+          accessibilityHint={t('chat.sentBy', { name: senderName })}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={onOpenMenu}
           style={styles.text}

@@ -97,7 +97,7 @@ export function MessageList({ conversation, history, messages }: MessageListProp
         onStartReachedThreshold={1}
         onScroll={scroll.handleScroll}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardDismissMode="interactive"
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

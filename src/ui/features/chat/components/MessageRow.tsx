@@ -35,7 +35,7 @@ type MessageRowProps = {
   onOpenMenu(message: ListedMessage): void;
 };
 
-function EventCard({
+function EventChangeCard({
   message,
   card,
 }: {
@@ -122,7 +122,7 @@ function MessageContent({
   }
   const { sender, card } = message;
   if (!sender) {
-    return card && <EventCard message={message} card={card} />;
+    return card && <EventChangeCard message={message} card={card} />;
   }
   if (isOwn) {
     return (
@@ -144,6 +144,7 @@ function MessageContent({
       <MessageBubble
         message={message}
         isOwn={false}
+        senderName={sender.displayName}
         header={
           isFirstOfGroup &&
           !isDirect && <SenderName sender={sender} isAdmin={message.isFromAdmin} />

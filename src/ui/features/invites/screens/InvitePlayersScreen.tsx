@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import type { PlayerSummary } from '@data/api/types';
+import { usePendingMembers } from '@data/queries/invites';
 import { useTeam, useTeamMembers } from '@data/queries/teams';
 import { Header, PlayerSearch, Screen } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
@@ -8,23 +10,29 @@ import { InviteControl, InviteOutcomeBadge } from '../components/InviteControl';
 export function InvitePlayersScreen({ route }: ScreenProps<'InvitePlayers'>): ReactNode {
   const { teamId } = route.params;
   const team = useTeam(teamId).data;
-  const memberIds = useTeamMembers(teamId).data?.map(member => member.id) ?? [];
+  const members = useTeamMembers(teamId).data ?? [];
+  const pendingMembers = usePendingMembers(teamId).data ?? [];
+
+  const renderControl = ({ id, displayName: name }: PlayerSummary): ReactNode => {
+    if (members.some(member => member.id === id)) {
+      return <InviteOutcomeBadge outcome="alreadyMember" />;
+    }
+    if (pendingMembers.some(({ player, isJoinRequest }) => player.id === id && !isJoinRequest)) {
+      return <InviteOutcomeBadge outcome="invited" />;
+    }
+    return (
+      <InviteControl
+        key={id}
+        teamId={teamId}
+        userId={id}
+        accessibilityLabel={t('invites.inviteNamed', { name })}
+      />
+    );
+  };
+
   return (
     <Screen header={<Header title={t('invites.invitePlayers')} subtitle={team?.name} />}>
-      <PlayerSearch
-        getRowProps={({ id, displayName: name }) => ({
-          controls: memberIds.includes(id) ? (
-            <InviteOutcomeBadge outcome="alreadyMember" />
-          ) : (
-            <InviteControl
-              key={id}
-              teamId={teamId}
-              userId={id}
-              accessibilityLabel={t('invites.inviteNamed', { name })}
-            />
-          ),
-        })}
-      />
+      <PlayerSearch getRowProps={player => ({ controls: renderControl(player) })} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { type TeamMember, useTeamMembers } from '@data/queries/teams';
+import { joinDetails } from '@domain/names';
 import { PendingMembers } from '@ui/features/invites';
-import { Badge, Button, EmptyState, IconButton, PagedList, PlayerRow } from '@ui/shared/components';
+import { Button, EmptyState, IconButton, PagedList, PlayerRow } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { MemberMenu } from './MemberMenu';
@@ -37,7 +38,10 @@ export function TeamMembers({
         renderItem={member => (
           <PlayerRow
             player={member}
-            trailing={member.role === 'manager' ? <Badge label={t('teams.manager')} /> : undefined}
+            subtitle={joinDetails(
+              member.role === 'manager' && t('teams.manager'),
+              member.position && t(`common.positions.${member.position}`),
+            )}
             controls={
               isManager && (
                 <IconButton

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { Team } from '@data/queries/teams';
 import { createFakeApi } from '@test/api/createFakeApi';
 import { buildTeam } from '@test/factories/teams';
+import { buildPlayerSummary } from '@test/factories/users';
 import { pressButton } from '@test/interactions';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
@@ -44,4 +45,27 @@ test('hides the manager actions from a player', async () => {
 
   await screen.findByRole('button', { name: 'Leave team' });
   expect(screen.queryByRole('button', { name: 'Edit team' })).toBeNull();
+});
+
+test('asks before managers give up their own role', async () => {
+  const api = createFakeApi();
+  api.tables.teams.push(buildTeam({ myRole: 'manager' }));
+  api.tables.teamMembers.push({ ...api.tables.me, role: 'manager' });
+  await renderScreen('teams/team-1?tab=members', { api });
+
+  await pressButton('Manage Sam Okafor');
+  await pressButton('Step down as manager');
+
+  expect(await screen.findByText(/Only another manager can/)).toBeOnTheScreen();
+});
+
+test('accepts a request to join', async () => {
+  const api = createFakeApi();
+  api.tables.teams.push(buildTeam({ myRole: 'manager' }));
+  api.tables.pendingMembers.push({ player: buildPlayerSummary(), isJoinRequest: true });
+  await renderScreen('teams/team-1?tab=members', { api });
+
+  await pressButton('Accept Leah Novak');
+
+  await waitFor(() => expect(screen.queryByText('Asked to join')).toBeNull());
 });

@@ -48,6 +48,9 @@ export const teams = {
   members: {
     manage: 'Manage {{name}}',
     setRole: { manager: 'Make manager', player: 'Make player' },
+    demoteSelf: 'Step down as manager',
+    demoteSelfTitle: 'Step down as manager?',
+    demoteSelfMessage: "You'll stay in the team as a player. Only another manager can undo this.",
     remove: 'Remove from team',
     removeTitle: 'Remove {{name}}?',
     removeMessage: "They'll lose the schedule and chat, and will need a new invite to come back.",
