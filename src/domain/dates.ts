@@ -8,6 +8,7 @@ const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 const DATE_FORMATS = {
   short: 'ddd D MMM',
   long: 'dddd D MMMM',
+  longWithYear: 'dddd D MMMM YYYY',
   full: 'D MMM YYYY',
   dayMonth: 'D MMM',
   weekday: 'ddd',

@@ -124,6 +124,6 @@ export function useCancelBooking(bookingId: string): Mutation {
   const params = { path: { booking_id: bookingId } };
   return useMutation({
     mutationFn: () => unwrapResponse(api.POST('/v1/bookings/{booking_id}/cancel', { params })),
-    meta: { invalidates: PAYMENT_RESOURCES },
+    meta: { invalidates: PAYMENT_RESOURCES, hasInlineError: true },
   });
 }

@@ -5,4 +5,6 @@ export { CalendarSubscriptionSheet } from './components/CalendarSubscriptionShee
 export { EventAvailability } from './components/EventAvailability';
 export { EventHero } from './components/EventHero';
 export { TeamSchedule } from './components/TeamSchedule';
+export { WeeklyRepeatField } from './components/WeeklyRepeatField';
+export { formatTimezoneLabel } from './formatTimezoneLabel';
 export { eventsRoutes } from './routes';

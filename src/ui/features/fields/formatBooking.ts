@@ -1,3 +1,4 @@
+import { getServerTime } from '@data/api/serverTime';
 import type { Booking } from '@data/queries/bookings';
 import { formatDate } from '@domain/dates';
 import { formatAmount } from '@domain/money';
@@ -7,6 +8,13 @@ import { t } from '@ui/shared/i18n';
 import { appendTimezone } from '@ui/shared/i18n/formatters';
 
 type ReceiptLine = { label: string; value: string };
+
+/** Returns "Thursday 14 January", with the year unless it is the current one. */
+export function formatBookingDate({ startsAt, venue: { timezone } }: Booking): string {
+  const isCurrentYear =
+    formatDate(startsAt, timezone, 'year') === formatDate(getServerTime(), timezone, 'year');
+  return formatDate(startsAt, timezone, isCurrentYear ? 'long' : 'longWithYear');
+}
 
 /** Returns "19:00–20:00", or "19:00–20:00 London time". */
 export function formatBookingTime(booking: Booking): string {
@@ -37,7 +45,7 @@ export function formatSharedReceipt(booking: Booking): string {
     ),
     joinDetails(booking.venue.name, booking.pitch.name),
     joinDetails(
-      formatDate(booking.startsAt, booking.venue.timezone, 'long'),
+      formatDate(booking.startsAt, booking.venue.timezone, 'longWithYear'),
       formatBookingTime(booking),
     ),
     ...listReceiptLines(booking).map(({ label, value }) => `${label}: ${value}`),

@@ -8,9 +8,10 @@ import { Badge, ListRow } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { formatZonedDateTime } from '@ui/shared/i18n/formatters';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { getEventBadge } from '../eventBadge';
 import { EVENT_TYPE_ICONS } from '../eventTypeIcons';
 import { formatZonedTimeRange } from '../formatZonedTimeRange';
-import { EventBadge } from './EventBadge';
+import { useIsAvailabilityLocked } from '../hooks/useIsAvailabilityLocked';
 
 const ANSWER_TONES = { yes: 'accent', no: 'neutral', maybe: 'neutral', none: 'warning' } as const;
 
@@ -18,25 +19,20 @@ function EventRow({ event }: { event: TeamEvent }): ReactNode {
   const navigation = useAppNavigation();
   const { myAnswer, isPending } = useAvailability(event);
   const answer = myAnswer ?? 'none';
+  const badge = useIsAvailabilityLocked(event)
+    ? getEventBadge(event)
+    : { label: t(`events.myAnswers.${answer}`), tone: ANSWER_TONES[answer] };
+  const subtitle = joinDetails(
+    formatZonedDateTime(event.startsAt, event.timezone),
+    isPending && t('offline.waiting'),
+  );
   return (
     <ListRow
       icon={EVENT_TYPE_ICONS[event.type]}
       title={event.title}
-      subtitle={joinDetails(
-        formatZonedDateTime(event.startsAt, event.timezone),
-        isPending && t('offline.waiting'),
-      )}
-      trailing={
-        event.isAvailabilityLocked ? (
-          <EventBadge event={event} />
-        ) : (
-          <Badge
-            label={t(`events.myAnswers.${answer}`)}
-            tone={ANSWER_TONES[answer]}
-            icon={isPending ? 'clock-outline' : undefined}
-          />
-        )
-      }
+      subtitle={subtitle}
+      accessibilityLabel={[event.title, subtitle, badge?.label].filter(Boolean).join(', ')}
+      trailing={badge && <Badge {...badge} icon={isPending ? 'clock-outline' : undefined} />}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
     />
   );

@@ -22,14 +22,15 @@ export function AvailabilityBar({ summary }: { summary: AvailabilitySummary }): 
       backgroundColor: colors[ANSWER_COLORS[answer]],
     })),
     { flex: summary.noReplyCount, backgroundColor: colors.raised },
-  ];
+  ].filter(segment => segment.flex > 0);
+  if (segments.length === 0) {
+    return null;
+  }
   return (
     <Row aria-hidden gap="xxs">
-      {segments
-        .filter(segment => segment.flex > 0)
-        .map(segment => (
-          <View key={segment.backgroundColor} style={[styles.segment, segment]} />
-        ))}
+      {segments.map(segment => (
+        <View key={segment.backgroundColor} style={[styles.segment, segment]} />
+      ))}
     </Row>
   );
 }

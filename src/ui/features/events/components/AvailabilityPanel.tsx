@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { getServerTime } from '@data/api/serverTime';
 import { useAvailability } from '@data/queries/availability';
 import type { TeamEvent } from '@data/queries/events';
 import { joinDetails } from '@domain/names';
@@ -29,6 +30,7 @@ export function AvailabilityPanel({ event }: { event: TeamEvent }): ReactNode {
     count: yes,
     total: yes + no + maybe + noReplyCount,
   });
+  const hasEnded = Date.parse(event.endsAt) <= getServerTime();
   const replyStatus =
     noReplyCount > 0
       ? t('events.availability.noReply', { count: noReplyCount })
@@ -41,7 +43,9 @@ export function AvailabilityPanel({ event }: { event: TeamEvent }): ReactNode {
         <PendingAnswerNote />
       ) : (
         <Text variant="caption" color="secondaryText">
-          {isLocked ? joinDetails(attendance, t('events.availability.locked')) : replyStatus}
+          {isLocked
+            ? joinDetails(attendance, !hasEnded && t('events.availability.locked'))
+            : replyStatus}
         </Text>
       )}
     </Column>

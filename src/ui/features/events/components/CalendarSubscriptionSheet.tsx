@@ -8,6 +8,7 @@ import {
   Card,
   ErrorBanner,
   Row,
+  SectionPlaceholder,
   Sheet,
   type SheetStateProps,
   SkeletonBlock,
@@ -99,16 +100,15 @@ function SubscriptionLink({ url }: { url: string }): ReactNode {
 }
 
 function SubscriptionLoader({ leagueId }: { leagueId?: string }): ReactNode {
-  const { data, error, refetch } = useCalendarSubscription(leagueId);
-  if (error) {
-    return (
-      <>
-        <ErrorBanner message={getErrorMessage(error)} />
-        <Button label={t('common.tryAgain')} onPress={refetch} />
-      </>
-    );
-  }
-  return data ? <SubscriptionLink url={data.url} /> : <SkeletonBlock height={sizes.skeletonHero} />;
+  const subscriptionQuery = useCalendarSubscription(leagueId);
+  return subscriptionQuery.isSuccess ? (
+    <SubscriptionLink url={subscriptionQuery.data.url} />
+  ) : (
+    <SectionPlaceholder
+      query={subscriptionQuery}
+      skeleton={<SkeletonBlock height={sizes.skeletonHero} />}
+    />
+  );
 }
 
 /** Offers the private feed of the user's own schedule, or of a league's fixtures. */

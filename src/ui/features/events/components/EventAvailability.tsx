@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { useEvent } from '@data/queries/events';
-import { Banner, Card, Section, SkeletonBlock, TextButton } from '@ui/shared/components';
+import {
+  Card,
+  Section,
+  SectionPlaceholder,
+  SkeletonBlock,
+  TextButton,
+} from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import { getErrorMessage } from '@ui/shared/i18n/formatters';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { sizes } from '@ui/shared/theme';
 import { AvailabilityPanel } from './AvailabilityPanel';
@@ -10,17 +15,14 @@ import { AvailabilityPanel } from './AvailabilityPanel';
 /** A titled section with the user's answer and the team's counts, for another feature's screen. */
 export function EventAvailability({ eventId }: { eventId: string }): ReactNode {
   const navigation = useAppNavigation();
-  const { data: event, error, refetch } = useEvent(eventId);
+  const eventQuery = useEvent(eventId);
+  const event = eventQuery.data;
   if (!event) {
-    return error ? (
-      <Banner
-        icon="sync-alert"
-        tone="neutral"
-        message={getErrorMessage(error)}
-        action={{ label: t('common.tryAgain'), onPress: refetch }}
+    return (
+      <SectionPlaceholder
+        query={eventQuery}
+        skeleton={<SkeletonBlock height={sizes.skeletonCard} />}
       />
-    ) : (
-      <SkeletonBlock height={sizes.skeletonCard} />
     );
   }
   return (

@@ -3,8 +3,8 @@ import type { TeamEvent } from '@data/queries/events';
 import { joinDetails } from '@domain/names';
 import { formatZonedTime } from '@ui/shared/i18n/formatters';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { getEventBadge } from '../eventBadge';
 import { AvailabilityPanel } from './AvailabilityPanel';
-import { EventBadge } from './EventBadge';
 import { ScheduleCard } from './ScheduleCard';
 
 type EventCardProps = { event: TeamEvent; hasTeamName?: boolean };
@@ -17,7 +17,7 @@ function EventCardView({ event, hasTeamName }: EventCardProps): ReactNode {
       entry={event}
       title={event.title}
       subtitle={hasTeamName ? `${details}\n${event.team.name}` : details}
-      badge={<EventBadge event={event} />}
+      badge={getEventBadge(event)}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
     >
       <AvailabilityPanel event={event} />

@@ -1,61 +1,26 @@
 import type { ReactNode } from 'react';
-import type { Schemas, TeamSummary } from '@data/api/types';
 import { useAvailability } from '@data/queries/availability';
 import type { TeamEvent } from '@data/queries/events';
-import { formatDate, formatTime } from '@domain/dates';
 import { joinDetails } from '@domain/names';
-import { Banner, Column, Crest, HeroCard, Icon, Pressable, Row, Text } from '@ui/shared/components';
+import {
+  Badge,
+  Banner,
+  Column,
+  Crest,
+  HeroCard,
+  Icon,
+  Pressable,
+  Row,
+  Text,
+} from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { formatZonedDateTime } from '@ui/shared/i18n/formatters';
-import { formatTimezoneLabel } from '../formatTimezoneLabel';
+import { getEventBadge } from '../eventBadge';
 import { useIsAvailabilityLocked } from '../hooks/useIsAvailabilityLocked';
 import { AvailabilityButtons } from './AvailabilityButtons';
-import { EventBadge } from './EventBadge';
+import { FixtureHeadline } from './FixtureHeadline';
 import { PendingAnswerNote } from './PendingAnswerNote';
 import { ReminderBadge } from './ReminderBadge';
-
-function TeamColumn({ team }: { team: TeamSummary }): ReactNode {
-  return (
-    <Column gap="xs" align="center" flex>
-      <Crest team={team} size="lg" hasOutline />
-      <Row>
-        <Text variant="bodyBold" color="heroText" align="center" numberOfLines={2} flex>
-          {team.name}
-        </Text>
-      </Row>
-    </Column>
-  );
-}
-
-function FixtureHeadline({
-  event,
-  fixture,
-}: {
-  event: TeamEvent;
-  fixture: Schemas['EventFixture'];
-}): ReactNode {
-  const { team, startsAt, timezone } = event;
-  const timezoneLabel = formatTimezoneLabel(startsAt, timezone);
-  return (
-    <Row align="flex-start">
-      <TeamColumn team={fixture.isHome ? team : fixture.opponent} />
-      <Column align="center">
-        <Text variant="display" color="heroText" isCompact>
-          {formatTime(startsAt, timezone)}
-        </Text>
-        <Text variant="caption" color="heroSecondaryText" isCompact>
-          {formatDate(startsAt, timezone)}
-        </Text>
-        {timezoneLabel ? (
-          <Text variant="small" color="heroSecondaryText" isCompact>
-            {timezoneLabel}
-          </Text>
-        ) : null}
-      </Column>
-      <TeamColumn team={fixture.isHome ? fixture.opponent : team} />
-    </Row>
-  );
-}
 
 function TitleHeadline({ event }: { event: TeamEvent }): ReactNode {
   return (
@@ -84,7 +49,8 @@ export function EventHero({ event, label, onPress }: EventHeroProps): ReactNode 
     locationName,
     !isLocked && t('events.availability.going', { count: availability.availabilityCounts.yes }),
   );
-  const isOff = status === 'cancelled' || status === 'postponed';
+  const badge = getEventBadge(event);
+  const isCancelledOrPostponed = status === 'cancelled' || status === 'postponed';
 
   const summary = (
     <Column gap="md">
@@ -95,7 +61,7 @@ export function EventHero({ event, label, onPress }: EventHeroProps): ReactNode 
         {status === 'scheduled' ? (
           <ReminderBadge leadHours={event.reminderLeadHours} />
         ) : (
-          <EventBadge event={event} />
+          badge && <Badge {...badge} />
         )}
       </Row>
       {fixture ? (
@@ -138,8 +104,10 @@ export function EventHero({ event, label, onPress }: EventHeroProps): ReactNode 
       {isLocked ? (
         <Banner
           tone="hero"
-          icon={isOff ? 'calendar-remove-outline' : 'lock-outline'}
-          message={isOff ? t(`events.detail.${status}`) : t('events.availability.locked')}
+          icon={isCancelledOrPostponed ? 'calendar-remove-outline' : 'lock-outline'}
+          message={
+            isCancelledOrPostponed ? t(`events.detail.${status}`) : t('events.availability.locked')
+          }
         />
       ) : (
         <AvailabilityButtons availability={availability} isOnHero />

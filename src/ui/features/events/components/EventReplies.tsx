@@ -28,14 +28,14 @@ function AvailabilityRequestButton({ event }: { event: EventDetail }): ReactNode
       <Banner
         icon="bell-check-outline"
         tone="neutral"
-        message={t('events.detail.nextNudge', { time })}
+        message={t('events.availabilityRequest.nextAllowed', { time })}
       />
     );
   }
   return (
     <Button
-      label={t('events.detail.nudgeShort')}
-      accessibilityLabel={t('events.detail.nudge')}
+      label={t('events.availabilityRequest.send')}
+      accessibilityLabel={t('events.availabilityRequest.description')}
       icon="bell-ring-outline"
       variant="secondary"
       isSmall
@@ -43,7 +43,7 @@ function AvailabilityRequestButton({ event }: { event: EventDetail }): ReactNode
       onPress={() =>
         requestAvailability.mutate(undefined, {
           onSuccess: ({ recipientCount }) =>
-            showToast(t('events.detail.nudged', { count: recipientCount })),
+            showToast(t('events.availabilityRequest.sent', { count: recipientCount })),
         })
       }
     />

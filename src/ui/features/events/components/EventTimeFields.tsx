@@ -47,7 +47,9 @@ export function EventTimeFields({
           <TimeField
             label={t('events.form.end')}
             value={formatTime(endsAt, timezone)}
-            onChange={endTime => duration.onChange(getMinutesUntilLocalTime(start.value, endTime))}
+            onChange={endTime =>
+              duration.onChange(getMinutesUntilLocalTime(startsAt, endTime, timezone))
+            }
             hint={
               endsOnSameDate
                 ? undefined

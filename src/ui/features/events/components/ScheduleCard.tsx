@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDate } from '@domain/dates';
-import { Card, Column, Pressable, Text } from '@ui/shared/components';
+import { Badge, Card, Column, Pressable, Row, Text } from '@ui/shared/components';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { spacing } from '@ui/shared/theme';
 import { eventSizes } from '@ui/shared/theme/features/events';
+import type { BadgeContent } from '../eventBadge';
 
 type ScheduleCardProps = {
   entry: { startsAt: string; timezone: string };
   title: string;
   subtitle: string;
-  badge: ReactNode;
+  badge: BadgeContent | null;
   onPress(): void;
   children?: ReactNode;
 };
@@ -23,11 +25,13 @@ export function ScheduleCard({
   onPress,
   children,
 }: ScheduleCardProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const labelParts = [title, formatDate(startsAt, timezone), subtitle, badge?.label];
   return (
     <Card>
       <Pressable
         role="button"
-        label={`${title}, ${formatDate(startsAt, timezone)}, ${subtitle}`}
+        label={labelParts.filter(Boolean).join(', ')}
         onPress={onPress}
         hitSlop={spacing.md}
         style={styles.header}
@@ -41,14 +45,16 @@ export function ScheduleCard({
           </Text>
         </Column>
         <Column flex>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="caption" color="secondaryText" numberOfLines={3}>
+          <Row gap="xs" align="flex-start" justify="space-between" wrap={hasLargeText}>
+            <Text variant="bodyStrong" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            {badge && <Badge {...badge} />}
+          </Row>
+          <Text variant="caption" color="secondaryText">
             {subtitle}
           </Text>
         </Column>
-        {badge}
       </Pressable>
       {children}
     </Card>
@@ -57,5 +63,6 @@ export function ScheduleCard({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { paddingVertical: spacing.xxs },
   date: { minWidth: eventSizes.dateBlock },
 });

@@ -85,6 +85,16 @@ test('shows the attendance of past events', async () => {
   expect(await screen.findByText(/^6 of 13 said yes/)).toBeOnTheScreen();
 });
 
+test("includes an event's badge in its accessibility label", async () => {
+  await renderSchedule([buildEvent({ status: 'postponed' })]);
+
+  expect(
+    await screen.findByRole('button', {
+      name: 'Passing drills, Tue 12 Jan, 19:00 · Victoria Park, Postponed',
+    }),
+  ).toBeOnTheScreen();
+});
+
 test('renders one card for one answer', async () => {
   const { api } = await renderSchedule(
     [1, 2, 3].map(index => buildEvent({ id: `event-${index}`, title: `Event ${index}` })),

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { type AgendaItem, useAgenda } from '@data/queries/events';
-import { Badge, Header, IconButton, Screen } from '@ui/shared/components';
+import { Header, IconButton, Screen } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
@@ -21,7 +21,7 @@ export function AgendaScreen({ navigation }: ScreenProps<'Agenda'>): ReactNode {
         entry={booking}
         title={booking.locationName}
         subtitle={formatZonedTimeRange(booking)}
-        badge={<Badge label={t('events.badges.paid')} />}
+        badge={{ label: t('events.badges.paid') }}
         onPress={() => navigation.navigate('BookingReceipt', { bookingId: booking.id })}
       />
     ) : (

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { getServerTime } from '@data/api/serverTime';
 import { useCreateEvent } from '@data/queries/events';
 import { type Team, useTeam } from '@data/queries/teams';
 import { addDays, getCalendarDate } from '@domain/dates';
 import { FormLoader, FormScreen, showToast } from '@ui/shared/components';
+import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useGoBack } from '@ui/shared/navigation/useAppNavigation';
 import { EventFields } from '../components/EventFields';
-import { RepeatFields } from '../components/RepeatFields';
+import { WeeklyRepeatField } from '../components/WeeklyRepeatField';
 import { buildEventRequest, type EventValues, useEventForm } from '../hooks/useEventForm';
 
 function buildDefaultValues(timezone: string): EventValues {
@@ -32,6 +34,8 @@ function CreateEventForm({ team }: { team: Team }): ReactNode {
   const goBack = useGoBack();
   const createEvent = useCreateEvent(team.id);
   const form = useEventForm(buildDefaultValues(team.city.timezone), team.city);
+  const weekCount = useFormField(form.control, 'weekCount');
+  const date = useWatch({ control: form.control, name: 'date' });
   const submitForm = useFormSubmit(form, async values => {
     await createEvent.mutateAsync({
       ...buildEventRequest(values, team.city),
@@ -49,7 +53,7 @@ function CreateEventForm({ team }: { team: Team }): ReactNode {
       submitLabel={t('events.form.create')}
     >
       <EventFields form={form} city={team.city}>
-        <RepeatFields form={form} />
+        <WeeklyRepeatField {...weekCount} firstDate={date} />
       </EventFields>
     </FormScreen>
   );

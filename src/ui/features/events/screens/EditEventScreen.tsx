@@ -60,10 +60,12 @@ function EditEventForm({ event, city }: { event: EventDetail; city: City }): Rea
   const form = useEventForm(initialValues, city);
   const scopeField = useFormField(form.control, 'scope');
   const submitForm = useFormSubmit(form, async values => {
-    const changedFields = pickChangedFields(
-      buildEventRequest(values, city),
-      buildEventRequest(initialValues, city),
-    );
+    const request = buildEventRequest(values, city);
+    const changedFields = pickChangedFields(request, buildEventRequest(initialValues, city));
+    // Given startsAt alone, the server moves endsAt with it.
+    if (changedFields.startsAt) {
+      changedFields.endsAt = request.endsAt;
+    }
     await updateEvent.mutateAsync({ ...changedFields, scope: values.scope });
     showToast(t('events.form.saved'));
     goBack();

@@ -1,20 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import type { Booking } from '@data/queries/bookings';
-import { formatDate } from '@domain/dates';
 import { formatShortAmount } from '@domain/money';
 import { joinDetails } from '@domain/names';
 import { Badge, Card, Column, Divider, Icon, Pressable, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { formatZonedDateTime } from '@ui/shared/i18n/formatters';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { formatBookingTime } from '../formatBooking';
+import { formatBookingDate, formatBookingTime } from '../formatBooking';
 import { CancelBookingButton } from './CancelBookingButton';
 import { VenueThumbnail } from './VenuePhoto';
 
 function BookingCardView({ booking }: { booking: Booking }): ReactNode {
   const navigation = useAppNavigation();
   const { venue } = booking;
-  const date = formatDate(booking.startsAt, venue.timezone, 'long');
+  const date = formatBookingDate(booking);
   const time = formatBookingTime(booking);
   const status = t(`bookings.statuses.${booking.status}`);
   return (

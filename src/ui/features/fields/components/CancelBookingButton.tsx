@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type Booking, useCancelBooking } from '@data/queries/bookings';
 import { formatAmount } from '@domain/money';
-import { Button, ConfirmSheet } from '@ui/shared/components';
+import { Button, ConfirmSheet, showErrorToast, showToast } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 
@@ -12,12 +12,17 @@ export function CancelBookingButton({ booking, isSmall }: CancelBookingButtonPro
   const cancelBooking = useCancelBooking(booking.id);
   const cancelSheet = useDisclosure();
   const amount = formatAmount(booking.amount, booking.currency);
+  // The button unmounts on success, and `mutate` would then skip its callbacks.
+  const confirmCancellation = (): Promise<void> =>
+    cancelBooking
+      .mutateAsync()
+      .then(() => showToast(t('bookings.receipt.cancelled', { amount })), showErrorToast);
   return (
     <>
       {booking.canCancel && (
         <Button
           label={t('bookings.receipt.cancel')}
-          variant="danger"
+          variant={isSmall ? 'secondary' : 'danger'}
           isSmall={isSmall}
           isBusy={cancelBooking.isPending}
           onPress={cancelSheet.open}
@@ -34,7 +39,7 @@ export function CancelBookingButton({ booking, isSmall }: CancelBookingButtonPro
         cancelLabel={t('bookings.receipt.keep')}
         isOpen={cancelSheet.isOpen}
         onClose={cancelSheet.close}
-        onConfirm={cancelBooking.mutate}
+        onConfirm={confirmCancellation}
       />
     </>
   );

@@ -1,13 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import type { Booking } from '@data/queries/bookings';
 import { useMyTeams } from '@data/queries/teams';
-import { formatDate } from '@domain/dates';
 import { getDurationMinutes } from '@domain/eventTimes';
 import { formatAmount } from '@domain/money';
 import { joinDetails } from '@domain/names';
 import { Card, ListGroup, ListRow, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import { formatAmountPerPlayer, formatBookingTime } from '../formatBooking';
+import { formatAmountPerPlayer, formatBookingDate, formatBookingTime } from '../formatBooking';
 import { formatPitchSize, formatSurface } from '../formatVenue';
 import { BookingTeamRow } from './BookingTeamRow';
 
@@ -20,7 +19,7 @@ function CheckoutSummaryView({ booking }: { booking: Booking }): ReactNode {
       <ListGroup>
         <ListRow
           icon="calendar-clock"
-          title={formatDate(booking.startsAt, venue.timezone, 'long')}
+          title={formatBookingDate(booking)}
           subtitle={formatBookingTime(booking)}
         />
         <ListRow

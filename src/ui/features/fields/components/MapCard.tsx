@@ -53,7 +53,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.raised,
   },
   expandedCard: { height: fieldsSizes.expandedMap },
-  expandButton: { position: 'absolute', bottom: spacing.sm, left: spacing.sm },
+  // The bottom left corner holds the native map's logo, which must stay visible.
+  expandButton: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   credit: {
     position: 'absolute',
     right: 0,

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Booking } from '@data/queries/bookings';
-import { formatDate, getTimezoneCity, hasDeviceUtcOffset } from '@domain/dates';
 import { joinDetails } from '@domain/names';
 import { formatSlotRange } from '@domain/slotTimes';
+import { formatTimezoneLabel } from '@ui/features/events';
 import { Badge, Card, Column, HeroCard, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { spacing } from '@ui/shared/theme';
-import { listReceiptLines } from '../formatBooking';
+import { formatBookingDate, listReceiptLines } from '../formatBooking';
 
 export function ReceiptCard({ booking }: { booking: Booking }): ReactNode {
   const { timezone } = booking.venue;
@@ -24,11 +24,7 @@ export function ReceiptCard({ booking }: { booking: Booking }): ReactNode {
           <Badge label={t(`bookings.statuses.${booking.status}`)} tone="hero" />
         </Row>
         <Text variant="caption" color="heroSecondaryText">
-          {joinDetails(
-            formatDate(booking.startsAt, timezone, 'long'),
-            !hasDeviceUtcOffset(booking.startsAt, timezone) &&
-              t('fields.timezone', { city: getTimezoneCity(timezone) }),
-          )}
+          {joinDetails(formatBookingDate(booking), formatTimezoneLabel(booking.startsAt, timezone))}
         </Text>
       </HeroCard>
       <Column gap="md" style={styles.lines}>

@@ -32,16 +32,16 @@ export function SlotCell({
 }: SlotCellProps): ReactNode {
   const styles = useStyles();
   const state = isSelected ? 'selected' : slot.status;
-  const isTaken = state === 'held' || state === 'booked';
+  const isUnavailable = state === 'held' || state === 'booked';
   const time = formatSlotTime(slot.startsAt, timezone);
-  const detail = isTaken
+  const detail = isUnavailable
     ? t(`fields.slots.${state}`)
     : formatShortAmount(slot.price, slot.currency);
   return (
     <Pressable
       role="button"
       label={`${time}, ${isSelected ? t('fields.slots.heldByYou') : detail}`}
-      disabled={isTaken || !isBookable}
+      disabled={isUnavailable || !isBookable}
       onPress={onPress}
       style={[styles.cell, styles[state]]}
     >

@@ -6,16 +6,14 @@ import { joinDetails } from '@domain/names';
 import { formatSlotTime } from '@domain/slotTimes';
 import {
   Button,
-  ErrorBanner,
   ListGroup,
   ListRow,
   Section,
+  SectionPlaceholder,
   Sheet,
-  SkeletonRows,
   Text,
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import { getErrorMessage } from '@ui/shared/i18n/formatters';
 import { formatPitchSize } from '../formatVenue';
 import { useOpenCheckout } from '../hooks/useOpenCheckout';
 import type { SlotHold, SlotSelection } from '../hooks/useSlotHold';
@@ -28,9 +26,10 @@ function AlternativeSlots({
   slotHold: SlotHold;
 }): ReactNode {
   const openCheckout = useOpenCheckout();
-  const { data: slots, error } = useAlternativeSlots(conflict.pitch.id, conflict.startsAt);
+  const slotsQuery = useAlternativeSlots(conflict.pitch.id, conflict.startsAt);
+  const slots = slotsQuery.data;
   if (!slots) {
-    return error ? <ErrorBanner message={getErrorMessage(error)} /> : <SkeletonRows rowCount={3} />;
+    return <SectionPlaceholder query={slotsQuery} />;
   }
   if (slots.length === 0) {
     return <Text color="secondaryText">{t('fields.conflict.none')}</Text>;

@@ -3,9 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Booking } from '@data/queries/bookings';
 import { type Pitch, type Slot, usePitchSlots, type Venue } from '@data/queries/venues';
 import { addDays, getTimezoneCity } from '@domain/dates';
-import { Banner, EmptyState, IconNote, Section, SkeletonBlock } from '@ui/shared/components';
+import {
+  EmptyState,
+  IconNote,
+  Section,
+  SectionPlaceholder,
+  SkeletonBlock,
+} from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import { getErrorMessage } from '@ui/shared/i18n/formatters';
 import { spacing } from '@ui/shared/theme';
 import { fieldsSizes } from '@ui/shared/theme/features/fields';
 import { TIME_OF_DAY_OPTIONS } from '../formatVenue';
@@ -36,13 +41,11 @@ function Grid({ children }: { children: ReactNode }): ReactNode {
 
 function SlotGridSkeleton(): ReactNode {
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
-      <Grid>
-        {Array.from({ length: SKELETON_CELL_COUNT }, (_, index) => (
-          <SkeletonBlock key={index} height={fieldsSizes.slotCellHeight} />
-        ))}
-      </Grid>
-    </View>
+    <Grid>
+      {Array.from({ length: SKELETON_CELL_COUNT }, (_, index) => (
+        <SkeletonBlock key={index} height={fieldsSizes.slotCellHeight} />
+      ))}
+    </Grid>
   );
 }
 
@@ -55,16 +58,12 @@ export function SlotGrid({
   onDateChange,
 }: SlotGridProps): ReactNode {
   const openCheckout = useOpenCheckout();
-  const { data: slots, error, refetch } = usePitchSlots(pitch.id, date);
+  const slotsQuery = usePitchSlots(pitch.id, date);
+  const slots = slotsQuery.data;
   const { timezone } = venue;
 
   if (!slots) {
-    const action = { label: t('common.tryAgain'), onPress: refetch };
-    return error ? (
-      <Banner icon="alert-outline" message={getErrorMessage(error)} action={action} />
-    ) : (
-      <SlotGridSkeleton />
-    );
+    return <SectionPlaceholder query={slotsQuery} skeleton={<SlotGridSkeleton />} />;
   }
   if (slots.length === 0) {
     const action = {

@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
 import { getServerTime } from '@data/api/serverTime';
 import type { FreeSlot, VenueSearchResult } from '@data/queries/venues';
-import {
-  addDays,
-  formatCalendarDate,
-  getCalendarDate,
-  getTimezoneCity,
-  hasDeviceUtcOffset,
-} from '@domain/dates';
+import { addDays, formatCalendarDate, getCalendarDate } from '@domain/dates';
 import { formatShortAmount } from '@domain/money';
 import { formatSlotTime } from '@domain/slotTimes';
+import { formatTimezoneLabel } from '@ui/features/events';
 import { Card, ChipRow, Column, Pressable, Row, Text } from '@ui/shared/components';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, opacities, radius, sizes, spacing } from '@ui/shared/theme';
 import { formatVenueDetails } from '../formatVenue';
@@ -58,9 +54,11 @@ export function VenueCard({
   slotHold,
   onPress,
 }: VenueProps & { onPress(): void }): ReactNode {
+  const hasLargeText = useHasLargeText();
   const details = formatVenueDetails(venue);
   const price = formatShortAmount(venue.minPrice, venue.currency);
   const [firstSlot] = venue.freeSlots;
+  const timezoneLabel = firstSlot && formatTimezoneLabel(firstSlot.startsAt, venue.timezone);
   return (
     <Card>
       <Pressable
@@ -72,19 +70,21 @@ export function VenueCard({
         <Row gap="md">
           <VenueThumbnail venue={venue} />
           <Column flex>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {venue.name}
-            </Text>
+            <Row align="baseline" justify="space-between" wrap={hasLargeText}>
+              <Text variant="bodyStrong" numberOfLines={3}>
+                {venue.name}
+              </Text>
+              <Row gap="xs" align="baseline">
+                <Text variant="caption" color="secondaryText" isCompact>
+                  {t('fields.fromPrice')}
+                </Text>
+                <Text variant="heading" isCompact>
+                  {price}
+                </Text>
+              </Row>
+            </Row>
             <Text variant="caption" color="secondaryText">
               {details}
-            </Text>
-          </Column>
-          <Column align="flex-end">
-            <Text variant="small" color="secondaryText" isCompact>
-              {t('fields.fromPrice')}
-            </Text>
-            <Text variant="heading" isCompact>
-              {price}
             </Text>
           </Column>
         </Row>
@@ -96,11 +96,11 @@ export function VenueCard({
             <Text variant="captionStrong" color="secondaryText" isCompact>
               {formatSlotDay(firstSlot.startsAt, venue.timezone)}
             </Text>
-            {!hasDeviceUtcOffset(firstSlot.startsAt, venue.timezone) && (
+            {timezoneLabel ? (
               <Text variant="small" color="secondaryText" isCompact>
-                {t('fields.timezone', { city: getTimezoneCity(venue.timezone) })}
+                {timezoneLabel}
               </Text>
-            )}
+            ) : null}
           </Column>
           {venue.freeSlots.map(slot => (
             <FreeSlotChip key={slot.startsAt} venue={venue} slot={slot} slotHold={slotHold} />

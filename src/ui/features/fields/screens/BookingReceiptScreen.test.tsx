@@ -21,13 +21,22 @@ test('shares the receipt as text', async () => {
   expect(services.shareSheet.shareText.mock.lastCall?.[0].split('\n')).toEqual([
     'Cornerflag · Booking receipt · Paid',
     'Canalside Arena · Pitch 1',
-    'Thursday 14 January · 19:00–20:00',
+    'Thursday 14 January 2027 · 19:00–20:00',
     'Reference: K7M2-9QXD',
     'Address: 12 Towpath Road',
     'Card: Visa ···· 4242',
     'Total: £54.00',
     '£5.40 each with 10 players',
   ]);
+});
+
+test('reports a failure to share', async () => {
+  const { services } = await renderReceipt();
+  services.shareSheet.shareText.mockRejectedValue(new Error('share sheet failed to open'));
+
+  await pressButton('Share receipt');
+
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
 });
 
 test('cancels with a refund after a confirmation', async () => {

@@ -8,6 +8,7 @@ import {
   Row,
   Screen,
   ScrollContent,
+  showErrorToast,
   SkeletonDetail,
 } from '@ui/shared/components';
 import { usePlatform } from '@ui/shared/hooks/usePlatform';
@@ -70,7 +71,9 @@ export function BookingReceiptScreen({
               <IconButton
                 icon="share-variant"
                 label={t('bookings.receipt.share')}
-                onPress={() => shareSheet.shareText(formatSharedReceipt(bookingQuery.data))}
+                onPress={() =>
+                  shareSheet.shareText(formatSharedReceipt(bookingQuery.data)).catch(showErrorToast)
+                }
               />
             )
           }

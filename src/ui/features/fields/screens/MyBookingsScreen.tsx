@@ -21,6 +21,7 @@ export function MyBookingsScreen({ navigation }: ScreenProps<'MyBookings'>): Rea
     >
       <TopTabs options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
       <PagedList
+        key={period}
         query={bookingsQuery}
         layout="cards"
         getKey={booking => booking.id}

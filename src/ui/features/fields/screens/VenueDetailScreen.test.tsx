@@ -58,3 +58,12 @@ test('shows disabled slots when online booking is unavailable', async () => {
   expect(await screen.findByRole('button', { name: '19:00, £54' })).toBeDisabled();
   expect(screen.getByText(/Online booking isn't available/)).toBeOnTheScreen();
 });
+
+test('opens on the first bookable date when the requested date has passed', async () => {
+  const api = createFakeApi();
+  api.tables.venues.push(buildVenue());
+
+  await renderScreen('venues/venue-1?date=2026-12-01', { api });
+
+  expect(await screen.findByRole('radio', { name: 'Friday 8 January' })).toBeChecked();
+});

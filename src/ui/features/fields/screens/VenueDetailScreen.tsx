@@ -17,6 +17,7 @@ import {
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import type { RouteParams, ScreenProps } from '@ui/shared/navigation/types';
+import { clampBookableDate } from '../clampBookableDate';
 import { DateStrip } from '../components/DateStrip';
 import { HoldBar } from '../components/HoldBar';
 import { SlotConflictSheet } from '../components/SlotConflictSheet';
@@ -49,7 +50,7 @@ export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetai
 
   const selectDate = (date: string): void => navigation.setParams({ date });
   const renderVenue = (venue: Venue): ReactNode => {
-    const date = route.params.date ?? venue.firstBookableDate;
+    const date = clampBookableDate(venue, route.params.date);
     const selectedPitch = selectPitch(venue, route.params);
     return (
       <ScrollContent onRefresh={() => invalidateResources(['venues', 'slots'])}>

@@ -46,6 +46,22 @@ test('shows a paid booking', async () => {
   ).toBeOnTheScreen();
 });
 
+test.each([
+  ['2027-01-12T19:00:00Z', 'Passing drills, Tue 12 Jan · 19:00, Reply'],
+  ['2027-01-08T11:00:00Z', 'Passing drills, Fri 8 Jan · 11:00'],
+])('labels a cached event that starts at %s as "%s"', async (startsAt, name) => {
+  const api = createFakeApi();
+  api.tables.home.schedule.upcoming.push({
+    id: 'event-1',
+    event: buildEvent({ startsAt }),
+    booking: null,
+  });
+
+  await renderScreen('', { api });
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
 test('shows the unread count', async () => {
   await renderHomeWithGame();
 

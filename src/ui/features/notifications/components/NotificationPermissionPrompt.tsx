@@ -10,7 +10,7 @@ export function NotificationPermissionPrompt(): ReactNode {
     return null;
   }
   return (
-    <Card>
+    <Card padding="md">
       <Row gap="md" align="flex-start">
         <IconTile name="bell-ring-outline" />
         <Column flex>

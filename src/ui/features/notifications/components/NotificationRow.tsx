@@ -43,10 +43,5 @@ function NotificationRowView({ notification, isUnread }: NotificationRowProps): 
 export const NotificationRow = memo(NotificationRowView);
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  row: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
 });

@@ -4,16 +4,16 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { Venue } from '@data/queries/venues';
 import { useCreateManualBookings } from '@data/queries/venueSchedule';
+import { shiftEndTime } from '@domain/eventTimes';
+import { WeeklyRepeatField } from '@ui/features/events';
+import { clampBookableDate } from '@ui/features/fields';
 import {
   DateField,
   FormScreen,
   FormTextField,
-  ListGroup,
   SegmentedControl,
   SelectField,
   showToast,
-  StepperRow,
-  SwitchRow,
 } from '@ui/shared/components';
 import { useFormField } from '@ui/shared/hooks/useFormField';
 import { useFormSubmit } from '@ui/shared/hooks/useFormSubmit';
@@ -25,8 +25,6 @@ import { ManualBookingConflicts } from './ManualBookingConflicts';
 import { TimeRangeFields } from './TimeRangeFields';
 
 const MAX_NOTE_LENGTH = 100;
-const DEFAULT_WEEK_COUNT = 12;
-const WEEK_COUNT_RANGE = { min: 2, max: 52 };
 const KINDS = ['phone', 'closure'] as const;
 const KIND_OPTIONS = KINDS.map(value => ({
   value,
@@ -61,7 +59,7 @@ function buildDefaultValues({
     kind: 'phone',
     note: '',
     pitchId,
-    date: date && date > venue.firstBookableDate ? date : venue.firstBookableDate,
+    date: clampBookableDate(venue, date),
     startTime,
     endTime,
     weekCount: 1,
@@ -87,6 +85,10 @@ export function ManualBookingForm(props: ManualBookingFormProps): ReactNode {
   const currency =
     venue.pitches.find(({ id }) => id === pitchId.value)?.currency ?? venue.defaultCurrency;
 
+  const moveTimeRange = (newStartTime: string): void => {
+    endTime.onChange(shiftEndTime(startTime.value, endTime.value, newStartTime));
+    startTime.onChange(newStartTime);
+  };
   const submitForm = useFormSubmit(form, async values => {
     const { conflictDates } = await createBookings.mutateAsync({
       ...values,
@@ -121,6 +123,8 @@ export function ManualBookingForm(props: ManualBookingFormProps): ReactNode {
         name="note"
         label={t(`venueAdmin.manualForm.notes.${kind.value}`)}
         maxLength={MAX_NOTE_LENGTH}
+        autoCapitalize={kind.value === 'phone' ? 'words' : 'sentences'}
+        enterKeyHint="done"
       />
       <SelectField
         {...pitchId}
@@ -137,23 +141,10 @@ export function ManualBookingForm(props: ManualBookingFormProps): ReactNode {
       <TimeRangeFields
         startTime={startTime.value}
         endTime={endTime.value}
-        onStartChange={startTime.onChange}
+        onStartChange={moveTimeRange}
         onEndChange={endTime.onChange}
       />
-      <ListGroup>
-        <SwitchRow
-          title={t('venueAdmin.manualForm.weekly')}
-          value={weekCount.value > 1}
-          onChange={isWeekly => weekCount.onChange(isWeekly ? DEFAULT_WEEK_COUNT : 1)}
-        />
-        {weekCount.value > 1 && (
-          <StepperRow
-            {...weekCount}
-            {...WEEK_COUNT_RANGE}
-            label={t('venueAdmin.manualForm.weekCount')}
-          />
-        )}
-      </ListGroup>
+      <WeeklyRepeatField {...weekCount} firstDate={date.value} />
       {kind.value === 'phone' && (
         <FormTextField
           control={control}

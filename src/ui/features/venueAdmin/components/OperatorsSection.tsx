@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
 import type { PlayerSummary } from '@data/api/types';
-import { useAddVenueOperator, useRemoveVenueOperator } from '@data/queries/venueAdmin';
+import { useAddVenueOperator } from '@data/queries/venueAdmin';
 import { ListGroup, ListRow, PlayerPickerSheet, PlayerRow, Section } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import { RemoveButton } from './RemoveButton';
 
+type OperatorsSectionProps = {
+  venueId: string;
+  operators: PlayerSummary[];
+  onRemove(userId: string): void;
+};
+
 export function OperatorsSection({
   venueId,
   operators,
-}: {
-  venueId: string;
-  operators: PlayerSummary[];
-}): ReactNode {
+  onRemove,
+}: OperatorsSectionProps): ReactNode {
   const pickerSheet = useDisclosure();
   const addOperator = useAddVenueOperator(venueId);
-  const removeOperator = useRemoveVenueOperator(venueId);
   return (
     <Section title={t('venueAdmin.settings.operators')} isMinor>
       <ListGroup>
@@ -31,7 +34,7 @@ export function OperatorsSection({
                   consequence={t('venueAdmin.settings.removeOperatorMessage', {
                     name: operator.displayName,
                   })}
-                  onConfirm={() => removeOperator.mutate(operator.id)}
+                  onConfirm={() => onRemove(operator.id)}
                 />
               )
             }

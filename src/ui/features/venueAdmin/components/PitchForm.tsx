@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSavePitch } from '@data/queries/venueAdmin';
-import type { Pitch, Venue } from '@data/queries/venues';
+import type { Venue } from '@data/queries/venues';
 import { PITCH_SIZE_OPTIONS } from '@ui/features/fields';
 import {
   Column,
@@ -41,11 +41,12 @@ function buildNewPitchValues({ pitches, defaultCurrency }: Venue): PitchValues {
   };
 }
 
-type PitchFormProps = { title: string; venue: Venue; pitch: Pitch | undefined };
+type PitchFormProps = { title: string; venue: Venue; pitchId: string | undefined };
 
-export function PitchForm({ title, venue, pitch }: PitchFormProps): ReactNode {
+export function PitchForm({ title, venue, pitchId }: PitchFormProps): ReactNode {
   const goBack = useGoBack();
-  const savePitch = useSavePitch(venue.id, pitch?.id);
+  const savePitch = useSavePitch(venue.id, pitchId);
+  const pitch = venue.pitches.find(({ id }) => id === pitchId);
   const defaultValues = pitch ?? buildNewPitchValues(venue);
   const form = useForm<PitchValues>({ resolver: zodResolver(pitchSchema), defaultValues });
   const { control } = form;
@@ -66,6 +67,8 @@ export function PitchForm({ title, venue, pitch }: PitchFormProps): ReactNode {
         name="name"
         label={t('venueAdmin.pitchForm.name')}
         maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        enterKeyHint="done"
       />
       <Field label={t('fields.filters.size')}>
         <SegmentedControl {...size} options={PITCH_SIZE_OPTIONS} />

@@ -22,6 +22,10 @@ export function ScheduleTab({ venue, date, onDateChange }: ScheduleTabProps): Re
   const scheduleQuery = useVenueSchedule(venueId, date);
   const bookingSheet = useDisclosure();
   const [selectedBooking, setSelectedBooking] = useState<VenueBooking>();
+  // A hold can become paid while its sheet is open.
+  const refetchedBooking = scheduleQuery.data?.bookings.find(
+    ({ id }) => id === selectedBooking?.id,
+  );
 
   const openBooking = (booking: VenueBooking): void => {
     setSelectedBooking(booking);
@@ -90,7 +94,7 @@ export function ScheduleTab({ venue, date, onDateChange }: ScheduleTabProps): Re
       {selectedBooking && (
         <VenueBookingSheet
           venue={venue}
-          booking={selectedBooking}
+          booking={refetchedBooking ?? selectedBooking}
           isOpen={bookingSheet.isOpen}
           onClose={bookingSheet.close}
         />

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCurrentUserId } from '@data/auth/session';
 import {
   useCloseVenue,
   useRemovePitch,
+  useRemoveVenueOperator,
   useSetVenuePhoto,
   useVenueOperators,
 } from '@data/queries/venueAdmin';
@@ -54,10 +56,17 @@ export function SettingsTab({ venue }: { venue: Venue }): ReactNode {
   const operatorsQuery = useVenueOperators(venueId);
   const setPhoto = useSetVenuePhoto(venueId);
   const closeVenue = useCloseVenue(venueId);
-  const leaveClosedVenue = (): void => {
-    showToast(t('venueAdmin.settings.closed'));
+  const removeOperator = useRemoveVenueOperator(venueId);
+  const currentUserId = useCurrentUserId();
+
+  const exitScreen = (toastText: string): void => {
+    showToast(toastText);
     navigation.popTo('OperatorVenues');
   };
+  const confirmRemoval = (userId: string): void =>
+    removeOperator.mutate(userId, {
+      onSuccess: () => userId === currentUserId && exitScreen(t('venueAdmin.settings.removedSelf')),
+    });
 
   return (
     <QueryView query={operatorsQuery} unavailableMessage={t('venueAdmin.notOperator')}>
@@ -102,14 +111,18 @@ export function SettingsTab({ venue }: { venue: Venue }): ReactNode {
               />
             </ListGroup>
           </Section>
-          <OperatorsSection venueId={venueId} operators={operators} />
+          <OperatorsSection venueId={venueId} operators={operators} onRemove={confirmRemoval} />
           <ListGroup>
             <ConfirmRow
               icon="store-off-outline"
               label={t('venueAdmin.settings.close')}
               title={t('venueAdmin.settings.closeTitle', { venue: venue.name })}
               message={t('venueAdmin.settings.closeMessage')}
-              onConfirm={() => closeVenue.mutate(undefined, { onSuccess: leaveClosedVenue })}
+              onConfirm={() =>
+                closeVenue.mutate(undefined, {
+                  onSuccess: () => exitScreen(t('venueAdmin.settings.closed')),
+                })
+              }
             />
           </ListGroup>
         </ScrollContent>

@@ -54,3 +54,17 @@ test('explains overlapping hours', async () => {
 
   expect(await screen.findByText(/Two of these times overlap/)).toBeOnTheScreen();
 });
+
+test('keeps the position when the same city is chosen again', async () => {
+  const api = createFakeApi();
+  api.tables.venues.push(buildVenue({ lat: 51.54, lng: -0.08 }));
+  await renderScreen('venue-admin/venue-1/edit', { api });
+
+  await pressButton(/^City/);
+  await fillField('Search cities', 'London');
+  await pressButton(/^London/);
+  await pressButton('Save');
+
+  await screen.findByText('Venue saved');
+  expect(api.tables.venues[0]).toMatchObject({ lat: 51.54, lng: -0.08 });
+});

@@ -86,8 +86,10 @@ export function VenueForm({ venue, onSaved, ...screen }: VenueFormProps): ReactN
   const openHours = useFormField(control, 'openHours');
 
   const selectCity = (newCity: City): void => {
-    city.onChange(newCity);
-    position.onChange(null);
+    if (newCity.id !== city.value?.id) {
+      city.onChange(newCity);
+      position.onChange(null);
+    }
   };
   const submitForm = useFormSubmit(
     form,
@@ -108,6 +110,9 @@ export function VenueForm({ venue, onSaved, ...screen }: VenueFormProps): ReactN
         label={t('venueAdmin.venueForm.name')}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('address')}
       />
       <FormTextField
         control={control}
@@ -115,6 +120,7 @@ export function VenueForm({ venue, onSaved, ...screen }: VenueFormProps): ReactN
         label={t('venueAdmin.venueForm.address')}
         maxLength={MAX_ADDRESS_LENGTH}
         autoCapitalize="words"
+        enterKeyHint="done"
       />
       <CityField value={city.value} onChange={selectCity} error={city.error} />
       {city.value && <PositionField {...position} city={city.value} />}

@@ -44,3 +44,14 @@ test('saves a pitch with a peak price', async () => {
     ]),
   );
 });
+
+test('reports that the edited pitch was removed, and creates no other', async () => {
+  const api = createFakeApi();
+  api.tables.venues.push(buildVenue());
+  api.setError('put', '/v1/pitches/{pitch_id}', { status: 404, code: 'not_found' });
+  await renderScreen('venue-admin/venue-1/pitch/removed-pitch', { api });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/may have been removed/)).toBeOnTheScreen();
+});

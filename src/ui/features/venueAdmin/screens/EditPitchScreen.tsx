@@ -10,13 +10,7 @@ export function EditPitchScreen({ route }: ScreenProps<'EditPitch'>): ReactNode 
   const title = t(pitchId ? 'venueAdmin.pitchForm.editTitle' : 'venueAdmin.pitchForm.add');
   return (
     <FormLoader title={title} query={useVenue(venueId)}>
-      {venue => (
-        <PitchForm
-          title={title}
-          venue={venue}
-          pitch={venue.pitches.find(({ id }) => id === pitchId)}
-        />
-      )}
+      {venue => <PitchForm title={title} venue={venue} pitchId={pitchId} />}
     </FormLoader>
   );
 }

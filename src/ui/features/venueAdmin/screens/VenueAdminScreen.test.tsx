@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { invalidateResources } from '@data/queries/queryClient';
 import { createFakeApi, type FakeApi } from '@test/api/createFakeApi';
 import { buildPage } from '@test/api/FakeRouter';
 import { buildVenueBooking } from '@test/factories/bookings';
@@ -7,6 +8,7 @@ import { buildFreeSlot, buildVenue } from '@test/factories/venues';
 import { fillField, pressButton } from '@test/interactions';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
+import { selectHour } from '@test/timeFields';
 
 let api: FakeApi;
 
@@ -45,6 +47,25 @@ test('enters a phone booking in a free slot', async () => {
       amount: null,
     },
   ]);
+});
+
+test('moves the end of a phone booking with its start', async () => {
+  await renderScreen('venue-admin/venue-1/new-booking', { api });
+
+  await selectHour('From', '23');
+
+  expect(await screen.findByRole('button', { name: 'Until: 00:00' })).toBeOnTheScreen();
+});
+
+test('offers a refund when the open hold becomes paid', async () => {
+  api.tables.venueBookings.push(buildVenueBooking({ status: 'held' }));
+  await renderScreen('venue-admin/venue-1', { api });
+  await pressButton('Leah Novak, Paying now, 19:00, Pitch 1');
+
+  api.tables.venueBookings[0] = buildVenueBooking({ status: 'paid' });
+  await act(() => invalidateResources(['slots']));
+
+  expect(await screen.findByRole('button', { name: 'Cancel and refund' })).toBeOnTheScreen();
 });
 
 test('names the conflicting dates of a weekly booking', async () => {
@@ -115,4 +136,14 @@ test('removes a co-operator after a confirmation', async () => {
   await pressButton('Remove');
 
   await waitFor(() => expect(api.tables.venueOperators.map(({ id }) => id)).toEqual(['user-1']));
+});
+
+test('leaves the venue after operators remove themselves', async () => {
+  api.tables.venueOperators.push(api.tables.me, buildPlayerSummary());
+  await renderScreen('venue-admin/venue-1?tab=settings', { api });
+
+  await pressButton('Remove Sam Okafor');
+  await pressButton('Remove');
+
+  expect(await screen.findByRole('button', { name: 'List a venue' })).toBeOnTheScreen();
 });

@@ -69,6 +69,7 @@ export const bookings = {
       'The slot goes back on sale, the game leaves the schedule of {{team}}, and {{amount}} is refunded to your card.',
     confirmCancel: 'Cancel and refund',
     keep: 'Keep booking',
+    cancelled: 'Cancelled. {{amount}} goes back to your card.',
   },
 } as const;
 

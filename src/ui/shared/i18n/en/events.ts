@@ -52,11 +52,13 @@ export const events = {
     fixtureHint: 'Form, earlier meetings and the result',
     replies: "Who's coming",
     attendance: 'Attendance',
-    nudge: "Send a nudge to those who haven't replied",
-    nudgeShort: 'Send a nudge',
-    nudged_one: 'Nudged {{count}} player',
-    nudged_other: 'Nudged {{count}} players',
-    nextNudge: 'Nudge sent. You can send another from {{time}}.',
+  },
+  availabilityRequest: {
+    send: 'Send a nudge',
+    description: "Send a nudge to those who haven't replied",
+    sent_one: 'Nudged {{count}} player',
+    sent_other: 'Nudged {{count}} players',
+    nextAllowed: 'Nudge sent. You can send another from {{time}}.',
   },
   cancel: {
     this: 'Cancel this event',

@@ -21,7 +21,6 @@ export const fields = {
   pitchSize: '{{size}}-a-side',
   pitchSizes: '{{others}} and {{last}}-a-side',
   minutes: '{{count}} minutes',
-  timezone: '{{city}} time',
   today: 'Today',
   tomorrow: 'Tomorrow',
   filters: {

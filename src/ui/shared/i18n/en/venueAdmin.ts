@@ -55,6 +55,7 @@ export const venueAdmin = {
     removeTitle: 'Remove {{name}}?',
     removePitchMessage: 'Players can no longer book it. Its past bookings stay in your takings.',
     removeOperatorMessage: '{{name}} will lose access to the diary, takings and settings.',
+    removedSelf: 'You no longer run this venue',
     close: 'Close venue',
     closeTitle: 'Close {{venue}}?',
     closeMessage:
@@ -115,8 +116,6 @@ export const venueAdmin = {
     date: 'Date',
     amount: 'Price in {{currency}} (optional)',
     amountHint: "Leave it empty to use the pitch's own prices.",
-    weekly: 'Repeat weekly',
-    weekCount: 'Weeks',
     saved: 'Added to the diary',
     conflictTitle: 'Some dates were taken',
     conflictMessage_one: 'We added {{count}} date. The pitch is already taken on:',
