@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { t } from '../i18n';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
@@ -21,6 +23,9 @@ export function AnswerButtons({
   onAccept,
   onDecline,
 }: AnswerButtonsProps): ReactNode {
+  // With large text, a ListRow gives its controls a line of their own.
+  const hasOwnLine = useHasLargeText();
+  const isIconOnly = useIsNarrowScreen() && !hasOwnLine;
   return (
     <Row gap="none">
       <IconButton
@@ -33,6 +38,8 @@ export function AnswerButtons({
       <Button
         label={acceptLabel}
         accessibilityLabel={`${acceptLabel} ${subject}`}
+        icon={isIconOnly ? 'check-bold' : undefined}
+        isIconOnly={isIconOnly}
         isSmall
         isBusy={isBusy}
         onPress={onAccept}

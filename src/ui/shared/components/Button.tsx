@@ -20,6 +20,8 @@ type ButtonProps = Action & {
   /** Distinguishes buttons with the same label for a screen reader. */
   accessibilityLabel?: string;
   isSmall?: boolean;
+  /** Leaves the label to screen readers. */
+  isIconOnly?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
   /** Shares the width of a Row. */
@@ -33,6 +35,7 @@ export function Button({
   icon,
   variant = 'primary',
   isSmall,
+  isIconOnly,
   isBusy,
   isDisabled,
   flex,
@@ -59,9 +62,11 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size="sm" color={foreground} />
       )}
-      <Text variant="bodyBold" color={foreground} align="center" isCompact={isSmall}>
-        {label}
-      </Text>
+      {!isIconOnly && (
+        <Text variant="bodyBold" color={foreground} align="center" isCompact={isSmall}>
+          {label}
+        </Text>
+      )}
     </Pressable>
   );
 }
@@ -101,6 +106,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   small: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     gap: spacing.xs,
     paddingHorizontal: spacing.md,

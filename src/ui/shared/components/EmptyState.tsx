@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { sizes, spacing, type Tone, toneColors, useTheme } from '../theme';
 import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -60,8 +61,7 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactNode {
-  // On a short screen, the full size would push the action out of view.
-  const isCompact = useWindowDimensions().height < sizes.shortScreen;
+  const isCompact = useIsShortScreen();
   return (
     <Column
       gap={isCompact ? 'lg' : 'xxl'}

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { type ComponentRef, type ReactNode, type Ref, use } from 'react';
+import { type ComponentProps, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
@@ -42,11 +42,13 @@ export function Screen({ header, footer, children }: ScreenLayoutProps): ReactNo
   );
 }
 
-type ScrollContentProps = {
+type ScrollContentProps = Pick<
+  ComponentProps<typeof ScrollView>,
+  'ref' | 'onLayout' | 'onScroll'
+> & {
   children: ReactNode;
   gap?: SpacingName;
   onRefresh?(): Promise<unknown>;
-  ref?: Ref<ComponentRef<typeof ScrollView>>;
 };
 
 /** A screen's scrolling body, inside the gutter. */
@@ -54,13 +56,13 @@ export function ScrollContent({
   children,
   gap = 'md',
   onRefresh,
-  ref,
+  ...scrollView
 }: ScrollContentProps): ReactNode {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
-      ref={ref}
+      {...scrollView}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { gap: spacing[gap] }]}

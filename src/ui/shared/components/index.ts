@@ -14,6 +14,7 @@ export * from './form/CityField';
 export * from './form/DateField';
 export * from './form/DiscardChangesGuard';
 export * from './form/Field';
+export { FormContent } from './form/FormContent';
 export * from './form/FormScreen';
 export * from './form/MonthCalendar';
 export * from './form/PhotoField';

@@ -32,6 +32,7 @@ export const sizes = {
   skeletonHero: 180,
   drawing: 240,
   compactDrawing: 176,
+  narrowScreen: 360,
   shortScreen: 700,
 };
 

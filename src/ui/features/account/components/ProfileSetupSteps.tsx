@@ -1,13 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { Me } from '@data/queries/me';
-import {
-  Button,
-  ErrorBanner,
-  Header,
-  IntroCard,
-  Screen,
-  ScrollContent,
-} from '@ui/shared/components';
+import { Button, ErrorBanner, FormContent, Header, IntroCard, Screen } from '@ui/shared/components';
 import { useAndroidBackButton } from '@ui/shared/hooks/useAndroidBackButton';
 import { t } from '@ui/shared/i18n';
 import { useProfileForm } from '../hooks/useProfileForm';
@@ -73,14 +66,14 @@ export function ProfileSetupSteps({ me, onExit }: { me: Me; onExit(): void }): R
         </>
       }
     >
-      <ScrollContent key={name} gap="lg">
+      <FormContent key={name} submitCount={form.formState.submitCount}>
         <IntroCard
           icon={icon}
           title={t(`account.setup.${name}Title`)}
           message={t(`account.setup.${name}Message`)}
         />
         <Fields form={form} />
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

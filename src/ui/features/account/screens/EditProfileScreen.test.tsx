@@ -50,3 +50,14 @@ test('says that the form needs a signal before it is submitted', async () => {
 
   expect(screen.getByText("You're offline. This needs a signal.")).toBeOnTheScreen();
 });
+
+test('stays open while it is saving', async () => {
+  const api = createFakeApi();
+  api.setPending('put', '/v1/me/profile');
+  await renderScreen('settings/profile', { api });
+  await pressButton('Save');
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('heading', { name: 'Edit profile' })).toBeOnTheScreen();
+});

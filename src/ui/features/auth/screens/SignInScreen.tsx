@@ -7,13 +7,10 @@ import { useSignIn } from '@data/queries/auth';
 import {
   Banner,
   Button,
-  Column,
   ErrorBanner,
-  HeroCard,
-  Logo,
+  FormContent,
   Row,
   Screen,
-  ScrollContent,
   Text,
   TextButton,
 } from '@ui/shared/components';
@@ -22,6 +19,7 @@ import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { spacing } from '@ui/shared/theme';
 import { EmailField, PasswordField } from '../components/CredentialFields';
+import { WelcomeCard } from '../components/WelcomeCard';
 import { emailSchema, passwordSchema } from '../credentialSchemas';
 
 const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
@@ -42,16 +40,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
 
   return (
     <Screen>
-      <ScrollContent gap="lg">
-        <HeroCard gap="xxxl" style={styles.hero}>
-          <Logo />
-          <Column gap="md" style={styles.headline}>
-            <Text role="heading" variant="display" color="heroText">
-              {t('auth.headline')}
-            </Text>
-            <Text color="heroSecondaryText">{t('auth.tagline')}</Text>
-          </Column>
-        </HeroCard>
+      <FormContent submitCount={form.formState.submitCount}>
+        <WelcomeCard />
         {registeredEmail ? (
           <Banner
             icon="account-check-outline"
@@ -98,13 +88,11 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
             onPress={() => navigation.navigate('SignUp')}
           />
         </Row>
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { marginTop: spacing.md, padding: spacing.xxl },
-  headline: { paddingTop: spacing.xxxl },
   signUp: { paddingVertical: spacing.md },
 });

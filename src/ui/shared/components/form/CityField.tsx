@@ -5,11 +5,11 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSearchText } from '../../hooks/useSearchText';
 import { t } from '../../i18n';
 import { ListGroup } from '../Card';
+import { EmptyState } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { QueryView } from '../QueryView';
 import { ScrollContent, Toolbar } from '../Screen';
 import { Sheet, type SheetStateProps } from '../Sheet';
-import { Text } from '../Text';
 import { type FieldProps, PickerField } from './Field';
 import { SearchField } from './TextField';
 
@@ -27,14 +27,25 @@ function CitySearch({ onSelect }: CitySelectProps): ReactNode {
           onChangeText={search.setText}
           autoFocus
         />
-        {search.query === '' && <Text color="secondaryText">{t('common.citySearchHint')}</Text>}
       </Toolbar>
-      {search.query !== '' && (
+      {search.query === '' ? (
+        <ScrollContent>
+          <EmptyState
+            icon="map-search-outline"
+            title={t('common.citySearch.promptTitle')}
+            message={t('common.citySearch.promptMessage')}
+          />
+        </ScrollContent>
+      ) : (
         <QueryView query={citiesQuery}>
           {cities => (
             <ScrollContent>
               {cities.length === 0 ? (
-                <Text color="secondaryText">{t('common.noCities')}</Text>
+                <EmptyState
+                  icon="map-marker-question-outline"
+                  title={t('common.citySearch.emptyTitle')}
+                  message={t('common.citySearch.emptyMessage')}
+                />
               ) : (
                 <ListGroup>
                   {cities.map(city => (

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '../Icon';
 import { Column } from '../Layout';
 import { Pressable } from '../Pressable';
 import { Text } from '../Text';
-import { useInvalidFieldRef } from './FormContent';
+import { useFieldRef } from './FormContent';
 
 export type FieldProps = { label: string; error?: string; hint?: string };
 
@@ -15,11 +15,12 @@ export function Field({
   label,
   error,
   hint,
+  isFocused = false,
   children,
-}: FieldProps & { children: ReactNode }): ReactNode {
-  const invalidFieldRef = useInvalidFieldRef();
+}: FieldProps & { isFocused?: boolean; children: ReactNode }): ReactNode {
+  const fieldRef = useFieldRef({ isInvalid: Boolean(error), isFocused });
   return (
-    <Column ref={error ? invalidFieldRef : undefined} gap="xs">
+    <Column ref={fieldRef} gap="xs">
       <Text variant="captionStrong" color="secondaryText">
         {label}
       </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useIsOnline } from '@data/offline/connectivity';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { t } from '../../i18n';
 import { Banner, ErrorBanner } from '../Banner';
 import { Button } from '../Button';
@@ -8,6 +9,7 @@ import { Header } from '../Header';
 import { QueryView, type QueryState } from '../QueryView';
 import { Screen } from '../Screen';
 import { SkeletonForm } from '../Skeleton';
+import { showToast } from '../Toast';
 import { DiscardChangesGuard } from './DiscardChangesGuard';
 import { FormContent } from './FormContent';
 
@@ -25,6 +27,10 @@ type FormScreenProps<Values extends FieldValues, Output> = {
   children: ReactNode;
 };
 
+function showSavingToast(): void {
+  showToast(t('common.stillSending'), 'error');
+}
+
 /** A modal form: its fields, its error, a busy submit button, and a question before discarding input. */
 export function FormScreen<Values extends FieldValues, Output>({
   title,
@@ -37,10 +43,13 @@ export function FormScreen<Values extends FieldValues, Output>({
   children,
 }: FormScreenProps<Values, Output>): ReactNode {
   const { errors, isDirty, isSubmitting, submitCount } = useFormState({ control: form.control });
+  // Leaving during a request would discard the input even if the request then fails.
+  const blockExit = isSubmitting ? showSavingToast : undefined;
+  useAndroidBackButton(blockExit);
   const needsConnection = !useIsOnline() && !canSubmitOffline;
   return (
     <Screen
-      header={<Header title={title} subtitle={subtitle} onBack={onClose} isModal />}
+      header={<Header title={title} subtitle={subtitle} onBack={blockExit ?? onClose} isModal />}
       footer={
         <>
           {needsConnection && !errors.root && (

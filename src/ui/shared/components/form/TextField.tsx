@@ -48,7 +48,7 @@ export function TextField({
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field label={label} error={error} hint={hint} isFocused={isFocused}>
       <View
         style={[
           inputStyles.outline,

@@ -79,7 +79,7 @@ export const account = {
   visibilities: { public: 'Everyone', friends: 'Friends only' },
   publicDescription: 'Scouts can find you, and your name shows in the rankings.',
   friendsDescription: 'Teammates still see your name, photo and position.',
-  minorHint: 'Profiles stay friends-only until the year after you turn 18.',
+  minorHint: 'Young players stay friends-only until the year after they turn 18.',
 } as const;
 
 export const accountErrors = {

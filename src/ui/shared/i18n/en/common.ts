@@ -40,6 +40,7 @@ export const common = {
   restart: 'Restart',
 
   invalidField: 'Check this and try again.',
+  stillSending: 'Still sending. Hold on a moment.',
   discardTitle: 'Discard your changes?',
   discardMessage: "What you've entered hasn't been saved.",
   discard: 'Discard',
@@ -59,8 +60,12 @@ export const common = {
   city: 'City',
   chooseCity: 'Choose a city',
   searchCities: 'Search cities',
-  citySearchHint: 'Type the name of your town or city.',
-  noCities: 'No city by that name. Try the nearest larger town.',
+  citySearch: {
+    promptTitle: 'Find a city',
+    promptMessage: 'Type the name of your town or city.',
+    emptyTitle: 'No city by that name',
+    emptyMessage: 'Check the spelling, or try the nearest larger town.',
+  },
 
   venuePicker: {
     none: 'No listed venue',
