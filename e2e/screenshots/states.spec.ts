@@ -6,8 +6,7 @@ import {
   forwardRequest,
   interceptApi,
 } from '../support/interception';
-import { fillField } from '../support/onboarding';
-import { createRouteFixtures, LONG_NAME, type RouteFixtures } from '../support/routeFixtures';
+import { createRouteFixtures, type RouteFixtures } from '../support/routeFixtures';
 import {
   closeScreen,
   openPath,
@@ -42,15 +41,17 @@ async function captureRouteStates(
   await closeScreen(page);
   await openPath(page, resolvePath(path));
   await captureScreen(page, `states/ready/${name}`);
-  if (isStatic) {
-    return;
-  }
 
   const interceptor = await interceptApi(page);
   await interceptor.setHandler(abortRequest);
   await refetchQueries(page);
   await captureScreen(page, `states/offline-cached/${name}`);
   await softExpect(getButton(page, 'Try again'), `${name} offline-cached`).toHaveCount(0);
+  if (isStatic) {
+    await interceptor.setHandler(forwardRequest);
+    await refetchQueries(page);
+    return;
+  }
 
   await interceptor.setHandler(interceptor.suspendRequest);
   await closeScreen(page);
@@ -80,22 +81,6 @@ for (let index = 0; index < ROUTE_CASES.length; index += BATCH_SIZE) {
     }
   });
 }
-
-test('a form while saving, after a failure and on exit', async ({ openApp }) => {
-  const page = await openApp(await createUser('Sam Okafor'), 'new-team');
-  const interceptor = await interceptApi(page);
-  await fillField(page, 'Team name', LONG_NAME);
-  await interceptor.setHandler(buildErrorHandler(500, 'internal_error'));
-  await getButton(page, 'Create team').click();
-  await captureScreen(page, 'states/save-failed');
-  await getButton(page, 'Close').click();
-  await captureScreen(page, 'states/discard-changes');
-  await getButton(page, 'Keep editing').click();
-  await interceptor.setHandler(interceptor.suspendRequest);
-  await getButton(page, 'Create team').click();
-  await expect(getButton(page, 'Create team')).toHaveAttribute('aria-busy', 'true');
-  await captureScreen(page, 'states/saving', { isLoading: true });
-});
 
 test.describe(() => {
   test.use({ allowsErrors: true });

@@ -105,3 +105,8 @@ export async function listMail(recipient: string): Promise<Mail[]> {
   const response = await fetch(`${API_URL}/dev/mail?${new URLSearchParams({ recipient })}`);
   return response.json();
 }
+
+export async function findInLatestMail(recipient: string, pattern: RegExp): Promise<string> {
+  const [mail] = await listMail(recipient);
+  return mail!.body.match(pattern)![0];
+}

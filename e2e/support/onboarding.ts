@@ -27,3 +27,11 @@ export async function completeProfile(
   await getButton(page, cityLabel).click();
   await getButton(page, 'Finish').click();
 }
+
+/** Presses the button, and picks a screenshot of the page as the photo. */
+export async function choosePhoto(page: Page, buttonName: string): Promise<void> {
+  const buffer = await page.screenshot();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, buttonName).click();
+  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+}

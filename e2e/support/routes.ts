@@ -30,8 +30,9 @@ const STACK_ROUTES: Record<Exclude<keyof FeatureRouteParams, SignedOutRouteName>
   EventDetail: { path: 'events/:eventId' },
   CreateEvent: { path: 'teams/:teamId/new-event' },
   EditEvent: { path: 'events/:eventId/edit' },
-  VenueDetail: { path: 'venues/:venueId' },
+  // Before VenueDetail, because leaving that screen releases the hold.
   BookingCheckout: { path: 'checkout/:holdId' },
+  VenueDetail: { path: 'venues/:venueId' },
   MyBookings: { path: 'bookings' },
   BookingReceipt: { path: 'bookings/:bookingId' },
   Friends: { path: 'friends' },
@@ -113,8 +114,8 @@ export async function closeScreen(page: Page): Promise<void> {
   await page.getByRole('heading', { name: 'Data credits' }).waitFor();
 }
 
-/** Discards every cached response but the user's own account, and refetches the mounted queries. */
-export async function resetQueries(page: Page, userId: string): Promise<void> {
+/** Discards every cached response but the account of userId, and refetches the mounted queries. */
+export async function resetQueries(page: Page, userId?: string): Promise<void> {
   await page.evaluate(
     accountKey => {
       void __TANSTACK_QUERY_CLIENT__.resetQueries({

@@ -1,12 +1,7 @@
 import type { Page } from '@playwright/test';
-import { createTeam, createUser, generateEmail, getData, listMail } from '../support/api';
-import { completeProfile, fillField, signUp } from '../support/onboarding';
+import { createTeam, createUser, findInLatestMail, generateEmail, getData } from '../support/api';
+import { choosePhoto, completeProfile, fillField, signUp } from '../support/onboarding';
 import { expect, getButton, getText, test } from '../support/test';
-
-async function findInLatestMail(recipient: string, pattern: RegExp): Promise<string> {
-  const [mail] = await listMail(recipient);
-  return mail!.body.match(pattern)![0];
-}
 
 async function signInWithCode(page: Page, email: string): Promise<void> {
   await fillField(page, 'Email', email);
@@ -91,12 +86,8 @@ test('an invite link survives sign-up', async ({ openApp }) => {
 
 test('a picked photo replaces the default avatar', async ({ openApp }) => {
   const page = await openApp(await createUser('Sam Okafor'), 'settings/profile');
-  const fileChooser = page.waitForEvent('filechooser');
 
-  await getButton(page, 'Choose photo').click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot() });
+  await choosePhoto(page, 'Choose photo');
 
   await expect(page.locator('img[src*="/v1/photos/"]')).toHaveJSProperty('naturalHeight', 512);
 });
