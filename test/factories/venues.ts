@@ -65,6 +65,7 @@ export function buildVenueSearchResult(
     minPrice: '54.00',
     currency: 'GBP',
     freeSlots: [buildFreeSlot()],
+    freeSlotsDate: '2027-01-14',
     ...overrides,
   };
 }

@@ -47,6 +47,15 @@ async def test_search_without_a_date_offers_the_next_open_day(operator):
     assert [slot["startsAt"] for slot in venue["freeSlots"]] == ["2027-03-06T18:00:00Z"]
 
 
+async def test_free_slots_date_is_the_opening_day_of_a_slot_past_midnight(operator):
+    venue = await create_venue(operator, openHours=build_open_hours("23:00", "01:00", [5]))
+    await create_hold(operator, await create_pitch(operator, venue), "2027-03-05T23:00:00Z")
+
+    (result,) = await search_venues(operator)
+
+    assert (result["freeSlots"][0]["startsAt"], result["freeSlotsDate"]) == ("2027-03-06T00:00:00Z", "2027-03-05")
+
+
 async def test_search_returns_422_for_lat_without_lng(player):
     assert get_error(await player.get("/venues", params={"lat": 51.5})) == (422, "invalid_input")
 

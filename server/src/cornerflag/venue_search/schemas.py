@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import IntEnum, StrEnum
 from typing import Literal
 
@@ -44,3 +44,5 @@ class VenueSearchResult(VenueListing):
     min_price: Money
     currency: str
     free_slots: list[FreeSlot]
+    # The date on which their opening period begins. Null without free slots.
+    free_slots_date: date | None

@@ -62,6 +62,12 @@ class SlotFilter:
     size: PitchSize | None
 
 
+@dataclass(frozen=True)
+class DaySlots:
+    day: date
+    slots_by_pitch: SlotsByPitch
+
+
 async def resolve_origin(tx: Transaction, *, lat: float | None, lng: float | None, city_id: int | None) -> SearchOrigin:
     """Prefer the coordinates to the city's centre. Raises InvalidInputError without either."""
     if lat is not None and lng is not None:
@@ -90,18 +96,21 @@ def list_matching_slots(
 
 async def find_free_slots(
     tx: Transaction, venues: list[Venue], pitches_by_venue: dict[UUID, list[Pitch]], slot_filter: SlotFilter
-) -> dict[UUID, SlotsByPitch]:
-    """Return one day's free slots by venue id, with at most one query per day searched."""
-    slots_by_venue: dict[UUID, SlotsByPitch] = defaultdict(dict)
+) -> dict[UUID, DaySlots]:
+    """Return one day's free slots for each venue that has any, with at most one query per day searched."""
+    slots_by_venue: dict[UUID, DaySlots] = {}
     for day_offset in range(1 if slot_filter.day else SEARCH_DAY_COUNT):
         candidates: SlotsByPitch = {}
+        days_by_venue = {}
         for venue in venues:
             if venue.id not in slots_by_venue:
                 day = slot_filter.day or get_first_bookable_date(venue, tx.now) + day_offset * ONE_DAY
+                days_by_venue[venue.id] = day
                 pitches = pitches_by_venue[venue.id]
                 candidates |= list_matching_slots(venue, pitches, day, slot_filter.time_of_day, tx.now)
         for pitch, slots in (await filter_free_slots(tx, candidates)).items():
-            slots_by_venue[pitch.venue_id][pitch] = slots
+            day_slots = slots_by_venue.setdefault(pitch.venue_id, DaySlots(days_by_venue[pitch.venue_id], {}))
+            day_slots.slots_by_pitch[pitch] = slots
     return slots_by_venue
 
 
@@ -118,9 +127,9 @@ def select_earliest_slots(slots_by_pitch: SlotsByPitch, timezone: str) -> list[F
 
 
 def build_search_result(
-    venue: Venue, distance_meters: int, pitches: list[Pitch], slots_by_pitch: SlotsByPitch
+    venue: Venue, distance_meters: int, pitches: list[Pitch], day_slots: DaySlots | None
 ) -> VenueSearchResult:
-    free_slots = select_earliest_slots(slots_by_pitch, venue.timezone)
+    free_slots = select_earliest_slots(day_slots.slots_by_pitch, venue.timezone) if day_slots else []
     slot_prices = [(slot.price, slot.currency) for slot in free_slots]
     min_price, currency = min(slot_prices or [(pitch.price_per_slot, pitch.currency) for pitch in pitches])
     return VenueSearchResult(
@@ -130,6 +139,7 @@ def build_search_result(
         min_price=min_price,
         currency=currency,
         free_slots=free_slots,
+        free_slots_date=day_slots.day if day_slots else None,
     )
 
 
@@ -148,7 +158,7 @@ async def search_venues(
             pitches_by_venue[pitch.venue_id].append(pitch)
     slots_by_venue = await find_free_slots(tx, venues, pitches_by_venue, slot_filter)
     results = [
-        build_search_result(venue, distance, pitches_by_venue[venue.id], slots_by_venue[venue.id])
+        build_search_result(venue, distance, pitches_by_venue[venue.id], slots_by_venue.get(venue.id))
         for venue, distance in rows
         # The last pitch can be removed between the two queries.
         if pitches_by_venue[venue.id]
