@@ -3,10 +3,12 @@ from uuid import UUID
 
 import pytest
 
+from cornerflag.access.league_roles import lock_open_league
 from cornerflag.league_entries.withdrawal import withdraw_team_from_leagues
 from tests.assertions import get_error, get_items, get_json
 from tests.factories.leagues import FUTURE_KICKOFF, build_team_names, create_league
 from tests.factories.teams import create_team, join_team
+from tests.factories.users import MONTEVIDEO_ID
 
 
 async def invite_team(league, team):
@@ -107,6 +109,24 @@ async def test_candidates_omit_entered_and_unclaimed_teams(admin, league, team, 
     candidates = get_items(await admin.get(f"{league.path}/team-candidates"))
 
     assert [candidate["name"] for candidate in candidates] == ["Poplar"]
+
+
+async def test_candidates_page_from_the_leagues_city_into_others(admin, league, manager):
+    await create_team(manager, "Aguada Rovers", cityId=MONTEVIDEO_ID)
+    await create_team(manager, "Poplar Rovers")
+    path = f"{league.path}/team-candidates"
+    first_page = get_json(await admin.get(path, params={"query": "rovers", "limit": 1}))
+
+    second_page = get_json(await admin.get(path, params={"query": "rovers", "cursor": first_page["nextCursor"]}))
+
+    assert [team["cityName"] for team in first_page["items"] + second_page["items"]] == ["London", "Montevideo"]
+
+
+async def test_candidate_search_does_not_wait_for_a_write_to_the_league(admin, league, runtime):
+    async with runtime.database.begin() as tx:
+        await lock_open_league(tx, UUID(league.id))
+
+        assert (await admin.get(f"{league.path}/team-candidates")).status_code == 200
 
 
 async def test_claim_code_in_lower_case_makes_the_caller_manager(league, manager):

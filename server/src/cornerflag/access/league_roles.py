@@ -1,6 +1,6 @@
 """Role checks for leagues. The dependencies read the `league_id` or `fixture_id` path parameter.
 
-Each locks the league's row, which serialises all changes to its teams, fixtures and results.
+Those for writes lock the league's row, which serialises all changes to its teams, fixtures and results.
 """
 
 from typing import Annotated
@@ -29,44 +29,58 @@ def build_is_league_admin(user_id: IdExpression) -> ColumnElement[bool]:
 
 ADMIN_IDS_QUERY = select_admin_ids(LEAGUE_ID)
 FIXTURE_LEAGUE_ID_QUERY = select(Fixture.league_id).where(Fixture.id == FIXTURE_ID)
-OPEN_LEAGUE_LOCK_QUERY = (
+OPEN_LEAGUE_QUERY = (
     select(League)
     .options(joinedload(League.city, innerjoin=True))
     .where(League.id == LEAGUE_ID, League.closed_at.is_(None))
-    .with_for_update(of=League, key_share=True)
 )
+OPEN_LEAGUE_LOCK_QUERY = OPEN_LEAGUE_QUERY.with_for_update(of=League, key_share=True)
 
 
 async def is_league_admin(tx: Transaction, *, league_id: UUID, user_id: UUID) -> bool:
     return user_id in await tx.session.scalars(ADMIN_IDS_QUERY, {"league_id": league_id})
 
 
-async def lock_open_league(tx: RequestTransaction, league_id: UUID) -> League:
+async def get_open_league(tx: Transaction, *, league_id: UUID, should_lock: bool) -> League:
     """Return the league with its city. Raises NotFoundError if it is missing or closed."""
-    league = await tx.session.scalar(OPEN_LEAGUE_LOCK_QUERY, {"league_id": league_id})
+    statement = OPEN_LEAGUE_LOCK_QUERY if should_lock else OPEN_LEAGUE_QUERY
+    league = await tx.session.scalar(statement, {"league_id": league_id})
     if league is None:
         raise NotFoundError(f"league {league_id} does not exist or is closed")
     return league
 
 
-async def require_league_admin(tx: RequestTransaction, current_user: CurrentUser, league_id: UUID) -> League:
+async def require_league_admin(tx: Transaction, *, league_id: UUID, user_id: UUID, should_lock: bool) -> League:
     """Raises NotFoundError or ForbiddenError."""
-    league = await lock_open_league(tx, league_id)
-    if not await is_league_admin(tx, league_id=league_id, user_id=current_user.id):
+    league = await get_open_league(tx, league_id=league_id, should_lock=should_lock)
+    if not await is_league_admin(tx, league_id=league_id, user_id=user_id):
         raise ForbiddenError(f"caller is not an admin of league {league_id}")
     return league
+
+
+async def lock_open_league(tx: RequestTransaction, league_id: UUID) -> League:
+    return await get_open_league(tx, league_id=league_id, should_lock=True)
+
+
+async def get_administered_league(tx: RequestTransaction, current_user: CurrentUser, league_id: UUID) -> League:
+    return await require_league_admin(tx, league_id=league_id, user_id=current_user.id, should_lock=False)
+
+
+async def lock_administered_league(tx: RequestTransaction, current_user: CurrentUser, league_id: UUID) -> League:
+    return await require_league_admin(tx, league_id=league_id, user_id=current_user.id, should_lock=True)
 
 
 async def require_fixture_admin(tx: RequestTransaction, current_user: CurrentUser, fixture_id: UUID) -> Fixture:
     """Return the fixture as it is once its league is locked. Raises NotFoundError or ForbiddenError."""
     league_id = await tx.session.scalar(FIXTURE_LEAGUE_ID_QUERY, {"fixture_id": fixture_id})
     if league_id is not None:
-        await require_league_admin(tx, current_user, league_id)
+        await lock_administered_league(tx, current_user, league_id)
         if fixture := await tx.session.get(Fixture, fixture_id):
             return fixture
     raise NotFoundError(f"fixture {fixture_id} does not exist")
 
 
 OpenLeague = Annotated[League, Depends(lock_open_league)]
-AdministeredLeague = Annotated[League, Depends(require_league_admin)]
+AdministeredLeague = Annotated[League, Depends(lock_administered_league)]
+ReadOnlyAdministeredLeague = Annotated[League, Depends(get_administered_league)]
 AdministeredFixture = Annotated[Fixture, Depends(require_fixture_admin)]

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from cornerflag.access.current_user import CurrentUser
-from cornerflag.access.league_roles import AdministeredLeague, OpenLeague
+from cornerflag.access.league_roles import AdministeredLeague, OpenLeague, ReadOnlyAdministeredLeague
 from cornerflag.access.team_roles import require_team_manager
 from cornerflag.core.database import RequestTransaction
 from cornerflag.core.errors import InvalidInputError
@@ -26,7 +26,7 @@ router = APIRouter(tags=["leagues"])
 
 @router.get("/leagues/{league_id}/team-candidates")
 async def search_team_candidates(
-    tx: RequestTransaction, league: AdministeredLeague, page: PageQuery, query: SearchText = ""
+    tx: RequestTransaction, league: ReadOnlyAdministeredLeague, page: PageQuery, query: SearchText = ""
 ) -> Page[TeamCandidateResponse]:
     return await queries.search_team_candidates(tx, league=league, query=query, page=page)
 
