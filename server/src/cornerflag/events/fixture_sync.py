@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Insert, case, literal, select, tuple_, union_all
+from sqlalchemy import Insert, case, exists, literal, select, tuple_, union_all
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.core.database import Transaction
@@ -14,7 +14,7 @@ from cornerflag.events.service import delete_events
 from cornerflag.models.event import EventType, TeamEvent
 from cornerflag.models.fixture import Fixture
 from cornerflag.models.team import Team
-from cornerflag.schedule.columns import match_ids
+from cornerflag.schedule.columns import IS_EVENT_MEMBERSHIP, match_ids
 from cornerflag.schedule.snapshots import SNAPSHOT_QUERY, fetch_event_snapshots
 from cornerflag.teams.locks import LOCKED_TEAMS
 
@@ -24,7 +24,10 @@ MIRRORED_COLUMN_NAMES = ("starts_at", "ends_at", "venue_id", "status")
 IS_SELECTED_FIXTURE = match_bound_ids(Fixture.id, "fixture_ids")
 FIXTURE_TEAM_IDS = union_all(*(select(team_id).where(IS_SELECTED_FIXTURE) for team_id in TEAM_ID_COLUMNS))
 FIXTURE_TEAM_LOCK_QUERY = LOCKED_TEAMS.where(Team.id.in_(FIXTURE_TEAM_IDS))
-FIXTURE_SNAPSHOT_QUERY = SNAPSHOT_QUERY.where(match_bound_ids(TeamEvent.fixture_id, "fixture_ids"))
+# A team without members has no reminders and nobody to notify.
+FIXTURE_SNAPSHOT_QUERY = SNAPSHOT_QUERY.where(
+    match_bound_ids(TeamEvent.fixture_id, "fixture_ids"), exists().where(IS_EVENT_MEMBERSHIP)
+)
 
 
 async def lock_fixture_teams(tx: Transaction, *, fixture_ids: Collection[UUID]) -> None:

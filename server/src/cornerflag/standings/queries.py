@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, exists, func, or_, select
+from sqlalchemy import and_, exists, func, literal_column, or_, select, true
 
 from cornerflag.core.database import Transaction
 from cornerflag.core.parameters import LEAGUE_ID, match_bound_ids
@@ -34,6 +34,8 @@ IS_IN_STANDINGS = IS_ACCEPTED_ENTRY | HAS_RESULT
 IS_ENTRY_ADJUSTMENT = and_(
     PointsAdjustment.league_id == LeagueTeam.league_id, PointsAdjustment.team_id == LeagueTeam.team_id
 )
+# LIMIT makes PostgreSQL look each team up. A plain join would scan every team.
+ENTRY_TEAM = select(Team).where(Team.id == LeagueTeam.team_id).limit(literal_column("1")).lateral()
 
 SELECT_PARTICIPANTS = (
     select(
@@ -41,14 +43,14 @@ SELECT_PARTICIPANTS = (
         League.points_win,
         League.points_draw,
         LeagueTeam.team_id,
-        Team.name,
-        Team.search_name,
-        Team.crest_photo_id,
+        ENTRY_TEAM.c.name,
+        ENTRY_TEAM.c.search_name,
+        ENTRY_TEAM.c.crest_photo_id,
         (~IS_ACCEPTED_ENTRY).label("is_withdrawn"),
         select(func.sum(PointsAdjustment.points)).where(IS_ENTRY_ADJUSTMENT).label("points_adjustment"),
     )
-    .join(League, League.id == LeagueTeam.league_id)
-    .join(Team, Team.id == LeagueTeam.team_id)
+    .join_from(LeagueTeam, League, League.id == LeagueTeam.league_id)
+    .join(ENTRY_TEAM, true())
     .where(match_bound_ids(LeagueTeam.league_id, "league_ids"), IS_IN_STANDINGS)
 )
 SELECT_RESULTS = (
