@@ -54,7 +54,7 @@ async def test_private_profile_is_restricted_for_opponent(played_fixture, home_p
     assert await get_profile_values(away_players[0], home_players[0], *field_names) == ("Ana", True, None, None, [])
 
 
-async def test_managed_teams_are_those_that_the_player_is_not_in(started_fixture, home_players, away_players):
+async def test_invitable_teams_are_managed_teams_that_the_player_is_not_in(started_fixture, home_players, away_players):
     [teams] = await get_profile_values(home_players[0], away_players[1], "invitableTeams")
     assert [team["name"] for team in teams] == ["Marsh Athletic"]
     assert await get_profile_values(home_players[0], home_players[1], "invitableTeams") == ([],)

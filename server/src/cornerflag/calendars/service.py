@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
+from cornerflag.access.visibility import IS_ACTIVE_USER
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.core.settings import Settings
@@ -47,7 +48,7 @@ async def get_subscriber_id(tx: Transaction, *, token: str) -> UUID:
     user_id = await tx.session.scalar(
         select(User.id)
         .join(CalendarSubscription, CalendarSubscription.user_id == User.id)
-        .where(CalendarSubscription.token == token, User.deleted_at.is_(None), User.suspended_at.is_(None))
+        .where(CalendarSubscription.token == token, IS_ACTIVE_USER)
     )
     if user_id is None:
         raise NotFoundError("calendar token does not exist")

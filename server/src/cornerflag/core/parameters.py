@@ -3,6 +3,7 @@
 Building a statement and its cache key costs SQLAlchemy several times as much as executing it.
 """
 
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -19,6 +20,7 @@ from sqlalchemy import (
     any_,
     bindparam,
     func,
+    literal,
     select,
 )
 
@@ -32,6 +34,11 @@ def bind_id(name: str) -> BindParameter[UUID]:
 
 def bind_instant(name: str) -> BindParameter[datetime]:
     return bindparam(name, type_=DateTime(timezone=True))
+
+
+def match_ids(column: SQLColumnExpression[UUID | None], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like column.in_(ids), with one array parameter, so that every length shares a prepared statement."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def match_selected_ids(

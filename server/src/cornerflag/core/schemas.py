@@ -53,6 +53,8 @@ SingleLine = BeforeValidator(lambda value: collapse_whitespace(value) if isinsta
 
 Instant = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 CalendarDate = Annotated[date, Field(ge=MIN_INSTANT.date(), lt=MAX_INSTANT.date())]
+StartTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+EndTime = Annotated[str, Field(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 CityId = Annotated[int, Field(ge=1, le=INT4_MAX)]
 QueryText = Annotated[str, Field(max_length=254), AfterValidator(validate_storable_text)]

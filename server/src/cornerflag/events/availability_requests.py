@@ -10,13 +10,14 @@ from sqlalchemy import select, update
 
 from cornerflag.access.team_roles import select_manager_ids
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import match_ids
 from cornerflag.events.availability import lock_answerable_event
 from cornerflag.events.errors import AvailabilityRequestLimitError
 from cornerflag.models.event import Availability, TeamEvent
 from cornerflag.models.notification import NotificationKind
 from cornerflag.models.team import Membership
 from cornerflag.notifications.service import create_notifications
-from cornerflag.schedule.columns import IS_EVENT_MEMBERSHIP, IS_MEMBER_AVAILABILITY, IS_SCHEDULED, match_ids
+from cornerflag.schedule.columns import IS_EVENT_MEMBERSHIP, IS_MEMBER_AVAILABILITY, IS_SCHEDULED
 from cornerflag.schedule.snapshots import list_event_snapshots
 from cornerflag.schedule.text import AVAILABILITY_QUESTION
 

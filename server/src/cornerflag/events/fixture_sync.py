@@ -7,14 +7,14 @@ from sqlalchemy import Insert, case, exists, literal, select, tuple_, union_all
 from sqlalchemy.dialects.postgresql import insert
 
 from cornerflag.core.database import Transaction
-from cornerflag.core.parameters import NOW, match_bound_ids
+from cornerflag.core.parameters import NOW, match_bound_ids, match_ids
 from cornerflag.events.availability_requests import AUTOMATIC_REQUEST_LEAD_TIME
 from cornerflag.events.propagation import propagate_event_changes
 from cornerflag.events.service import delete_events
 from cornerflag.models.event import EventType, TeamEvent
 from cornerflag.models.fixture import Fixture
 from cornerflag.models.team import Team
-from cornerflag.schedule.columns import IS_EVENT_MEMBERSHIP, match_ids
+from cornerflag.schedule.columns import IS_EVENT_MEMBERSHIP
 from cornerflag.schedule.snapshots import SNAPSHOT_QUERY, fetch_event_snapshots
 from cornerflag.teams.locks import LOCKED_TEAMS
 

@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
 from cornerflag.core.database import Transaction
-from cornerflag.core.parameters import match_bound_ids
+from cornerflag.core.parameters import match_bound_ids, match_ids
 from cornerflag.events.change_text import EventChange, build_change_notice, classify_change
 from cornerflag.events.chat_cards import post_change_cards
 from cornerflag.models.event import TeamEvent
@@ -16,7 +16,6 @@ from cornerflag.models.notification import NotificationKind
 from cornerflag.models.team import Membership
 from cornerflag.notifications.service import create_notifications, enqueue_mail
 from cornerflag.reminders.service import sync_reminders
-from cornerflag.schedule.columns import match_ids
 from cornerflag.schedule.snapshots import EventSnapshot, list_event_snapshots
 
 MEMBERSHIP_QUERY = select(Membership.user_id, Membership.team_id).where(

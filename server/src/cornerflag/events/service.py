@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, and_, delete, select, update
 from cornerflag.access.venue_roles import get_open_venue
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import InvalidInputError
+from cornerflag.core.parameters import match_ids
 from cornerflag.events.availability_requests import calculate_automatic_request_time
 from cornerflag.events.errors import EventCancelledError, LinkedEventError
 from cornerflag.events.locks import lock_event
@@ -19,7 +20,7 @@ from cornerflag.models.city import City
 from cornerflag.models.event import EventStatus, TeamEvent
 from cornerflag.models.team import Team
 from cornerflag.models.venue import Venue
-from cornerflag.schedule.columns import IS_SCHEDULED, match_ids
+from cornerflag.schedule.columns import IS_SCHEDULED
 from cornerflag.schedule.snapshots import list_event_snapshots
 from cornerflag.teams.locks import lock_teams
 

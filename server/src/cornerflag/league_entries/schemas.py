@@ -1,13 +1,8 @@
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
-
-from cornerflag.core.codes import normalize_code
-from cornerflag.core.schemas import RequestModel, SingleLine
+from cornerflag.core.schemas import RequestModel
 from cornerflag.summaries import TeamSummary
-
-TeamName = Annotated[str, Field(min_length=2, max_length=50), SingleLine]
+from cornerflag.teams.schemas import TeamCode, TeamName
 
 
 class AddLeagueTeamRequest(RequestModel):
@@ -30,7 +25,7 @@ class WithdrawTeamRequest(RequestModel):
 
 
 class ClaimTeamRequest(RequestModel):
-    claim_code: Annotated[str, Field(min_length=1, max_length=200), AfterValidator(normalize_code)]
+    claim_code: TeamCode
 
 
 class TeamCandidateResponse(TeamSummary):

@@ -5,11 +5,11 @@ from pydantic_core import to_jsonable_python
 from sqlalchemy import select, update
 
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import match_ids
 from cornerflag.gateways.push import PushGateway
 from cornerflag.models.notification import Notification
 from cornerflag.notifications.preferences import is_kind_enabled
 from cornerflag.notifications.schemas import NotificationContent
-from cornerflag.schedule.columns import match_ids
 
 PUSH_BATCH_SIZE = 2000
 PAYLOAD_KEYS = [to_camel(name) for name in NotificationContent.model_fields]

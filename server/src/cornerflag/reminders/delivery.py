@@ -5,11 +5,11 @@ from datetime import datetime
 from sqlalchemy import delete, update
 
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import match_ids
 from cornerflag.models.reminder import Reminder
 from cornerflag.notifications.service import insert_notifications
 from cornerflag.reminders.content import REMINDER_ROW_QUERY, ReminderRow, build_reminder_contents
 from cornerflag.reminders.service import REMINDER_LEAD_TIMES
-from cornerflag.schedule.columns import match_ids
 
 REMINDER_BATCH_SIZE = 2000
 

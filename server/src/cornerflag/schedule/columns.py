@@ -1,24 +1,9 @@
 """SQL expressions that describe an event, shared by schedules, reminders and calendars."""
 
-from collections.abc import Iterable
 from typing import TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
-    Select,
-    SQLColumnExpression,
-    Text,
-    Uuid,
-    and_,
-    any_,
-    case,
-    exists,
-    func,
-    literal,
-    select,
-)
+from sqlalchemy import ColumnElement, Select, Text, Uuid, and_, case, exists, func, select
 from sqlalchemy.orm import aliased
 
 from cornerflag.access.team_roles import IS_ACTIVE_MEMBERSHIP
@@ -79,8 +64,3 @@ def join_event_details(statement: Select[*ColumnTs]) -> Select[*ColumnTs]:
         .outerjoin(Opponent, Opponent.id == case((IS_HOME_TEAM, Fixture.away_team_id), else_=Fixture.home_team_id))
         .outerjoin(City, City.id == func.coalesce(League.city_id, Team.city_id))
     )
-
-
-def match_ids(column: SQLColumnExpression[UUID | None], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Like column.in_(ids), with one array parameter, so that every length shares a prepared statement."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))

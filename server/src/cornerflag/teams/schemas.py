@@ -8,15 +8,18 @@ from cornerflag.core.schemas import CityId, RequestModel, SingleLine
 from cornerflag.models.team import TeamRole
 from cornerflag.summaries import CitySummary, PlayerSummary, TeamSummary
 
+TeamName = Annotated[str, Field(min_length=2, max_length=50), SingleLine]
+TeamCode = Annotated[str, Field(min_length=1, max_length=200), AfterValidator(normalize_code)]
+
 
 class TeamRequest(RequestModel):
-    name: Annotated[str, Field(min_length=2, max_length=50), SingleLine]
+    name: TeamName
     city_id: CityId
     is_recruiting: bool = False
 
 
 class JoinTeamRequest(RequestModel):
-    invite_code: Annotated[str, Field(min_length=1, max_length=200), AfterValidator(normalize_code)]
+    invite_code: TeamCode
 
 
 class MemberRoleRequest(RequestModel):

@@ -4,12 +4,12 @@ from uuid import UUID
 
 from pydantic import Field
 
-from cornerflag.core.schemas import CalendarDate, RequestModel, ResponseModel, SingleLine
+from cornerflag.core.schemas import CalendarDate, EndTime, RequestModel, ResponseModel, SingleLine, StartTime
 from cornerflag.models.booking import BookingKind, BookingStatus
 from cornerflag.summaries import PlayerSummary
 from cornerflag.venue_search.schemas import FreeSlot
 from cornerflag.venues.money import AmountInput, Money
-from cornerflag.venues.schemas import EndTime, PitchSummary, StartTime
+from cornerflag.venues.schemas import PitchSummary
 
 MAX_WEEK_COUNT = 52
 

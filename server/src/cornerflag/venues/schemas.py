@@ -5,7 +5,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
-from cornerflag.core.schemas import CityId, RequestModel, ResponseModel, SingleLine
+from cornerflag.core.schemas import CityId, EndTime, RequestModel, ResponseModel, SingleLine, StartTime
 from cornerflag.models.venue import Facility, Surface
 from cornerflag.summaries import CitySummary, VenueSummary
 from cornerflag.venues.money import Currency, Money, PriceInput
@@ -23,8 +23,6 @@ def validate_timezone(name: str) -> str:
 
 
 Weekday = Annotated[int, Field(ge=1, le=7)]
-StartTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
-EndTime = Annotated[str, Field(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")]
 # About 10 cm. Squaring a far smaller difference makes PostgreSQL raise an underflow error.
 RoundedCoordinate = AfterValidator(lambda degrees: round(degrees, 6))
 Latitude = Annotated[float, Field(ge=-90, le=90), RoundedCoordinate]
