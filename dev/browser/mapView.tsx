@@ -69,12 +69,7 @@ function PannableMap({
           `${zoom}/${x}-${y}`,
         );
         const position = buildPositionStyle({ x: x * TILE_SIZE, y: y * TILE_SIZE });
-        return (
-          <div
-            key={path}
-            style={{ ...position, ...styles.tile, backgroundImage: `url(/${path})` }}
-          />
-        );
+        return <img key={path} src={`/${path}`} alt="" style={{ ...position, ...styles.tile }} />;
       })}
       {markers.map(marker => (
         <button
@@ -106,7 +101,7 @@ const styles = {
     isolation: 'isolate',
     userSelect: 'none',
   },
-  tile: { width: TILE_SIZE, height: TILE_SIZE, backgroundSize: 'cover' },
+  tile: { width: TILE_SIZE, pointerEvents: 'none' },
   marker: {
     padding: 0,
     border: 0,

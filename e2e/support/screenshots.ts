@@ -66,6 +66,7 @@ export async function captureScreen(
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await waitForLayout(page);
+    await page.waitForFunction(() => [...document.images].every(image => image.complete));
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
     if (viewport.width === AXE_VIEWPORT_WIDTH) {
       expect.soft(await listAccessibilityViolations(page), `${name}.${suffix}`).toEqual([]);

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ApiError, OfflineError } from '@data/api/errors';
+import { ApiError, isAccessError, OfflineError } from '@data/api/errors';
 import { useIsOnline } from '@data/offline/connectivity';
 import { refetchFailedQueries } from '@data/queries/queryClient';
 import { t } from '../i18n';
@@ -23,10 +23,6 @@ type QueryViewProps<Data> = {
   unavailableMessage?: string;
   children(data: Data): ReactNode;
 };
-
-function isAccessError(error: unknown): error is ApiError {
-  return error instanceof ApiError && (error.status === 403 || error.status === 404);
-}
 
 function AccessErrorState({ error, message }: { error: ApiError; message?: string }): ReactNode {
   const goBack = useGoBack();

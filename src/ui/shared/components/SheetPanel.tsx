@@ -12,20 +12,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import { t } from '../i18n';
-import {
-  createThemedStyles,
-  durationsMs,
-  gutter,
-  maxFontScales,
-  radius,
-  sizes,
-  spacing,
-  type Tone,
-} from '../theme';
-import { type IconName, IconTile } from './Icon';
-import { IconButton } from './IconButton';
-import { Row } from './Layout';
+import { createThemedStyles, durationsMs, gutter, radius, spacing } from '../theme';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { Text } from './Text';
 import { Toast } from './Toast';
 
@@ -34,13 +22,9 @@ const DRAG_THRESHOLD_POINTS = 8;
 const DISMISS_DISTANCE_POINTS = 96;
 const DISMISS_POINTS_PER_SECOND = 800;
 
-export type SheetPanelProps = {
+export type SheetPanelProps = SheetHeaderProps & {
   isOpen: boolean;
-  onClose(): void;
-  title: string;
   message?: string;
-  icon?: IconName;
-  tone?: Tone;
   /** Fills the screen's height and does not scroll or pad, for content that has its own list. */
   isFullHeight?: boolean;
   /** The main action, which stays visible while the content scrolls. */
@@ -51,15 +35,13 @@ export type SheetPanelProps = {
 /** A Sheet's backdrop and panel. A drag down on its header closes it. */
 export function SheetPanel({
   isOpen,
-  onClose,
-  title,
   message,
-  icon,
-  tone,
   isFullHeight,
   footer,
   children,
+  ...header
 }: SheetPanelProps): ReactNode {
+  const { onClose } = header;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
@@ -109,19 +91,7 @@ export function SheetPanel({
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
-            <View style={styles.handle} />
-            <Row gap="md" style={styles.header}>
-              {icon && <IconTile name={icon} tone={tone} />}
-              <Text
-                role="heading"
-                variant="title"
-                maxFontSizeMultiplier={maxFontScales.compact}
-                flex
-              >
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} isPlain />
-            </Row>
+            <SheetHeader {...header} />
           </View>
         </GestureDetector>
         {isFullHeight ? (
@@ -153,20 +123,6 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: sizes.sheetHandle,
-    height: spacing.xs,
-    marginTop: spacing.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.border,
-  },
-  header: {
-    paddingLeft: gutter,
-    paddingRight: spacing.sm,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
   },
   content: {
     gap: spacing.md,
