@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { radius, spacing, type Tone, toneColors, useTheme } from '../theme';
 import { type Action, TextButton } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -23,14 +24,22 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  const hasLargeText = useHasLargeText();
   return (
     <Row
       gap="md"
+      justify="flex-end"
+      wrap={hasLargeText}
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size="sm" color={foreground} />
-      <Text variant="captionStrong" color={tone === 'neutral' ? 'text' : foreground} flex>
+      <Text
+        variant="captionStrong"
+        color={tone === 'neutral' ? 'text' : foreground}
+        flex
+        style={hasLargeText && styles.wideMessage}
+      >
         {message}
       </Text>
       {detail ? (
@@ -48,5 +57,7 @@ export function ErrorBanner({ message }: { message: string | undefined }): React
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: spacing.md, borderRadius: radius.control },
+  banner: { rowGap: spacing.xs, padding: spacing.md, borderRadius: radius.control },
+  // Moves the detail or the action below the message.
+  wideMessage: { minWidth: '80%' },
 });

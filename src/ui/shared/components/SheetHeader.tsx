@@ -1,15 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '../i18n';
-import {
-  createThemedStyles,
-  gutter,
-  maxFontScales,
-  radius,
-  sizes,
-  spacing,
-  type Tone,
-} from '../theme';
+import { createThemedStyles, gutter, radius, sizes, spacing, type Tone } from '../theme';
 import { type IconName, IconTile } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -22,12 +14,7 @@ export function SheetHeader({ title, icon, tone, onClose }: SheetHeaderProps): R
     <View style={styles.header}>
       <View style={styles.handle} />
       {icon && <IconTile name={icon} tone={tone} />}
-      <Text
-        role="heading"
-        variant="title"
-        maxFontSizeMultiplier={maxFontScales.compact}
-        style={!icon && styles.besideCloseButton}
-      >
+      <Text role="heading" variant="title" style={!icon && styles.besideCloseButton}>
         {title}
       </Text>
       <View style={styles.closeButton}>

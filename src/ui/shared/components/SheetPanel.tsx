@@ -106,7 +106,7 @@ export function SheetPanel({
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={styles.content}>{footer}</View> : null}
+        {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
       </Animated.View>
       {isOpen && <Toast position={{ top: insets.top + spacing.md }} />}
     </KeyboardAvoidingView>
@@ -130,4 +130,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  footer: { paddingTop: spacing.md },
 }));

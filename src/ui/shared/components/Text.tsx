@@ -14,6 +14,12 @@ export type TextProps = NativeTextProps & {
   flex?: boolean;
 };
 
+function getMaxFontScale(variant: TextVariant): number {
+  return variant === 'display' || variant === 'title'
+    ? maxFontScales[variant]
+    : maxFontScales.wrapping;
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -27,7 +33,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={isCompact ? maxFontScales.compact : maxFontScales.wrapping}
+      maxFontSizeMultiplier={isCompact ? maxFontScales.compact : getMaxFontScale(variant)}
       numberOfLines={isCompact ? 1 : undefined}
       {...props}
       style={[

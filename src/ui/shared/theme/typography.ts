@@ -30,5 +30,12 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-/** The limits on the system's text size: for text that can wrap, and for text in a fixed-size control. */
-export const maxFontScales = { wrapping: 2, compact: 1.3 };
+/** The limits on the system's text size. */
+export const maxFontScales = {
+  wrapping: 2,
+  /** For text in a fixed-size control. */
+  compact: 1.3,
+  // Headlines grow less than body text, as the system's own do.
+  title: 1.6,
+  display: 1.4,
+};

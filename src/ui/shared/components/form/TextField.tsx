@@ -115,6 +115,7 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
         aria-label={label}
         placeholder={label}
         maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={maxFontScales.title}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
