@@ -63,7 +63,7 @@ export function Button({
         icon && <Icon name={icon} size="sm" color={foreground} />
       )}
       {!isIconOnly && (
-        <Text variant="bodyBold" color={foreground} align="center" isCompact={isSmall}>
+        <Text variant="bodyBold" color={foreground} align="center" isCompact={isSmall || flex}>
           {label}
         </Text>
       )}

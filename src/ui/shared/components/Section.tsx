@@ -15,12 +15,11 @@ type SectionProps = {
 export function Section({ title, isMinor, trailing, children }: SectionProps): ReactNode {
   return (
     <Column gap={isMinor ? 'sm' : 'md'} style={styles.section}>
-      <Row>
+      <Row justify="space-between" wrap>
         <Text
           role="heading"
           variant={isMinor ? 'overline' : 'heading'}
           color={isMinor ? 'secondaryText' : 'text'}
-          flex
         >
           {title}
         </Text>

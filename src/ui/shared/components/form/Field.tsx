@@ -86,7 +86,12 @@ export const useInputStyles = createThemedStyles(colors => ({
     borderColor: colors.inputOutline,
     backgroundColor: colors.surface,
   },
-  picker: { gap: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.md },
+  picker: {
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
 }));
