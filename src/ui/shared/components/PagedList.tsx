@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@data/queries/paging';
@@ -8,6 +7,7 @@ import { t } from '../i18n';
 import { gutter, spacing, useTheme } from '../theme';
 import { ListGroupCell } from './Card';
 import { QueryView } from './QueryView';
+import { VirtualList } from './VirtualList';
 
 type PagedListProps<Item> = {
   query: PagedQuery<Item>;
@@ -45,7 +45,7 @@ export function PagedList<Item>({
   return (
     <QueryView query={query} skeleton={skeleton}>
       {items => (
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={getKey}
           renderItem={({ item, index }) =>

@@ -55,3 +55,4 @@ export * from './SwitchRow';
 export * from './Text';
 export * from './Toast';
 export * from './TopTabs';
+export * from './VirtualList';
