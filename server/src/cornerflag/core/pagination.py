@@ -123,3 +123,15 @@ async def fetch_page(
 ) -> tuple[list[tuple[*ColumnTs]], str | None]:
     """Like PagedQuery.fetch_page, for a statement that is built per request."""
     return await PagedQuery(statement, order_by, descending).fetch_page(session, page)
+
+
+async def fetch_concatenated_page(
+    session: AsyncSession, queries: Sequence[PagedQuery[*ColumnTs]], page: PageRequest, **parameters: object
+) -> tuple[list[tuple[*ColumnTs]], str | None]:
+    """Page through queries as one list, running only those needed. Each one's keys must precede the next one's."""
+    keyed_rows = []
+    for query in queries:
+        keyed_rows += await query.fetch_keyed_rows(session, page, **parameters)
+        if len(keyed_rows) > page.limit:
+            break
+    return queries[0].split_page(keyed_rows, page.limit)

@@ -93,10 +93,9 @@ async def search_players(
         page = PageRequest(page.limit)
     conditions = build_search_conditions(filters)
     scored = PagedQuery(SCORED_RESULTS.where(*conditions), [get_score_key(filters), User.search_name, User.id])
-    keyed_rows = await scored.fetch_keyed_rows(tx.session, page, viewer_id=viewer_id)
-    if len(keyed_rows) <= page.limit:
-        statement = UNSCORED_RESULTS.where(*conditions, get_access_condition(filters))
-        unscored = PagedQuery(statement, [literal(0.0, Double), User.search_name, User.id])
-        keyed_rows += await unscored.fetch_keyed_rows(tx.session, page, viewer_id=viewer_id)
-    rows, next_cursor = scored.split_page(keyed_rows, page.limit)
+    unscored = PagedQuery(
+        UNSCORED_RESULTS.where(*conditions, get_access_condition(filters)),
+        [literal(0.0, Double), User.search_name, User.id],
+    )
+    rows, next_cursor = await fetch_concatenated_page(tx.session, [scored, unscored], page, viewer_id=viewer_id)
     return Page(items=[build_search_result(*row) for row in rows], next_cursor=next_cursor)
