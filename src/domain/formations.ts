@@ -7,6 +7,7 @@ export type SlotPosition = (typeof POSITIONS)[number];
 /** x and y are fractions of the pitch from its top left. `width` is the fraction that the slot may fill. */
 export type FormationSlot = { position: SlotPosition; x: number; y: number; width: number };
 
+const MAX_LINE_WIDTH = 0.93;
 const MAX_SLOT_WIDTH = 0.31;
 /** The change in y per unit of distance from the centre: wide forwards are deeper, other wide players higher. */
 const WING_SLOPES = { GK: 0, DEF: -0.08, MID: -0.12, FWD: 0.12 };
@@ -26,7 +27,7 @@ export function getFormationSlots(formation: Formation): FormationSlot[] {
   const lineSizes = [1, ...formation.split('-').map(Number)];
   return lineSizes.flatMap((lineSize, lineIndex) => {
     const position = getLinePosition(lineIndex, lineSizes.length);
-    const width = Math.min(1 / lineSize, MAX_SLOT_WIDTH);
+    const width = Math.min(MAX_LINE_WIDTH / lineSize, MAX_SLOT_WIDTH);
     const lineY = 1 - (lineIndex + 0.5) / lineSizes.length;
     // Five lines leave no room between them for an offset.
     const slope = lineSizes.length < 5 ? WING_SLOPES[position] : 0;

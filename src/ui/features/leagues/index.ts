@@ -1,5 +1,5 @@
 export { FixtureList } from './components/FixtureList';
-export { MatchupRow } from './components/FixtureRow';
+export { MatchupRow } from './components/MatchupRow';
 export { TimezoneNote } from './components/TimezoneNote';
 export { PendingEntryRow } from './components/PendingEntryRow';
 export {

@@ -16,21 +16,37 @@ export type Season = { league: League; fixtures: Fixture[] };
 
 type LoaderProps<Data> = { leagueId: string; title: string; children(data: Data): ReactNode };
 
-/** Stands in for a form that cannot be used, with the reason and a way back. */
+function UnavailableState(reason: EmptyStateProps): ReactNode {
+  const goBack = useGoBack();
+  return (
+    <ScrollContent>
+      <EmptyState
+        {...reason}
+        tone="neutral"
+        action={{ label: t('common.goBack'), onPress: goBack }}
+      />
+    </ScrollContent>
+  );
+}
+
+export function AdminsOnlyState({ league }: { league: League }): ReactNode {
+  return (
+    <UnavailableState
+      icon="lock-outline"
+      title={t('common.forbiddenTitle')}
+      message={t(league.isClosed ? 'leagues.closed' : 'leagueAdmin.adminsOnly')}
+    />
+  );
+}
+
+/** Replaces a form that cannot be used with the reason and a back button. */
 export function UnavailableForm({
   screenTitle,
   ...reason
 }: EmptyStateProps & { screenTitle: string }): ReactNode {
-  const goBack = useGoBack();
   return (
     <Screen header={<Header title={screenTitle} isModal />}>
-      <ScrollContent>
-        <EmptyState
-          {...reason}
-          tone="neutral"
-          action={{ label: t('common.goBack'), onPress: goBack }}
-        />
-      </ScrollContent>
+      <UnavailableState {...reason} />
     </Screen>
   );
 }
@@ -43,12 +59,9 @@ export function AdminLeagueLoader({ leagueId, title, children }: LoaderProps<Lea
         league.isAdmin ? (
           children(league)
         ) : (
-          <UnavailableForm
-            screenTitle={title}
-            icon="lock-outline"
-            title={t('common.forbiddenTitle')}
-            message={t(league.isClosed ? 'leagues.closed' : 'leagueAdmin.adminsOnly')}
-          />
+          <Screen header={<Header title={title} isModal />}>
+            <AdminsOnlyState league={league} />
+          </Screen>
         )
       }
     </FormLoader>

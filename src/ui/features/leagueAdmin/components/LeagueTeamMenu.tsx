@@ -33,7 +33,10 @@ export function LeagueTeamMenu({
     icon: mode === 'strikeResults' ? 'format-strikethrough-variant' : 'shield-remove-outline',
     isDestructive: true,
     confirmation: {
-      title: t('leagueAdmin.teams.withdrawTitle', { team: team.name }),
+      title: t(
+        mode === 'remove' ? 'leagueAdmin.teams.removeTitle' : 'leagueAdmin.teams.withdrawTitle',
+        { team: team.name },
+      ),
       message: t(`leagueAdmin.teams.${mode}Message`),
     },
     onPress: () => withdrawTeam.mutate({ keepResults: mode !== 'strikeResults' }),

@@ -20,7 +20,7 @@ import {
 } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
-import { createThemedStyles, sizes } from '@ui/shared/theme';
+import { createThemedStyles, maxFontScales, sizes } from '@ui/shared/theme';
 import {
   buildResultDraft,
   type GoalScorer,
@@ -54,7 +54,7 @@ function SideEditor({
     <Column gap="sm">
       <Row>
         <Crest team={team} size="sm" />
-        <Text variant="bodyStrong" numberOfLines={2} flex>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={maxFontScales.compact} flex>
           {team.name}
         </Text>
         <Stepper

@@ -4,13 +4,13 @@ import { useScorerCandidates } from '@data/queries/results';
 import { useTopScorers } from '@data/queries/standings';
 import {
   Avatar,
+  EmptyState,
   ListGroup,
   ListRow,
   PlayerRow,
   QueryView,
   ScrollContent,
   ShowMoreButton,
-  Text,
   TextField,
   Toolbar,
 } from '@ui/shared/components';
@@ -90,7 +90,11 @@ export function ScorerPicker({
         {() => (
           <ScrollContent>
             {typedName === '' && players.length + knownNames.length === 0 ? (
-              <Text color="secondaryText">{t('leagueAdmin.results.noPlayers')}</Text>
+              <EmptyState
+                icon="soccer"
+                title={t('leagueAdmin.results.noPlayersTitle')}
+                message={t('leagueAdmin.results.noPlayersMessage')}
+              />
             ) : (
               <ListGroup>
                 {players.map(player => (

@@ -84,7 +84,11 @@ export function EnterResultsScreen({ route }: ScreenProps<'EnterResults'>): Reac
             const fixtures = roundFixtures.filter(fixture => isRound || fixture.id === fixtureId);
             return fixtures.length > 0 ? (
               <ResultsForm
-                title={title}
+                title={
+                  !isRound && fixtures[0]?.status === 'played'
+                    ? t('leagueAdmin.results.correct')
+                    : title
+                }
                 subtitle={joinDetails(t('leagues.round', { round }), league.name)}
                 leagueId={leagueId}
                 fixtures={fixtures}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { type League, useCloseLeague } from '@data/queries/leagues';
+import { useLeagueFixtures } from '@data/queries/fixtures';
+import { type League, useCloseLeague, useLeague } from '@data/queries/leagues';
 import { hasStarted } from '@domain/fixtures';
 import { formatLeagueDetails, hasEnoughTeams } from '@ui/features/leagues';
 import {
@@ -9,6 +10,7 @@ import {
   ListGroup,
   ListRow,
   type ListRowProps,
+  QueryView,
   Screen,
   ScrollContent,
   Section,
@@ -20,7 +22,7 @@ import { useServerTime } from '@ui/shared/hooks/useServerTime';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useAppNavigation, useGoBack } from '@ui/shared/navigation/useAppNavigation';
-import { AdminSeasonLoader, type Season } from '../components/AdminLoaders';
+import { AdminsOnlyState, type Season } from '../components/AdminLoaders';
 
 function getMissingTeamsReason(league: League): string | false {
   return !hasEnoughTeams(league) && t('leagueAdmin.manage.needsTeams');
@@ -112,12 +114,42 @@ function FixtureActions({ league, fixtures }: Season): ReactNode {
   );
 }
 
-export function ManageLeagueScreen({
-  navigation,
-  route: { params },
-}: ScreenProps<'ManageLeague'>): ReactNode {
+function LeagueActions({ league }: { league: League }): ReactNode {
+  const navigation = useAppNavigation();
+  const params = { leagueId: league.id };
+  return (
+    <ListGroup>
+      <ListRow
+        icon="shield-outline"
+        title={t('leagueAdmin.teams.title')}
+        subtitle={formatLeagueDetails(league)}
+        onPress={() => navigation.navigate('LeagueTeams', params)}
+      />
+      <ActionRow
+        icon="plus-minus-variant"
+        title={t('leagueAdmin.points.title')}
+        subtitle={t('leagueAdmin.manage.adjustHint')}
+        disabledReason={getMissingTeamsReason(league)}
+        onPress={() => navigation.navigate('AdjustPoints', params)}
+      />
+      <ListRow
+        icon="pencil-outline"
+        title={t('leagueAdmin.form.editTitle')}
+        subtitle={t('leagueAdmin.manage.editHint')}
+        onPress={() => navigation.navigate('EditLeague', params)}
+      />
+      <ListRow
+        icon="account-tie-outline"
+        title={t('leagueAdmin.admins.title')}
+        onPress={() => navigation.navigate('LeagueAdmins', params)}
+      />
+    </ListGroup>
+  );
+}
+
+function AdminMenu({ league, fixtures }: Season): ReactNode {
   const goBack = useGoBack();
-  const closeLeague = useCloseLeague(params.leagueId);
+  const closeLeague = useCloseLeague(league.id);
   const submitClosure = (): void =>
     closeLeague.mutate(undefined, {
       onSuccess() {
@@ -126,54 +158,44 @@ export function ManageLeagueScreen({
       },
     });
 
+  // Closing the league removes its admins before this screen has left.
+  if (!league.isAdmin && (closeLeague.isIdle || closeLeague.isError)) {
+    return <AdminsOnlyState league={league} />;
+  }
   return (
-    <AdminSeasonLoader leagueId={params.leagueId} title={t('leagues.manage')}>
-      {({ league, fixtures }) => (
-        <Screen header={<Header title={t('leagues.manage')} subtitle={league.name} />}>
-          <ScrollContent>
-            <Section title={t('leagueAdmin.manage.games')} isMinor>
-              <FixtureActions league={league} fixtures={fixtures} />
-            </Section>
-            <Section title={t('leagueAdmin.manage.league')} isMinor>
-              <ListGroup>
-                <ListRow
-                  icon="shield-outline"
-                  title={t('leagueAdmin.teams.title')}
-                  subtitle={formatLeagueDetails(league)}
-                  onPress={() => navigation.navigate('LeagueTeams', params)}
-                />
-                <ActionRow
-                  icon="plus-minus-variant"
-                  title={t('leagueAdmin.points.title')}
-                  subtitle={t('leagueAdmin.manage.adjustHint')}
-                  disabledReason={getMissingTeamsReason(league)}
-                  onPress={() => navigation.navigate('AdjustPoints', params)}
-                />
-                <ListRow
-                  icon="pencil-outline"
-                  title={t('leagueAdmin.form.editTitle')}
-                  subtitle={t('leagueAdmin.manage.editHint')}
-                  onPress={() => navigation.navigate('EditLeague', params)}
-                />
-                <ListRow
-                  icon="account-tie-outline"
-                  title={t('leagueAdmin.admins.title')}
-                  onPress={() => navigation.navigate('LeagueAdmins', params)}
-                />
-              </ListGroup>
-            </Section>
-            <ListGroup>
-              <ConfirmRow
-                icon="archive-outline"
-                label={t('leagueAdmin.manage.close')}
-                title={t('leagueAdmin.manage.closeTitle', { league: league.name })}
-                message={t('leagueAdmin.manage.closeMessage')}
-                onConfirm={submitClosure}
-              />
-            </ListGroup>
-          </ScrollContent>
-        </Screen>
+    <ScrollContent>
+      <Section title={t('leagueAdmin.manage.games')} isMinor>
+        <FixtureActions league={league} fixtures={fixtures} />
+      </Section>
+      <Section title={t('leagues.league')} isMinor>
+        <LeagueActions league={league} />
+      </Section>
+      <ListGroup>
+        <ConfirmRow
+          icon="archive-outline"
+          label={t('leagueAdmin.manage.close')}
+          title={t('leagueAdmin.manage.closeTitle', { league: league.name })}
+          message={t('leagueAdmin.manage.closeMessage')}
+          onConfirm={submitClosure}
+        />
+      </ListGroup>
+    </ScrollContent>
+  );
+}
+
+export function ManageLeagueScreen({ route }: ScreenProps<'ManageLeague'>): ReactNode {
+  const leagueQuery = useLeague(route.params.leagueId);
+  const fixturesQuery = useLeagueFixtures(route.params.leagueId);
+  const league = leagueQuery.data;
+  return (
+    <Screen header={<Header title={t('leagues.manage')} subtitle={league?.name} />}>
+      {league ? (
+        <QueryView query={fixturesQuery}>
+          {fixtures => <AdminMenu league={league} fixtures={fixtures} />}
+        </QueryView>
+      ) : (
+        <QueryView query={leagueQuery}>{() => null}</QueryView>
       )}
-    </AdminSeasonLoader>
+    </Screen>
   );
 }

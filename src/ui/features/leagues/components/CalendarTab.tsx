@@ -11,7 +11,6 @@ import {
   QueryView,
   Row,
   ScrollContent,
-  SkeletonDetail,
   TextButton,
 } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
@@ -23,6 +22,7 @@ import { formatGroupTitle } from '../formatters';
 import { FixtureList, type FixtureSection } from './FixtureList';
 import { FixtureRow } from './FixtureRow';
 import { GameDayPicker } from './GameDayPicker';
+import { CalendarSkeleton } from './LeagueSkeletons';
 import { RoundMenu } from './RoundMenu';
 import { TimezoneNote } from './TimezoneNote';
 
@@ -112,7 +112,7 @@ export function CalendarTab({ league }: { league: League }): ReactNode {
   const fixturesQuery = useLeagueFixtures(league.id);
   const setupActions = useSetupActions(league);
   return (
-    <QueryView query={fixturesQuery} skeleton={<SkeletonDetail />}>
+    <QueryView query={fixturesQuery} skeleton={<CalendarSkeleton />}>
       {fixtures =>
         fixtures.length > 0 ? (
           <Calendar league={league} fixtures={fixtures} onRefresh={fixturesQuery.refetch} />

@@ -6,13 +6,15 @@ import type { Scorer } from '@data/queries/results';
 import { formatDate, formatTime } from '@domain/dates';
 import { formatScore } from '@domain/fixtures';
 import { Column, Crest, HeroCard, Icon, Pressable, Row, Text } from '@ui/shared/components';
+import { useIsNarrowScreen } from '@ui/shared/hooks/useIsNarrowScreen';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { spacing } from '@ui/shared/theme';
+import { maxFontScales, spacing } from '@ui/shared/theme';
 import { formatFixtureStatus } from '../formatters';
 import { useOpenScorer } from '../hooks/useOpenScorer';
 
 function HeroTeam({ team }: { team: TeamSummary }): ReactNode {
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Pressable
       role="button"
@@ -21,7 +23,13 @@ function HeroTeam({ team }: { team: TeamSummary }): ReactNode {
       style={styles.team}
     >
       <Crest team={team} size="lg" hasOutline />
-      <Text variant="bodyBold" color="heroText" align="center" numberOfLines={4} isCompact>
+      <Text
+        variant={isNarrow ? 'captionStrong' : 'bodyBold'}
+        color="heroText"
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.compact}
+        style={styles.teamName}
+      >
         {team.name}
       </Text>
     </Pressable>
@@ -42,7 +50,12 @@ function ScorerList({ scorers, align }: { scorers: Scorer[]; align: 'left' | 'ri
             onPress={() => openScorer(scorer)}
             style={styles.scorer}
           >
-            <Text variant="caption" color="heroSecondaryText" align={align}>
+            <Text
+              variant="caption"
+              color="heroSecondaryText"
+              align={align}
+              maxFontSizeMultiplier={maxFontScales.compact}
+            >
               {label}
             </Text>
           </Pressable>
@@ -93,6 +106,7 @@ export function FixtureHero({ fixture }: { fixture: FixtureDetail }): ReactNode 
 
 const styles = StyleSheet.create({
   team: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  teamName: { alignSelf: 'stretch' },
   score: { paddingTop: spacing.sm },
   scorer: { paddingVertical: spacing.xs },
 });

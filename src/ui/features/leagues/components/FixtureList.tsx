@@ -71,7 +71,7 @@ export function FixtureList<Item>({
       case 'heading':
         return (
           <Row style={styles.heading}>
-            <Text role="heading" variant="overline" color="secondaryText" flex>
+            <Text role="heading" variant="overline" color="secondaryText" flex style={styles.title}>
               {item.section.title}
             </Text>
             {item.section.trailing}
@@ -115,5 +115,6 @@ export function FixtureList<Item>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: gutter, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
   heading: { minHeight: sizes.chip, marginTop: spacing.xs },
+  title: { paddingVertical: spacing.sm },
   bye: { padding: spacing.sm },
 });

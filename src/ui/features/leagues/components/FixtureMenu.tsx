@@ -38,7 +38,7 @@ export function FixtureMenu({ fixture }: { fixture: FixtureDetail }): ReactNode 
   return (
     <>
       <MenuButton
-        title={t('leagueAdmin.fixture.menuTitle')}
+        title={t('leagues.fixture.title')}
         actions={[
           fixture.acceptsResult && resultAction,
           status !== 'played' && moveAction,

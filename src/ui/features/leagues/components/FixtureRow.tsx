@@ -1,41 +1,13 @@
 import { memo, type ReactNode } from 'react';
-import type { TeamSummary } from '@data/api/types';
 import type { Fixture } from '@data/queries/fixtures';
 import { formatDate, formatTime } from '@domain/dates';
 import { formatScore } from '@domain/fixtures';
-import { Badge, Column, Crest, Pressable, Row, Text } from '@ui/shared/components';
+import { Badge, Pressable, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { createThemedStyles, spacing } from '@ui/shared/theme';
-import { leagueSizes } from '@ui/shared/theme/features/leagues';
+import { createThemedStyles } from '@ui/shared/theme';
 import { formatFixtureSummary } from '../formatters';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
-
-type MatchupRowProps = { homeTeam: TeamSummary; awayTeam: TeamSummary; children: ReactNode };
-
-/** Two teams mirrored around a kick-off time or a score. */
-export function MatchupRow({ homeTeam, awayTeam, children }: MatchupRowProps): ReactNode {
-  const styles = useStyles();
-  const isNarrow = useIsNarrowScreen();
-  const nameVariant = isNarrow ? 'captionStrong' : 'bodyStrong';
-  return (
-    <Row gap={isNarrow ? 'xs' : 'sm'} style={styles.row}>
-      <Text variant={nameVariant} align="right" numberOfLines={2} isCompact flex>
-        {homeTeam.name}
-      </Text>
-      <Row gap="xs">
-        <Crest team={homeTeam} size="xs" />
-        <Column align="center" style={styles.score}>
-          {children}
-        </Column>
-        <Crest team={awayTeam} size="xs" />
-      </Row>
-      <Text variant={nameVariant} numberOfLines={2} isCompact flex>
-        {awayTeam.name}
-      </Text>
-    </Row>
-  );
-}
+import { MatchupRow } from './MatchupRow';
 
 function FixtureStatus({ fixture }: { fixture: Fixture }): ReactNode {
   const { status } = fixture;
@@ -95,7 +67,5 @@ function FixtureRowView({ fixture, isHighlighted, hasDate }: FixtureRowProps): R
 export const FixtureRow = memo(FixtureRowView);
 
 const useStyles = createThemedStyles(colors => ({
-  row: { minHeight: leagueSizes.fixtureRow, padding: spacing.sm },
-  score: { minWidth: leagueSizes.scoreColumn },
   highlighted: { backgroundColor: colors.accentTint },
 }));

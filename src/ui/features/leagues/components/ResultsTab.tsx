@@ -10,6 +10,7 @@ import { formatGroupTitle } from '../formatters';
 import { listOwnTeamIds } from '../leagueTeams';
 import { FixtureList, type FixtureSection } from './FixtureList';
 import { FixtureRow } from './FixtureRow';
+import { FixturesSkeleton } from './LeagueSkeletons';
 import { RoundMenu } from './RoundMenu';
 import { TopScorers } from './TopScorers';
 
@@ -60,7 +61,7 @@ function RoundResults({ league, onOpenCalendar }: ResultsTabProps): ReactNode {
   const fixturesQuery = useLeagueFixtures(league.id);
   const ownTeamIds = listOwnTeamIds(league);
   return (
-    <QueryView query={fixturesQuery}>
+    <QueryView query={fixturesQuery} skeleton={<FixturesSkeleton />}>
       {fixtures => (
         <FixtureList
           sections={buildSections(league, fixtures)}

@@ -1,14 +1,14 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Standing } from '@data/queries/standings';
 import { formatSignedInteger } from '@domain/numbers';
 import { Crest, Icon, Pressable, Text } from '@ui/shared/components';
+import { useIsNarrowScreen } from '@ui/shared/hooks/useIsNarrowScreen';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
 import { leagueSizes } from '@ui/shared/theme/features/leagues';
 import { formatForm } from '../formatters';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { getStandingTeam } from '../leagueTeams';
 
 function formatRowLabel(standing: Standing): string {
@@ -37,7 +37,9 @@ function StandingTeamView({
 }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const isNarrow = useIsNarrowScreen(isSmall ? leagueSizes.fullTableScreen : undefined);
+  const isNarrow = useIsNarrowScreen();
+  const { width, fontScale } = useWindowDimensions();
+  const hasCrest = !isSmall || width / fontScale >= leagueSizes.fullTableScreen;
   const { position, positionChange } = standing;
   return (
     <Pressable
@@ -50,7 +52,7 @@ function StandingTeamView({
       <Text variant="bodyBold" align="center" isTabular isCompact style={styles.position}>
         {position}
       </Text>
-      {!(isSmall && isNarrow) && <Crest team={getStandingTeam(standing)} size="xs" />}
+      {hasCrest && <Crest team={getStandingTeam(standing)} size="xs" />}
       <Text
         variant={isSmall || isNarrow ? 'captionStrong' : 'bodyStrong'}
         color={standing.isWithdrawn ? 'secondaryText' : 'text'}

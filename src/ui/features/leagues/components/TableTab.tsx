@@ -11,7 +11,6 @@ import {
   ScrollContent,
   SegmentedControl,
   ShareImageSheet,
-  SkeletonRows,
   Text,
   Toolbar,
 } from '@ui/shared/components';
@@ -19,6 +18,7 @@ import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import { useSetupActions } from '../hooks/useSetupActions';
 import { listOwnTeamIds } from '../leagueTeams';
+import { TableSkeleton } from './LeagueSkeletons';
 import { StandingsTable, type TableView } from './StandingsTable';
 import { TableImage } from './TableImage';
 import { TableNotes } from './TableNotes';
@@ -43,7 +43,7 @@ export function TableTab({ league }: { league: League }): ReactNode {
           icon="format-list-numbered"
           title={t('leagues.table.emptyTitle')}
           message={t('leagues.table.emptyMessage')}
-          action={setupActions.action}
+          {...setupActions}
         />
       </ScrollContent>
     );
@@ -63,7 +63,7 @@ export function TableTab({ league }: { league: League }): ReactNode {
           />
         </Row>
       </Toolbar>
-      <QueryView query={standingsQuery} skeleton={<SkeletonRows rowCount={8} />}>
+      <QueryView query={standingsQuery} skeleton={<TableSkeleton />}>
         {standings => (
           <ScrollContent onRefresh={standingsQuery.refetch}>
             <StandingsTable

@@ -62,7 +62,7 @@ function FixtureSections({ fixture }: { fixture: FixtureDetail }): ReactNode {
     <>
       <FixtureHero fixture={fixture} />
       <FixtureStatusBanner fixture={fixture} />
-      {fixture.myEventId !== null && fixture.status === 'scheduled' && (
+      {fixture.myEventId !== null && fixture.status === 'scheduled' && !fixture.acceptsResult && (
         <EventAvailability eventId={fixture.myEventId} />
       )}
       {fixture.acceptsResult && !fixture.isWalkover && (
@@ -84,7 +84,13 @@ export function FixtureDetailScreen({ route }: ScreenProps<'FixtureDetail'>): Re
     (fixture.status === 'postponed' || (fixture.status === 'scheduled' && fixture.acceptsResult));
   return (
     <Screen
-      header={fixture ? <FixtureHeader fixture={fixture} /> : <Header />}
+      header={
+        fixture ? (
+          <FixtureHeader fixture={fixture} />
+        ) : (
+          <Header title={t('leagues.fixture.title')} />
+        )
+      }
       footer={needsAdminAction && <AdminButton fixture={fixture} />}
     >
       <QueryView query={fixtureQuery} skeleton={<SkeletonDetail />}>

@@ -6,10 +6,11 @@ import { useTopicSubscription } from '@data/realtime/useTopicSubscription';
 import { ConversationView, MessageComposer, MuteButton } from '@ui/features/chat';
 import {
   Banner,
+  Column,
   Header,
   QueryView,
   Screen,
-  SkeletonDetail,
+  SkeletonBlock,
   Toolbar,
   TopTabs,
 } from '@ui/shared/components';
@@ -17,8 +18,10 @@ import { t } from '@ui/shared/i18n';
 import type { LeagueTab } from '@ui/shared/navigation/params/leagues';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { sizes } from '@ui/shared/theme';
 import { CalendarTab } from '../components/CalendarTab';
 import { LeagueMenu } from '../components/LeagueMenu';
+import { CalendarSkeleton, FixturesSkeleton, TableSkeleton } from '../components/LeagueSkeletons';
 import { ResultsTab } from '../components/ResultsTab';
 import { TableTab } from '../components/TableTab';
 import { formatLeagueDetails } from '../formatters';
@@ -66,6 +69,18 @@ function LeagueNotice({ league }: { league: League }): ReactNode {
   ) : null;
 }
 
+function TabSkeleton({ tab }: { tab: LeagueTab }): ReactNode {
+  if (tab === 'calendar') {
+    return <CalendarSkeleton />;
+  }
+  return (
+    <Column gap="md">
+      <SkeletonBlock height={sizes.touchTarget} />
+      {tab === 'table' ? <TableSkeleton /> : <FixturesSkeleton />}
+    </Column>
+  );
+}
+
 export function LeagueDetailScreen({ navigation, route }: ScreenProps<'LeagueDetail'>): ReactNode {
   const { leagueId, tab = 'calendar' } = route.params;
   const leagueQuery = useLeague(leagueId);
@@ -80,7 +95,7 @@ export function LeagueDetailScreen({ navigation, route }: ScreenProps<'LeagueDet
     <Screen
       header={
         <Header
-          title={league?.name}
+          title={league?.name ?? t('leagues.league')}
           subtitle={league && formatLeagueDetails(league)}
           actions={
             tab === 'messages' ? (
@@ -96,7 +111,7 @@ export function LeagueDetailScreen({ navigation, route }: ScreenProps<'LeagueDet
       <TopTabs options={TAB_OPTIONS} value={tab} onChange={selectTab} />
       {tab === 'messages' && <ConversationView conversationId={leagueId} />}
       {tab !== 'messages' && !league && (
-        <QueryView query={leagueQuery} skeleton={<SkeletonDetail />}>
+        <QueryView query={leagueQuery} skeleton={<TabSkeleton tab={tab} />}>
           {() => null}
         </QueryView>
       )}

@@ -6,6 +6,7 @@ import type { Ranking } from '@data/queries/rankings';
 import { joinDetails } from '@domain/names';
 import { formatInteger } from '@domain/numbers';
 import { Avatar, ListRow, RatingBadge, Row, Text } from '@ui/shared/components';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
 import { formatOwnRanking, formatRank } from '../formatters';
@@ -18,13 +19,15 @@ export function OwnRankingRow({ player, ownRanking, onPress }: OwnRankingRowProp
   const insets = useSafeAreaInsets();
   const { rank, score } = ownRanking;
   const subtitle = formatOwnRanking(ownRanking);
+  // With large text, the full row would cover much of the board.
+  const isCollapsed = useHasLargeText() && rank !== null;
   return (
     <View
       style={[styles.container, { marginBottom: -insets.bottom, paddingBottom: insets.bottom }]}
     >
       <ListRow
         title={t('common.you')}
-        subtitle={subtitle}
+        subtitle={isCollapsed ? null : subtitle}
         accessibilityLabel={joinDetails(t('common.you'), formatRank(rank), subtitle)}
         leading={
           <Row>

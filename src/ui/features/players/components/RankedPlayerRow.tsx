@@ -4,6 +4,7 @@ import { joinDetails } from '@domain/names';
 import { formatInteger } from '@domain/numbers';
 import { OptionalAvatar } from '@ui/features/ratings';
 import { Column, RatingBadge, Text } from '@ui/shared/components';
+import { useIsNarrowScreen } from '@ui/shared/hooks/useIsNarrowScreen';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
 import { playerSizes } from '@ui/shared/theme/features/players';
@@ -13,6 +14,7 @@ import { RankMovement } from './RankMovement';
 
 function RankedPlayerRowView({ row, isMe }: { row: RankingRow; isMe: boolean }): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const position = row.player?.position;
   return (
     <RankedPlayerLink row={row} style={[styles.row, isMe && styles.ownRow]}>
@@ -31,7 +33,7 @@ function RankedPlayerRowView({ row, isMe }: { row: RankingRow; isMe: boolean }):
           {joinDetails(
             position && t(`rankings.shortPositions.${position}`),
             row.cityName,
-            t('players.ratingCount', { count: row.ratingCount }),
+            !(isNarrow && row.player) && t('players.ratingCount', { count: row.ratingCount }),
           )}
         </Text>
       </Column>

@@ -78,7 +78,7 @@ function ProfileSections({ profile }: { profile: PlayerProfile }): ReactNode {
 function PrivateProfile({ playerId }: { playerId: string }): ReactNode {
   const goBack = useGoBack();
   return (
-    <Screen header={<Header />}>
+    <Screen header={<Header title={t('players.title')} />}>
       <ScrollContent>
         <EmptyState
           icon="lock-outline"
@@ -103,7 +103,14 @@ export function PlayerProfileScreen({ route }: ScreenProps<'PlayerProfile'>): Re
     return <PrivateProfile playerId={playerId} />;
   }
   return (
-    <Screen header={<Header actions={data && !data.isMe && <PlayerMenu profile={data} />} />}>
+    <Screen
+      header={
+        <Header
+          title={t('players.title')}
+          actions={data && !data.isMe && <PlayerMenu profile={data} />}
+        />
+      }
+    >
       <QueryView query={profileQuery} skeleton={<SkeletonDetail />}>
         {profile => (
           <ScrollContent onRefresh={profileQuery.refetch}>

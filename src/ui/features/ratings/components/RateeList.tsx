@@ -13,18 +13,25 @@ import {
   ListRow,
   Text,
 } from '@ui/shared/components';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, gutter, spacing } from '@ui/shared/theme';
 import { formatEntryDetails } from '../formatters';
 import type { Ratee } from '../hooks/useRatingForm';
 
 function RateeScore({ ratee }: { ratee: Ratee }): ReactNode {
+  const hasLargeText = useHasLargeText();
   const score = SCORES.find(value => value === ratee.score);
   if (!score) {
     return <Icon name="star-outline" color="inputOutline" />;
   }
   if (score === ratee.myScore) {
-    return <Badge icon="check" label={t('ratings.sentScore', { score })} />;
+    return (
+      <Badge
+        icon="check"
+        label={hasLargeText ? String(score) : t('ratings.sentScore', { score })}
+      />
+    );
   }
   return (
     <Column align="flex-end">

@@ -78,7 +78,7 @@ test('undo restores the saved score', async () => {
   await selectOption('Marsh Athletic');
   await pressButton('Undo');
 
-  expect(await screen.findByText('You gave 7')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Leah Novak, 7' })).toBeOnTheScreen();
 });
 
 test('keeps the scores while offline', async () => {

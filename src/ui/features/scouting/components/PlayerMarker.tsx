@@ -83,7 +83,13 @@ const styles = StyleSheet.create({
     borderColor: fixedColors.heroText,
     backgroundColor: fixedColors.heroFill,
   },
-  rating: { position: 'absolute', top: -spacing.xs, right: -spacing.md },
+  rating: {
+    position: 'absolute',
+    bottom: scoutingSizes.ratingOffset,
+    left: scoutingSizes.ratingOffset,
+    width: sizes.ratingBadge,
+    alignItems: 'flex-start',
+  },
   status: {
     position: 'absolute',
     bottom: 0,

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useIsOnline } from '@data/offline/connectivity';
 import {
   type DreamTeam,
   useDeleteDreamTeam,
@@ -7,7 +8,9 @@ import {
 } from '@data/queries/dreamTeams';
 import { FORMATIONS } from '@domain/formations';
 import {
+  Banner,
   Button,
+  Column,
   DiscardChangesGuard,
   FilterChip,
   FormLoader,
@@ -15,12 +18,15 @@ import {
   Row,
   Screen,
   showToast,
-  SkeletonDetail,
+  SkeletonBlock,
+  Toolbar,
 } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useAppNavigation, useGoBack } from '@ui/shared/navigation/useAppNavigation';
+import { sizes } from '@ui/shared/theme';
+import { scoutingSizes } from '@ui/shared/theme/features/scouting';
 import { Board } from '../components/Board';
 import { BoardMenu } from '../components/BoardMenu';
 import { InviteLineupSheet } from '../components/InviteLineupSheet';
@@ -37,6 +43,7 @@ const FORMATION_OPTIONS = FORMATIONS.map(value => ({ value, label: value }));
 function DreamTeamEditor({ dreamTeam }: { dreamTeam: DreamTeam | undefined }): ReactNode {
   const navigation = useAppNavigation();
   const goBack = useGoBack();
+  const isOnline = useIsOnline();
   const saveDreamTeam = useSaveDreamTeam(dreamTeam?.id);
   const deleteDreamTeam = useDeleteDreamTeam();
   const [editedDraft, setEditedDraft] = useState<Draft | null>(null);
@@ -106,6 +113,11 @@ function DreamTeamEditor({ dreamTeam }: { dreamTeam: DreamTeam | undefined }): R
         </Row>
       }
     >
+      {!isOnline && (
+        <Toolbar>
+          <Banner icon="cloud-off-outline" tone="neutral" message={t('common.offlineTitle')} />
+        </Toolbar>
+      )}
       <Board
         draft={draft}
         savedSlots={dreamTeam?.slots ?? []}
@@ -125,13 +137,23 @@ function DreamTeamEditor({ dreamTeam }: { dreamTeam: DreamTeam | undefined }): R
   );
 }
 
+function BoardSkeleton(): ReactNode {
+  return (
+    <Column gap="md">
+      <SkeletonBlock height={scoutingSizes.fullSizePitchHeight} />
+      <SkeletonBlock height={sizes.chip} width="70%" isRound />
+      <SkeletonBlock height={scoutingSizes.candidateHeight} />
+    </Column>
+  );
+}
+
 export function DreamTeamBoardScreen({ route }: ScreenProps<'DreamTeamBoard'>): ReactNode {
   const dreamTeamId = route.params?.dreamTeamId;
   const dreamTeamQuery = useDreamTeam(dreamTeamId);
   if (dreamTeamId && !dreamTeamQuery.data) {
     return (
       <FormLoader
-        skeleton={<SkeletonDetail />}
+        skeleton={<BoardSkeleton />}
         title={t('scouting.dreamTeams')}
         query={dreamTeamQuery}
       >

@@ -40,8 +40,8 @@ function ComparisonCard({
     <Card>
       <VersusHeader comparison={comparison} />
       <VersusRows comparison={comparison} />
-      <Row>
-        <Text variant="caption" color="secondaryText" flex>
+      <Row justify="space-between" wrap>
+        <Text variant="caption" color="secondaryText">
           {t('stats.per90.note')}
         </Text>
         {kind !== 'past' && (

@@ -28,7 +28,7 @@ function FriendList({ onSelect, onClose }: FriendListProps): ReactNode {
       query={useFriends()}
       getKey={({ player }) => player.id}
       renderItem={({ player }) => (
-        <PlayerRow player={player} onPress={() => selectFriend(player)} />
+        <PlayerRow player={player} trailing={false} onPress={() => selectFriend(player)} />
       )}
       empty={
         <EmptyState

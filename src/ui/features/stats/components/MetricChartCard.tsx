@@ -3,10 +3,12 @@ import type { Stats, StatsMetric, StatsPeriod } from '@data/queries/stats';
 import { formatCalendarDate } from '@domain/dates';
 import { formatInteger, formatSignedInteger } from '@domain/numbers';
 import { formatMetricCount, METRICS } from '@ui/features/activities';
-import { Badge, Card, Chip, ChipRow, Row, Text } from '@ui/shared/components';
+import { Badge, Card, Row, SegmentedControl, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { formatPeriodLength } from '../formatPeriod';
 import { type Bar, BarChart } from './BarChart';
+
+const METRIC_OPTIONS = METRICS.map(value => ({ value, label: t(`stats.metrics.${value}`) }));
 
 function buildBars({ buckets, bucketUnit }: Stats, metric: StatsMetric): Bar[] {
   return buckets.map(({ startDate, totals }) => {
@@ -47,17 +49,8 @@ export function MetricChartCard({
   const selectedIndex = pressedIndex ?? values.lastIndexOf(Math.max(...values));
   const total = stats.current.totals[metric];
   return (
-    <Card>
-      <ChipRow>
-        {METRICS.map(option => (
-          <Chip
-            key={option}
-            label={t(`stats.metrics.${option}`)}
-            isSelected={option === metric}
-            onPress={() => onMetricChange(option)}
-          />
-        ))}
-      </ChipRow>
+    <Card padding="md">
+      <SegmentedControl options={METRIC_OPTIONS} value={metric} onChange={onMetricChange} />
       <Row justify="space-between" wrap>
         <Row
           accessible

@@ -82,7 +82,7 @@ function ProSearch({ onSelect }: ProSearchProps): ReactNode {
         }
       />
       <Toolbar>
-        <Text variant="small" color="secondaryText" align="center">
+        <Text variant="small" color="secondaryText" align="center" isCompact numberOfLines={2}>
           {t('stats.pros.credit')}
         </Text>
       </Toolbar>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StatsPeriod } from '@data/queries/stats';
 import { Button, Row, ShareImageSheet, Text } from '@ui/shared/components';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -13,6 +14,7 @@ type StatsFooterProps = { comparison: Comparison | undefined; period: StatsPerio
 export function StatsFooter({ comparison, period }: StatsFooterProps): ReactNode {
   const navigation = useAppNavigation();
   const sheet = useDisclosure();
+  const hasLargeText = useHasLargeText();
   const canShare = comparison !== undefined && comparison.own.stats.matches > 0;
   return (
     <>
@@ -37,7 +39,8 @@ export function StatsFooter({ comparison, period }: StatsFooterProps): ReactNode
           label={t('stats.history')}
           icon="history"
           variant="secondary"
-          flex
+          isIconOnly={hasLargeText}
+          flex={!hasLargeText}
           onPress={() => navigation.navigate('Activities')}
         />
         <Button

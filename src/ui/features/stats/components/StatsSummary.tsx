@@ -11,7 +11,7 @@ type SummarySectionProps = { name: 'totals' | 'per90' | 'bests'; children: React
 
 function SummarySection({ name, children }: SummarySectionProps): ReactNode {
   const note = (
-    <Text variant="caption" color="secondaryText">
+    <Text variant="caption" color="secondaryText" isCompact>
       {t(`stats.${name}.note`)}
     </Text>
   );

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Avatar, Column, Row, Text } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
+import { avatarSizes } from '@ui/shared/theme';
 import type { Comparison } from '../hooks/useComparison';
 import { useVersusTheme } from '../hooks/useVersusTheme';
 
@@ -25,9 +27,9 @@ export function VersusHeader({ comparison, isOnShareCard }: VersusHeaderProps): 
     </Column>
   );
   return (
-    <Row gap="xs" align="stretch">
+    <Row align="stretch">
       {renderSide('own')}
-      <Column justify="center">
+      <Column align="center" justify="center" style={styles.versus}>
         <Text {...secondaryText} variant="captionStrong">
           {t('stats.compare.versus')}
         </Text>
@@ -36,3 +38,7 @@ export function VersusHeader({ comparison, isOnShareCard }: VersusHeaderProps): 
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  versus: { position: 'absolute', left: 0, right: 0, height: avatarSizes.lg },
+});

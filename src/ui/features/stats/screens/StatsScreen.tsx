@@ -54,6 +54,16 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactNode {
   const comparisonState = useComparison(statsQuery.data, period);
   const pendingCount = new Set(usePendingActivityWrites().map(write => write.targetId)).size;
   const openForm = (): void => navigation.navigate('LogActivity');
+  const pendingBanner = pendingCount > 0 && (
+    <Banner
+      icon="clock-outline"
+      message={t('stats.pending', { count: pendingCount })}
+      action={{
+        label: t('stats.viewPending'),
+        onPress: () => navigation.navigate('Activities'),
+      }}
+    />
+  );
 
   return (
     <Screen
@@ -76,21 +86,11 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactNode {
         )
       }
     >
-      {pendingCount > 0 && (
-        <Toolbar>
-          <Banner
-            icon="clock-outline"
-            message={t('stats.pending', { count: pendingCount })}
-            action={{
-              label: t('stats.viewPending'),
-              onPress: () => navigation.navigate('Activities'),
-            }}
-          />
-        </Toolbar>
-      )}
+      {pendingBanner && !statsQuery.data && <Toolbar>{pendingBanner}</Toolbar>}
       <QueryView query={statsQuery} skeleton={<StatsSkeleton />}>
         {stats => (
           <ScrollContent onRefresh={statsQuery.refetch}>
+            {pendingBanner}
             {stats.hasActivities ? (
               <>
                 <MetricChartCard

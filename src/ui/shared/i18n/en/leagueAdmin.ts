@@ -29,7 +29,6 @@ export const leagueAdmin = {
   },
   manage: {
     games: 'Games',
-    league: 'League',
     resultsHint: 'A whole round on one screen',
     noStartedGames: 'No game has kicked off yet',
     chooseRound: 'Which round?',
@@ -59,7 +58,7 @@ export const leagueAdmin = {
     pending: 'Waiting',
     accepted: 'In the league',
     withdrawn: 'Withdrawn',
-    claimCode: 'No manager yet · {{code}}',
+    claimCode: 'Unclaimed · {{code}}',
     shareCode: 'Share claim code',
     shareCodeHint: 'Whoever enters {{code}} becomes its manager.',
     shareMessage:
@@ -69,6 +68,7 @@ export const leagueAdmin = {
     reinstateHint: 'Its cancelled games will each need a new date.',
     remove: 'Remove from league',
     removeMessage: 'The team leaves the league, and any games it has left are cancelled.',
+    removeTitle: 'Remove {{team}}?',
     withdrawTitle: 'Withdraw {{team}}?',
     keepResults: 'Withdraw, keep results',
     keepResultsMessage: 'Its unplayed games are cancelled. Its results stay in the table.',
@@ -125,7 +125,6 @@ export const leagueAdmin = {
     replaceMessage: "Every game in the calendar is removed, along with players' answers to it.",
   },
   fixture: {
-    menuTitle: 'Game',
     add: 'Add a game',
     added: 'Game added',
     round: 'Round',
@@ -187,7 +186,8 @@ export const leagueAdmin = {
     scorerSearch: 'Search or type a name',
     useName: 'Use “{{name}}”',
     useNameHint: "For a player who isn't listed",
-    noPlayers: "Type the scorer's name to add them.",
+    noPlayersTitle: 'No players listed',
+    noPlayersMessage: "Type the scorer's name to add them.",
     emptyTitle: 'No games in this round',
     emptyMessage: 'They may have been deleted, or the fixtures generated again.',
   },

@@ -1,5 +1,6 @@
 export const leagues = {
   title: 'Leagues',
+  league: 'League',
   rankings: 'Rankings',
   add: 'Add a league',
   create: 'Create a league',
@@ -117,6 +118,7 @@ export const leagues = {
     noScorersMessage: 'The race for top scorer starts when results come with their scorers.',
   },
   fixture: {
+    title: 'Game',
     versus: '{{home}} v {{away}}',
     statuses: {
       played: 'Full time',

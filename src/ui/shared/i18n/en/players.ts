@@ -1,4 +1,5 @@
 export const players = {
+  title: 'Player',
   rating: 'Rating',
   global: 'Global',
   rank: '#{{rank}}',

@@ -4,7 +4,7 @@ export const ratings = {
   change: 'Change my ratings',
   progress: '{{ratedCount}} of {{totalCount}} rated',
   anonymous: 'Nobody sees who gave which score.',
-  offline: "You're offline. Your scores are kept here until you send them.",
+  offline: "You're offline. Your scores are kept here.",
   scoreFor: 'Score for {{name}}',
   sentScore: 'You gave {{score}}',
   notRated: 'not rated',

@@ -77,7 +77,7 @@ export const stats = {
     emptyTitle: 'No pro by that name',
     emptyMessage: "The list has well-known players from Europe's top five leagues in 2017/18.",
     showAll: 'Show all pros',
-    credit: 'Pro data: Wyscout, Pappalardo et al. (2019), CC BY 4.0',
+    credit: 'Pro data: Wyscout, Pappalardo et al. (2019), CC\u00A0BY\u00A04.0',
   },
   share: {
     title: 'Share your stats',

@@ -10,8 +10,8 @@ export const leagueSizes = {
   formBadge: 20,
   fixtureRow: 56,
   scoreColumn: 52,
+  weekStrip: 124,
   gameDayDot: 5,
-  narrowScreen: 360,
   /** The narrowest screen on which the full table has room for crests. */
   fullTableScreen: 390,
 };

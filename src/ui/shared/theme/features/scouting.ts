@@ -8,6 +8,8 @@ export const pitchColors = {
 export const scoutingSizes = {
   markerHeight: 64,
   markerWidth: 84,
+  /** From the avatar's bottom left to its rating badge's. */
+  ratingOffset: 26,
   /** Holds five lines of markers. */
   fullSizePitchHeight: 350,
   thumbnailWidth: 92,

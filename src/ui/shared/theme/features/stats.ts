@@ -3,7 +3,7 @@ export const statsSizes = {
   /** The space above the tallest bar, for its value. */
   valueLabelHeight: 24,
   /** Wider than a bar, so that a label can overflow its column. */
-  labelWidth: 56,
+  labelWidth: 64,
   minBarHeight: 3,
   maxBarWidth: 48,
   barWidthRatio: 0.74,
