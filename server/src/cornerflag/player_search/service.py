@@ -12,7 +12,7 @@ from cornerflag.access.visibility import (
     select_contactable_users,
 )
 from cornerflag.core.database import Transaction
-from cornerflag.core.pagination import Page, PagedQuery, PageRequest
+from cornerflag.core.pagination import Page, PagedQuery, PageRequest, fetch_concatenated_page
 from cornerflag.core.parameters import VIEWER_ID
 from cornerflag.core.text import normalize_search_text
 from cornerflag.models.city import City
