@@ -10,7 +10,6 @@ from cornerflag.activities.schemas import ActivitySummary, FriendActivity
 from cornerflag.core.database import Transaction
 from cornerflag.core.parameters import USER_ID
 from cornerflag.models.activity import Activity
-from cornerflag.models.rating import RatingTotal
 from cornerflag.models.user import User
 from cornerflag.summaries import PlayerSummary
 
@@ -26,9 +25,8 @@ LATEST_ACTIVITY_ID = (
     .scalar_subquery()
 )
 FEED_QUERY = (
-    select(User, Activity, RatingTotal.rating_avg)
+    select(User, Activity)
     .join_from(User, Activity, Activity.id == LATEST_ACTIVITY_ID)
-    .outerjoin(RatingTotal, RatingTotal.user_id == User.id)
     .where(User.id.in_(select_friend_ids(USER_ID)), User.suspended_at.is_(None))
     .order_by(Activity.date.desc(), Activity.created_at.desc(), Activity.id)
     .limit(MAX_FEED_LENGTH)
@@ -42,7 +40,7 @@ async def list_friend_activities(tx: Transaction, *, user_id: UUID) -> list[Frie
         FriendActivity(
             player=PlayerSummary.model_validate(friend),
             activity=ActivitySummary.model_validate(activity),
-            rating_avg=rating_avg,
+            rating_avg=friend.rating_avg,
         )
-        for friend, activity, rating_avg in result
+        for friend, activity in result
     ]

@@ -4,14 +4,12 @@ from uuid import UUID
 from sqlalchemy import (
     CheckConstraint,
     ColumnElement,
-    Computed,
     Double,
     ForeignKey,
     Index,
     UniqueConstraint,
     case,
     cast,
-    column,
     text,
     true,
 )
@@ -60,21 +58,3 @@ class Rating(Base):
     # These two are derived by sync_counted_ratings, so that the ranking aggregates a single index.
     fixture_starts_at: Mapped[datetime]
     is_counted: Mapped[bool] = mapped_column(server_default=true())
-
-
-class RatingTotal(Base):
-    """The sum of a player's counted ratings. A player who was never rated has no row."""
-
-    __tablename__ = "rating_totals"
-    __table_args__ = (Index(None, "negated_score", postgresql_include=["user_id", "rating_avg"]),)
-
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
-    rating_count: Mapped[int] = mapped_column(server_default=text("0"))
-    score_sum: Mapped[int] = mapped_column(server_default=text("0"))
-    rating_avg: Mapped[float | None] = mapped_column(
-        Computed(f"CASE WHEN rating_count >= {MIN_RATING_COUNT} THEN score_sum::float8 / rating_count END", True)
-    )
-    # Negated, because a keyset cursor needs every sort column in the same direction.
-    negated_score: Mapped[float | None] = mapped_column(
-        Computed(-build_ranking_score(column("score_sum"), column("rating_count")), True)
-    )

@@ -2,13 +2,14 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, column, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from cornerflag.core.text import normalize_search_text
 from cornerflag.models.base import Base, SearchName, UuidPrimaryKey
 from cornerflag.models.city import City
 from cornerflag.models.photo import build_photo_url
+from cornerflag.models.rating import MIN_RATING_COUNT, build_ranking_score
 
 
 class Position(StrEnum):
@@ -35,6 +36,23 @@ class User(Base):
         CheckConstraint("(email IS NULL) = (deleted_at IS NOT NULL)", name="email_until_deleted"),
         Index(None, "search_name", postgresql_using="gin", postgresql_ops={"search_name": "gin_trgm_ops"}),
         Index(None, "search_name", "id"),
+        # Holds every column that player search reads, so that a filtered search in score order reads no rows.
+        Index(
+            "ix_users_score_order",
+            "negated_score",
+            "search_name",
+            "id",
+            postgresql_include=[
+                "display_name",
+                "photo_id",
+                "position",
+                "city_id",
+                "visibility",
+                "rating_avg",
+                "suspended_at",
+                "deleted_at",
+            ],
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -55,6 +73,17 @@ class User(Base):
     foot: Mapped[Foot | None]
     city_id: Mapped[int | None] = mapped_column(ForeignKey("cities.id"), index=True)
     visibility: Mapped[Visibility] = mapped_column(default=Visibility.FRIENDS)
+
+    # The totals of the counted ratings that the user has received. refresh_rating_totals maintains them.
+    rating_count: Mapped[int] = mapped_column(server_default=text("0"))
+    score_sum: Mapped[int] = mapped_column(server_default=text("0"))
+    rating_avg: Mapped[float | None] = mapped_column(
+        Computed(f"CASE WHEN rating_count >= {MIN_RATING_COUNT} THEN score_sum::float8 / rating_count END", True)
+    )
+    # Negated, because a keyset cursor needs every sort column in the same direction.
+    negated_score: Mapped[float | None] = mapped_column(
+        Computed(-build_ranking_score(column("score_sum"), column("rating_count")), True)
+    )
 
     created_at: Mapped[datetime]
     suspended_at: Mapped[datetime | None]

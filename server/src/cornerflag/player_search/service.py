@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Double, Select, SQLColumnExpression, literal, select, true
+from sqlalchemy import ColumnElement, Double, Select, literal, select, true
 
 from cornerflag.access.visibility import (
     HAS_BASIC_ACCESS,
@@ -16,14 +16,11 @@ from cornerflag.core.pagination import Page, PagedQuery, PageRequest, fetch_conc
 from cornerflag.core.parameters import VIEWER_ID
 from cornerflag.core.text import normalize_search_text
 from cornerflag.models.city import City
-from cornerflag.models.rating import RatingTotal
 from cornerflag.models.user import User
 from cornerflag.player_search.schemas import PlayerFilters, PlayerSearchResult
 from cornerflag.summaries import PLAYER_SUMMARY_COLUMNS, build_player_summary
 
-TRIGRAM_LENGTH = 3
-
-HAS_VISIBLE_SCORE = RatingTotal.negated_score.is_not(None) & HAS_FULL_ACCESS
+HAS_VISIBLE_SCORE = User.negated_score.is_not(None) & HAS_FULL_ACCESS
 
 
 def select_search_results(access: ColumnElement[int]) -> Select[User, int, str, float | None]:
@@ -31,10 +28,9 @@ def select_search_results(access: ColumnElement[int]) -> Select[User, int, str, 
     return (
         select_contactable_users(VIEWER_ID)
         .with_only_columns(
-            User, access, select(City.name).where(City.id == User.city_id).scalar_subquery(), RatingTotal.rating_avg
+            User, access, select(City.name).where(City.id == User.city_id).scalar_subquery(), User.rating_avg
         )
         .options(PLAYER_SUMMARY_COLUMNS)
-        .outerjoin(RatingTotal, RatingTotal.user_id == User.id)
         .where(User.city_id.is_not(None))
     )
 
@@ -64,7 +60,7 @@ def build_search_conditions(filters: PlayerFilters) -> list[ColumnElement[bool]]
     if filters.city_id:
         conditions.append(User.city_id == filters.city_id)
     if filters.min_rating:
-        conditions.append(RatingTotal.rating_avg >= filters.min_rating)
+        conditions.append(User.rating_avg >= filters.min_rating)
     return conditions
 
 
@@ -73,12 +69,6 @@ def get_access_condition(filters: PlayerFilters) -> ColumnElement[bool]:
     if filters.city_id or filters.min_rating:
         return HAS_FULL_ACCESS
     return true() if filters.is_email and not filters.position else HAS_BASIC_ACCESS
-
-
-def get_score_key(filters: PlayerFilters) -> SQLColumnExpression[float | None]:
-    """Adding 0 rules out the score index, through which a name search would check thousands of other players."""
-    can_use_name_index = any(len(word) >= TRIGRAM_LENGTH for word in filters.query.split())
-    return RatingTotal.negated_score + 0 if can_use_name_index else RatingTotal.negated_score
 
 
 async def search_players(
@@ -92,7 +82,7 @@ async def search_players(
         # At most one player matches, and comparing a cursor with their name would reveal it.
         page = PageRequest(page.limit)
     conditions = build_search_conditions(filters)
-    scored = PagedQuery(SCORED_RESULTS.where(*conditions), [get_score_key(filters), User.search_name, User.id])
+    scored = PagedQuery(SCORED_RESULTS.where(*conditions), [User.negated_score, User.search_name, User.id])
     unscored = PagedQuery(
         UNSCORED_RESULTS.where(*conditions, get_access_condition(filters)),
         [literal(0.0, Double), User.search_name, User.id],

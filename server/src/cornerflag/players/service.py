@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, func, select, true
+from sqlalchemy import and_, select, true
 
 from cornerflag.access.team_roles import select_team_ids
 from cornerflag.access.visibility import PlayerAccess, get_visible_player
@@ -10,7 +10,6 @@ from cornerflag.core.database import Transaction
 from cornerflag.core.parameters import PLAYER_ID, VIEWER_ID
 from cornerflag.models.city import City
 from cornerflag.models.ranking import RankingEntry
-from cornerflag.models.rating import RatingTotal
 from cornerflag.models.team import Membership, Team, TeamRole
 from cornerflag.models.user import User
 from cornerflag.players.games import MATCH_TOTALS, list_recent_games
@@ -29,17 +28,10 @@ TEAM_QUERY = (
     .order_by(Team.search_name)
 )
 STATISTICS_QUERY = (
-    select(
-        City.name.label("city_name"),
-        func.coalesce(RatingTotal.rating_count, 0).label("rating_count"),
-        RatingTotal.rating_avg,
-        RankingEntry,
-        MATCH_TOTALS,
-    )
+    select(City.name.label("city_name"), RankingEntry, MATCH_TOTALS)
     .select_from(User)
     .join(MATCH_TOTALS, true())
     .outerjoin(City, City.id == User.city_id)
-    .outerjoin(RatingTotal, RatingTotal.user_id == User.id)
     .outerjoin(RankingEntry, and_(RankingEntry.user_id == User.id, IS_ALL_TIME_ENTRY))
     .where(User.id == PLAYER_ID)
 )
@@ -63,9 +55,9 @@ async def get_player_profile(tx: Transaction, *, viewer_id: UUID, player_id: UUI
     profile.city_name = statistics.city_name
     profile.city_id = player.city_id
     profile.foot = player.foot
-    profile.rating_avg = statistics.rating_avg
-    profile.rating_count = statistics.rating_count
-    profile.missing_rating_count = count_missing_ratings(statistics.rating_count)
+    profile.rating_avg = player.rating_avg
+    profile.rating_count = player.rating_count
+    profile.missing_rating_count = count_missing_ratings(player.rating_count)
     profile.totals = PlayerTotals.model_validate(statistics)
     profile.teams = [TeamSummary.model_validate(team) for team, is_member in teams if is_member]
     profile.recent_games = await list_recent_games(tx, player_id=player_id)

@@ -1,33 +1,28 @@
-"""Keeps `Rating.is_counted` and each player's RatingTotal consistent with results and appearances."""
+"""Keeps `Rating.is_counted` and each player's rating totals consistent with results and appearances."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, and_, exists, func, literal, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import and_, exists, func, select, update
 
 from cornerflag.core.database import Transaction
+from cornerflag.core.parameters import match_ids
 from cornerflag.models.appearance import Appearance
 from cornerflag.models.fixture import Fixture
-from cornerflag.models.rating import Rating, RatingTotal
+from cornerflag.models.rating import Rating
+from cornerflag.models.user import User
 
 
-async def refresh_rating_totals(tx: Transaction, *, user_ids: Iterable[UUID]) -> None:
-    # Sorted, so that concurrent transactions lock the rows in the same order.
-    sorted_ids = sorted(set(user_ids))
-    if not sorted_ids:
+async def refresh_rating_totals(tx: Transaction, *, user_ids: Collection[UUID]) -> None:
+    if not user_ids:
         return
-    selected_ids = select(func.unnest(literal(sorted_ids, ARRAY(Uuid))))
+    is_selected = match_ids(User.id, user_ids)
     # The rows are locked by a separate statement, so that the sums include ratings committed during the wait.
+    await tx.session.execute(select(User.id).where(is_selected).order_by(User.id).with_for_update(key_share=True))
+    is_received = and_(Rating.ratee_id == User.id, Rating.is_counted)
     await tx.session.execute(
-        insert(RatingTotal)
-        .from_select(["user_id"], selected_ids)
-        .on_conflict_do_update(index_elements=[RatingTotal.user_id], set_={"score_sum": RatingTotal.score_sum})
-    )
-    is_received = and_(Rating.ratee_id == RatingTotal.user_id, Rating.is_counted)
-    await tx.session.execute(
-        update(RatingTotal)
-        .where(RatingTotal.user_id.in_(selected_ids))
+        update(User)
+        .where(is_selected)
         .values(
             rating_count=select(func.count()).where(is_received).scalar_subquery(),
             score_sum=select(func.coalesce(func.sum(Rating.score), 0)).where(is_received).scalar_subquery(),
@@ -58,4 +53,4 @@ async def sync_counted_ratings(tx: Transaction, *, fixture_ids: Collection[UUID]
         .returning(Rating.ratee_id)
         .execution_options(synchronize_session=False)
     )
-    await refresh_rating_totals(tx, user_ids=ratee_ids)
+    await refresh_rating_totals(tx, user_ids=set(ratee_ids))

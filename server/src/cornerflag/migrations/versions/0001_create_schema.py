@@ -216,6 +216,23 @@ def upgrade() -> None:
             sa.Enum("public", "friends", name="visibility", native_enum=False, create_constraint=True, length=32),
             nullable=False,
         ),
+        sa.Column("rating_count", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column("score_sum", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column(
+            "rating_avg",
+            sa.Double(),
+            sa.Computed("CASE WHEN rating_count >= 3 THEN score_sum::float8 / rating_count END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "negated_score",
+            sa.Double(),
+            sa.Computed(
+                "-CASE WHEN (rating_count >= 3) THEN CAST(score_sum + 30 AS DOUBLE PRECISION) / CAST(CAST(rating_count + 5 AS DOUBLE PRECISION) AS DOUBLE PRECISION) END",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -228,6 +245,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_city_id"), "users", ["city_id"], unique=False)
     op.create_index(op.f("ix_users_photo_id"), "users", ["photo_id"], unique=False)
+    op.create_index(
+        "ix_users_score_order",
+        "users",
+        ["negated_score", "search_name", "id"],
+        unique=False,
+        postgresql_include=[
+            "display_name",
+            "photo_id",
+            "position",
+            "city_id",
+            "visibility",
+            "rating_avg",
+            "suspended_at",
+            "deleted_at",
+        ],
+    )
     op.create_index(
         op.f("ix_users_search_name"),
         "users",
@@ -486,36 +519,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pitches")),
     )
     op.create_index(op.f("ix_pitches_venue_id"), "pitches", ["venue_id"], unique=False)
-    op.create_table(
-        "rating_totals",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("rating_count", sa.Integer(), server_default=sa.text("0"), nullable=False),
-        sa.Column("score_sum", sa.Integer(), server_default=sa.text("0"), nullable=False),
-        sa.Column(
-            "rating_avg",
-            sa.Double(),
-            sa.Computed("CASE WHEN rating_count >= 3 THEN score_sum::float8 / rating_count END", persisted=True),
-            nullable=True,
-        ),
-        sa.Column(
-            "negated_score",
-            sa.Double(),
-            sa.Computed(
-                "-CASE WHEN (rating_count >= 3) THEN CAST(score_sum + 30 AS DOUBLE PRECISION) / CAST(CAST(rating_count + 5 AS DOUBLE PRECISION) AS DOUBLE PRECISION) END",
-                persisted=True,
-            ),
-            nullable=True,
-        ),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_rating_totals_user_id")),
-        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_rating_totals")),
-    )
-    op.create_index(
-        op.f("ix_rating_totals_negated_score"),
-        "rating_totals",
-        ["negated_score"],
-        unique=False,
-        postgresql_include=["user_id", "rating_avg"],
-    )
     op.create_table(
         "reminders",
         sa.Column("id", sa.Uuid(), nullable=False),
