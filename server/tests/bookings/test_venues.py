@@ -105,7 +105,7 @@ async def test_unrelated_friends_only_player_cannot_be_made_operator(operator, v
 
     response = await operator.post(f"/venues/{venue['id']}/operators", json={"userId": private_player.id})
 
-    assert response.status_code == 403
+    assert get_error(response) == (403, "private_player")
 
 
 async def test_last_operator_cannot_be_removed(operator, venue):

@@ -87,7 +87,9 @@ async def test_added_admin_can_remove_the_creator(admin, league, manager):
 async def test_unrelated_friends_only_player_cannot_be_made_admin(admin, league, create_user):
     private_player = await create_user(visibility="friends")
 
-    assert (await admin.post(f"{league.path}/admins", json={"userId": private_player.id})).status_code == 403
+    response = await admin.post(f"{league.path}/admins", json={"userId": private_player.id})
+
+    assert get_error(response) == (403, "private_player")
 
 
 async def test_friends_only_teammate_can_be_made_admin(admin, league, create_user):

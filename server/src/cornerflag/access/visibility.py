@@ -6,9 +6,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, CompoundSelect, Select, and_, case, or_, select, union_all
 from sqlalchemy.orm import aliased
 
+from cornerflag.access.errors import PrivatePlayerError
 from cornerflag.access.team_roles import select_team_ids
 from cornerflag.core.database import Transaction
-from cornerflag.core.errors import ForbiddenError, NotFoundError
+from cornerflag.core.errors import NotFoundError
 from cornerflag.core.parameters import PLAYER_ID, VIEWER_ID, IdExpression, match_selected_ids
 from cornerflag.models.appearance import Appearance
 from cornerflag.models.booking import Booking
@@ -123,7 +124,7 @@ async def get_contactable_user(tx: Transaction, *, sender_id: UUID, user_id: UUI
 
 
 async def require_role_candidate(tx: Transaction, *, actor_id: UUID, user_id: UUID) -> None:
-    """Raises NotFoundError as get_contactable_user does, and ForbiddenError if actor_id may not see the user.
+    """Raises NotFoundError as get_contactable_user does, and PrivatePlayerError if actor_id may not see the user.
 
     A role takes effect without consent. It shows its holder's name to the others, and lets a league message them.
     """
@@ -132,4 +133,4 @@ async def require_role_candidate(tx: Transaction, *, actor_id: UUID, user_id: UU
     if is_visible is None:
         raise NotFoundError(f"player {user_id} does not exist")
     if not is_visible:
-        raise ForbiddenError(f"player {user_id} is friends-only and not visible to the caller")
+        raise PrivatePlayerError(f"player {user_id} is friends-only and not visible to the caller")

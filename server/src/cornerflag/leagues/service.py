@@ -51,7 +51,7 @@ async def update_league(tx: Transaction, *, league: League, request: LeagueReque
 
 
 async def add_admin(tx: Transaction, *, league: League, user_id: UUID, actor_id: UUID) -> None:
-    """Does nothing for an existing admin. Raises NotFoundError, ForbiddenError or AdminLimitError."""
+    """Does nothing for an existing admin. Raises NotFoundError, PrivatePlayerError or AdminLimitError."""
     admin_ids = set(await tx.session.scalars(select_admin_ids(league.id)))
     if user_id in admin_ids:
         return

@@ -28,7 +28,7 @@ async def list_operators(tx: Transaction, *, venue_id: UUID, viewer_id: UUID) ->
 
 
 async def add_operator(tx: Transaction, *, venue: Venue, user_id: UUID, actor: User) -> None:
-    """Does nothing for an existing operator. Raises NotFoundError or ForbiddenError."""
+    """Does nothing for an existing operator. Raises NotFoundError or PrivatePlayerError."""
     await require_role_candidate(tx, actor_id=actor.id, user_id=user_id)
     added_ids = await tx.session.scalars(
         insert(VenueOperator)

@@ -102,6 +102,7 @@ export const commonErrors = {
   mail_unavailable: "We couldn't send the email just now. Try again in a minute.",
   not_found: 'It may have been removed, or the link may be out of date.',
   payload_too_large: "That's too big to send. Pictures can be up to 15 MB.",
+  private_player: 'This profile is for friends only. Add them as a friend first.',
   rate_limited: 'Too many attempts. Wait a little and try again.',
   service_unavailable: 'Cornerflag is busy right now. Try again in a minute.',
   unauthorized: 'Please sign in again.',

@@ -1,0 +1,5 @@
+from cornerflag.core.errors import ForbiddenError
+
+
+class PrivatePlayerError(ForbiddenError):
+    code = "private_player"
