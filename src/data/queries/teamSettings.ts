@@ -2,7 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { api, unwrapResponse } from '../api/client';
 import { buildPhotoUpload } from '../api/photoUpload';
 import type { Schemas } from '../api/types';
+import { useCurrentUserId } from '../auth/session';
 import type { Mutation } from './mutation';
+import { invalidateResources } from './queryClient';
 import { MEMBERSHIP_RESOURCES } from './teams';
 
 export function useUpdateTeam(teamId: string): Mutation<Schemas['TeamRequest']> {
@@ -50,23 +52,31 @@ export function useSetMemberRole(
   });
 }
 
-/** Removes a member. With the user's own id, leaves the team. */
+function removeMember(teamId: string, userId: string): Promise<unknown> {
+  const params = { path: { team_id: teamId, user_id: userId } };
+  return unwrapResponse(api.DELETE('/v1/teams/{team_id}/members/{user_id}', { params }));
+}
+
 export function useRemoveMember(teamId: string): Mutation<string> {
   return useMutation({
-    mutationFn: userId =>
-      unwrapResponse(
-        api.DELETE('/v1/teams/{team_id}/members/{user_id}', {
-          params: { path: { team_id: teamId, user_id: userId } },
-        }),
-      ),
+    mutationFn: userId => removeMember(teamId, userId),
     meta: { invalidates: MEMBERSHIP_RESOURCES },
   });
 }
 
-export function useCloseTeam(teamId: string): Mutation {
+/** Ends the user's membership by leaving the team or by closing it. */
+export function useEndMembership(teamId: string): Mutation<'leave' | 'close'> {
+  const userId = useCurrentUserId() ?? '';
   const params = { path: { team_id: teamId } };
   return useMutation({
-    mutationFn: () => unwrapResponse(api.DELETE('/v1/teams/{team_id}', { params })),
-    meta: { invalidates: MEMBERSHIP_RESOURCES },
+    mutationFn: action =>
+      action === 'leave'
+        ? removeMember(teamId, userId)
+        : unwrapResponse(api.DELETE('/v1/teams/{team_id}', { params })),
+    // Not awaited, so that the team's screen closes before its queries are refused.
+    onSuccess() {
+      void invalidateResources(MEMBERSHIP_RESOURCES);
+    },
+    meta: { hasInlineError: true },
   });
 }

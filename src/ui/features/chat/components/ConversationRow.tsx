@@ -4,6 +4,7 @@ import { useCurrentUserId } from '@data/auth/session';
 import type { Conversation } from '@data/queries/conversations';
 import { joinDetails } from '@domain/names';
 import { Column, CountBadge, Icon, Pressable, Row, Text } from '@ui/shared/components';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
@@ -15,6 +16,7 @@ type ConversationRowProps = { conversation: Conversation; today: string };
 
 function ConversationRowView({ conversation, today }: ConversationRowProps): ReactNode {
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const { id, title, lastMessage, unreadCount, isMuted } = conversation;
   const preview = formatPreview(conversation, useCurrentUserId());
   const time = lastMessage && formatActivityTime(lastMessage.createdAt, today);
@@ -30,7 +32,11 @@ function ConversationRowView({ conversation, today }: ConversationRowProps): Rea
       <ConversationAvatar conversation={conversation} size="lg" />
       <Column gap="xxs" flex>
         <Row>
-          <Text variant={isUnread ? 'bodyBold' : 'bodyStrong'} numberOfLines={1} flex>
+          <Text
+            variant={isUnread ? 'bodyBold' : 'bodyStrong'}
+            numberOfLines={hasLargeText ? 2 : 1}
+            flex
+          >
             {title}
           </Text>
           <Text

@@ -40,7 +40,7 @@ function Announcement({ message, canPin }: { message: Message; canPin: boolean }
           <Text variant="overline" color="accent" isCompact>
             {label}
           </Text>
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" isCompact numberOfLines={2}>
             {message.text}
           </Text>
         </Column>

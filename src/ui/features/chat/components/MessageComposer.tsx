@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasErrorCode } from '@data/api/errors';
+import { isAccessError } from '@data/api/errors';
 import { useConversation } from '@data/queries/conversations';
 import { MAX_MESSAGE_LENGTH, useDraft } from '@data/realtime/chat';
 import { Icon, Input, Pressable, Row, Text } from '@ui/shared/components';
@@ -22,7 +22,7 @@ export function MessageComposer({ conversationId }: { conversationId: string }):
   const styles = useStyles();
   const { data: conversation, error } = useConversation(conversationId);
   const { text, setText, sendDraft } = useDraft(conversationId);
-  const isExcluded = hasErrorCode(error, 'forbidden') || hasErrorCode(error, 'not_found');
+  const isExcluded = isAccessError(error);
   const isSendDisabled = !conversation || text.trim() === '';
 
   if (isExcluded || conversation?.canSend === false) {

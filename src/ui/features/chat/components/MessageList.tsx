@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useCurrentUserId } from '@data/auth/session';
@@ -9,11 +8,11 @@ import type { Mutation } from '@data/queries/mutation';
 import { useReadMark } from '@data/realtime/chat';
 import { getDeviceCalendarDate } from '@domain/dates';
 import { isFirstOfDay, isFirstOfGroup } from '@domain/messages';
-import { Column, IconButton, Row, Text, TextButton } from '@ui/shared/components';
+import { Column, IconButton, Row, Text, TextButton, VirtualList } from '@ui/shared/components';
 import { useServerTime } from '@ui/shared/hooks/useServerTime';
 import { t } from '@ui/shared/i18n';
-import { gutter, sizes, spacing, useTheme } from '@ui/shared/theme';
-import { chatSizes } from '@ui/shared/theme/features/chat';
+import { gutter, radius, sizes, spacing, useTheme } from '@ui/shared/theme';
+import { chatSizes, floatingButtonShadow } from '@ui/shared/theme/features/chat';
 import { formatReadStatus } from '../formatters';
 import { useMessageScroll } from '../hooks/useMessageScroll';
 import { MessageMenu } from './MessageMenu';
@@ -74,7 +73,7 @@ export function MessageList({ conversation, history, messages }: MessageListProp
 
   return (
     <Column flex>
-      <FlashList
+      <VirtualList
         ref={scroll.listRef}
         data={rows}
         keyExtractor={message => message.id}
@@ -134,5 +133,11 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: gutter },
   header: { height: sizes.touchTarget },
   statusLine: { minHeight: chatSizes.statusLine, paddingHorizontal: gutter },
-  jumpButton: { position: 'absolute', right: gutter, bottom: spacing.sm },
+  jumpButton: {
+    position: 'absolute',
+    right: gutter,
+    bottom: spacing.sm,
+    borderRadius: radius.pill,
+    boxShadow: floatingButtonShadow,
+  },
 });

@@ -99,7 +99,7 @@ function SenderName({
         onPress={() => navigation.navigate('PlayerProfile', { playerId: sender.id })}
         style={styles.senderName}
       >
-        <Text variant="captionStrong" color="accent" numberOfLines={1}>
+        <Text variant="captionStrong" color="accent" isCompact>
           {sender.displayName}
         </Text>
       </Pressable>

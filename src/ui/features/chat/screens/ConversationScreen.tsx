@@ -29,7 +29,13 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
   const conversation = useConversation(conversationId).data;
   return (
     <Screen
-      header={conversation ? <ConversationHeader conversation={conversation} /> : <Header />}
+      header={
+        conversation ? (
+          <ConversationHeader conversation={conversation} />
+        ) : (
+          <Header title={t('chat.conversationTitle')} />
+        )
+      }
       footer={<MessageComposer conversationId={conversationId} />}
     >
       <ConversationView conversationId={conversationId} />

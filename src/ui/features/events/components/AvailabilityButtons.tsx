@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Availability } from '@data/queries/availability';
 import { AVAILABILITY_ANSWERS } from '@domain/availability';
 import { Icon, Pressable, Row, Text } from '@ui/shared/components';
+import { useIsNarrowScreen } from '@ui/shared/hooks/useIsNarrowScreen';
 import { usePlatform } from '@ui/shared/hooks/usePlatform';
 import { t } from '@ui/shared/i18n';
 import { type ColorName, radius, sizes, spacing, useTheme } from '@ui/shared/theme';
@@ -34,8 +35,7 @@ export function AvailabilityButtons({
 }: AvailabilityButtonsProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = usePlatform();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < eventSizes.narrowWindow;
+  const isNarrow = useIsNarrowScreen();
   const { selected, unselected } = isOnHero ? HERO_COLORS : CARD_COLORS;
   return (
     <Row role="radiogroup" aria-label={t('events.availability.label')}>

@@ -55,7 +55,7 @@ export function EventHero({ event, label, onPress }: EventHeroProps): ReactNode 
   const summary = (
     <Column gap="md">
       <Row>
-        <Text variant="overline" color="heroSecondaryText" flex>
+        <Text variant="overline" color="heroSecondaryText" isCompact numberOfLines={2} flex>
           {joinDetails(label, fixture && t('events.round', { round: fixture.round }))}
         </Text>
         {status === 'scheduled' ? (

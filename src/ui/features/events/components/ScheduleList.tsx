@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { PagedQuery } from '@data/queries/paging';
+import { AVAILABILITY_ANSWERS } from '@domain/availability';
 import { formatDate } from '@domain/dates';
-import { Column, PagedList, Section, SkeletonBlock } from '@ui/shared/components';
+import { Card, Column, PagedList, Row, Section, SkeletonBlock } from '@ui/shared/components';
+import { sizes } from '@ui/shared/theme';
 import { eventSizes } from '@ui/shared/theme/features/events';
 
 type ScheduleListProps<Item> = {
@@ -10,6 +12,29 @@ type ScheduleListProps<Item> = {
   renderCard(item: Item): ReactNode;
   empty: ReactElement;
 };
+
+function CardSkeleton(): ReactNode {
+  return (
+    <Card>
+      <Row gap="md">
+        <SkeletonBlock width={eventSizes.dateBlock} height={eventSizes.dateBlock} />
+        <Column gap="sm" flex>
+          <SkeletonBlock width="50%" />
+          <SkeletonBlock width="70%" />
+        </Column>
+      </Row>
+      <Row>
+        {AVAILABILITY_ANSWERS.map(answer => (
+          <Column key={answer} flex>
+            <SkeletonBlock height={sizes.touchTarget} />
+          </Column>
+        ))}
+      </Row>
+      <SkeletonBlock height={sizes.bar} />
+      <SkeletonBlock width="35%" />
+    </Card>
+  );
+}
 
 /** Schedule cards under a heading for each month. */
 export function ScheduleList<Item extends { id: string }>({
@@ -37,9 +62,9 @@ export function ScheduleList<Item extends { id: string }>({
       )}
       skeleton={
         <Column gap="md">
-          <SkeletonBlock height={eventSizes.cardSkeleton} />
-          <SkeletonBlock height={eventSizes.cardSkeleton} />
-          <SkeletonBlock height={eventSizes.cardSkeleton} />
+          <CardSkeleton />
+          <CardSkeleton />
+          <CardSkeleton />
         </Column>
       }
       empty={empty}

@@ -48,6 +48,7 @@ export function InviteCodeCard({ team, code, expiresAt }: InviteCodeCardProps): 
           color="heroText"
           selectable
           isCompact
+          adjustsFontSizeToFit
           style={[styles.code, isExpired && styles.expired]}
         >
           {code}

@@ -2,7 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { type TeamMember, useTeamMembers } from '@data/queries/teams';
 import { joinDetails } from '@domain/names';
 import { PendingMembers } from '@ui/features/invites';
-import { Button, EmptyState, IconButton, PagedList, PlayerRow } from '@ui/shared/components';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  PagedList,
+  PlayerRow,
+  Section,
+} from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { MemberMenu } from './MemberMenu';
@@ -31,6 +38,7 @@ export function TeamMembers({
                 onPress={() => navigation.navigate('InvitePlayers', { teamId })}
               />
               <PendingMembers teamId={teamId} />
+              <Section title={t('teams.members.title')} isMinor />
             </>
           )
         }

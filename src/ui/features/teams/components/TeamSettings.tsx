@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
-import { useCurrentUserId } from '@data/auth/session';
 import { type Team, useTeam } from '@data/queries/teams';
-import { useCloseTeam, useRegenerateInviteCode, useRemoveMember } from '@data/queries/teamSettings';
+import { useEndMembership, useRegenerateInviteCode } from '@data/queries/teamSettings';
 import { PendingMembers } from '@ui/features/invites';
 import {
   ConfirmRow,
+  IconNote,
   ListGroup,
   ListRow,
   QueryView,
   ScrollContent,
   Section,
+  showErrorToast,
   showToast,
   SkeletonDetail,
 } from '@ui/shared/components';
@@ -58,11 +59,19 @@ function ManagerSettings({ team }: { team: Team }): ReactNode {
   );
 }
 
-type MembershipSettingsProps = { team: Team; onLeave(): void; onCloseTeam(): void };
-
-function MembershipSettings({ team, onLeave, onCloseTeam }: MembershipSettingsProps): ReactNode {
-  const navigation = useAppNavigation();
+function MembershipSettings({ team }: { team: Team }): ReactNode {
   const { id: teamId, name } = team;
+  const navigation = useAppNavigation();
+  const goBack = useGoBack();
+  const endMembership = useEndMembership(teamId);
+
+  // A change event can unmount this component first, and `mutate` would then skip its callbacks.
+  const confirmAction = (action: 'leave' | 'close'): Promise<void> =>
+    endMembership.mutateAsync(action).then(() => {
+      showToast(t(action === 'leave' ? 'teams.settings.left' : 'teams.settings.closed'));
+      goBack();
+    }, showErrorToast);
+
   return (
     <ListGroup>
       <ListRow
@@ -80,7 +89,7 @@ function MembershipSettings({ team, onLeave, onCloseTeam }: MembershipSettingsPr
         label={t('teams.settings.leave')}
         title={t('teams.settings.leaveTitle', { name })}
         message={t('teams.settings.leaveMessage')}
-        onConfirm={onLeave}
+        onConfirm={() => confirmAction('leave')}
       />
       {team.myRole === 'manager' && (
         <ConfirmRow
@@ -88,7 +97,7 @@ function MembershipSettings({ team, onLeave, onCloseTeam }: MembershipSettingsPr
           label={t('teams.settings.close')}
           title={t('teams.settings.closeTitle', { name })}
           message={t('teams.settings.closeMessage')}
-          onConfirm={onCloseTeam}
+          onConfirm={() => confirmAction('close')}
         />
       )}
     </ListGroup>
@@ -96,37 +105,16 @@ function MembershipSettings({ team, onLeave, onCloseTeam }: MembershipSettingsPr
 }
 
 export function TeamSettings({ teamId }: { teamId: string }): ReactNode {
-  const goBack = useGoBack();
-  const userId = useCurrentUserId() ?? '';
   const teamQuery = useTeam(teamId);
-  const closeTeam = useCloseTeam(teamId);
-  const removeMember = useRemoveMember(teamId);
-
-  const exitScreen = (toastText: string): void => {
-    showToast(toastText);
-    goBack();
-  };
-
   return (
-    <QueryView
-      query={teamQuery}
-      skeleton={<SkeletonDetail />}
-      unavailableMessage={t('teams.notMember')}
-    >
+    <QueryView query={teamQuery} skeleton={<SkeletonDetail />}>
       {team => (
         <ScrollContent onRefresh={teamQuery.refetch}>
           {team.myRole === 'manager' && <ManagerSettings team={team} />}
-          <MembershipSettings
-            team={team}
-            onCloseTeam={() =>
-              closeTeam.mutate(undefined, {
-                onSuccess: () => exitScreen(t('teams.settings.closed')),
-              })
-            }
-            onLeave={() =>
-              removeMember.mutate(userId, { onSuccess: () => exitScreen(t('teams.settings.left')) })
-            }
-          />
+          <MembershipSettings team={team} />
+          {team.myRole !== 'manager' && (
+            <IconNote icon="lock-outline" message={t('teams.settings.managerOnly')} />
+          )}
         </ScrollContent>
       )}
     </QueryView>

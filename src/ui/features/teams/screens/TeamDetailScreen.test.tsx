@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Team } from '@data/queries/teams';
-import { createFakeApi } from '@test/api/createFakeApi';
+import { createFakeApi, type FakeApi } from '@test/api/createFakeApi';
 import { buildTeam } from '@test/factories/teams';
 import { buildPlayerSummary } from '@test/factories/users';
 import { pressButton } from '@test/interactions';
@@ -13,7 +13,11 @@ function renderSettings(team: Partial<Team>) {
   return renderScreen('teams/team-1?tab=settings', { api });
 }
 
-testQueryStates({ screenPath: 'teams/team-1?tab=members', apiPath: '/v1/teams/{team_id}/members' });
+function renderMembers(api: FakeApi) {
+  api.tables.teams.push(buildTeam({ myRole: 'manager' }));
+  return renderScreen('teams/team-1?tab=members', { api });
+}
+
 testQueryStates({ screenPath: 'teams/team-1?tab=settings', apiPath: '/v1/teams/{team_id}' });
 
 test('shares the invite link', async () => {
@@ -47,11 +51,28 @@ test('hides the manager actions from a player', async () => {
   expect(screen.queryByRole('button', { name: 'Edit team' })).toBeNull();
 });
 
+test('shows a skeleton while the members load', async () => {
+  const api = createFakeApi();
+  api.setPending('get', '/v1/teams/{team_id}/members');
+
+  await renderMembers(api);
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('offers a retry when the members fail to load', async () => {
+  const api = createFakeApi();
+  api.setError('get', '/v1/teams/{team_id}/members', { status: 500, code: 'internal_error' });
+
+  await renderMembers(api);
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
 test('asks before managers give up their own role', async () => {
   const api = createFakeApi();
-  api.tables.teams.push(buildTeam({ myRole: 'manager' }));
   api.tables.teamMembers.push({ ...api.tables.me, role: 'manager' });
-  await renderScreen('teams/team-1?tab=members', { api });
+  await renderMembers(api);
 
   await pressButton('Manage Sam Okafor');
   await pressButton('Step down as manager');
@@ -61,11 +82,28 @@ test('asks before managers give up their own role', async () => {
 
 test('accepts a request to join', async () => {
   const api = createFakeApi();
-  api.tables.teams.push(buildTeam({ myRole: 'manager' }));
   api.tables.pendingMembers.push({ player: buildPlayerSummary(), isJoinRequest: true });
-  await renderScreen('teams/team-1?tab=members', { api });
+  await renderMembers(api);
 
   await pressButton('Accept Leah Novak');
 
   await waitFor(() => expect(screen.queryByText('Asked to join')).toBeNull());
+});
+
+test('closes the screen after leaving the team', async () => {
+  const { api } = await renderSettings({ myRole: 'player' });
+  api.setHandler('delete', '/v1/teams/{team_id}/members/{user_id}', () => {
+    api.tables.teams.pop();
+  });
+
+  await pressButton('Leave team');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Leave team' }).at(-1)!);
+
+  expect(await screen.findByRole('heading', { name: 'Hi, Sam' })).toBeOnTheScreen();
+});
+
+test('explains that a team is for its members', async () => {
+  await renderScreen('teams/team-1');
+
+  expect(await screen.findByText(/^Only members can open/)).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useMyTeams } from '@data/queries/teams';
+import { joinDetails } from '@domain/names';
 import { MyInvites, RecruitingTeams } from '@ui/features/invites';
 import {
   type Action,
-  Badge,
   Chip,
   Crest,
   EmptyState,
@@ -11,6 +11,7 @@ import {
   MenuButton,
   PagedList,
   Screen,
+  Section,
   TabHeader,
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
@@ -56,15 +57,22 @@ export function TeamsScreen(): ReactNode {
     >
       <PagedList
         query={teamsQuery}
-        header={<MyInvites />}
+        header={
+          <>
+            <MyInvites />
+            {Boolean(teamsQuery.data?.length) && <Section title={t('teams.mine')} />}
+          </>
+        }
         footer={<RecruitingTeams />}
         getKey={team => team.id}
         renderItem={team => (
           <ListRow
             title={team.name}
-            subtitle={formatTeamDetails(team)}
+            subtitle={joinDetails(
+              team.myRole === 'manager' && t('teams.manager'),
+              formatTeamDetails(team),
+            )}
             leading={<Crest team={team} />}
-            trailing={team.myRole === 'manager' ? <Badge label={t('teams.manager')} /> : undefined}
             onPress={() => navigation.navigate('TeamDetail', { teamId: team.id })}
           />
         )}

@@ -1,5 +1,6 @@
 export const chat = {
   title: 'Chats',
+  conversationTitle: 'Chat',
   newMessage: 'New message',
   message: 'Message',
   emptyTitle: 'No chats yet',

@@ -9,7 +9,7 @@ export const invites = {
   outcomes: {
     invited: 'Invited',
     joined: 'Joined',
-    alreadyMember: 'Already a member',
+    alreadyMember: 'In the team',
     alreadyInvited: 'Already invited',
     unavailable: 'Unavailable',
   },

@@ -1,5 +1,7 @@
 export const teams = {
   title: 'Teams',
+  detailTitle: 'Team',
+  mine: 'My teams',
   scout: 'Scout',
   addTeam: 'Add a team',
   emptyTitle: 'No teams yet',
@@ -31,6 +33,7 @@ export const teams = {
   },
   settings: {
     manage: 'Manage',
+    managerOnly: 'Only a manager can invite players, change roles or edit the team.',
     inviteBySearch: 'Invite by name or email',
     roles: 'Change roles or remove players',
     edit: 'Edit team',
@@ -46,6 +49,7 @@ export const teams = {
     closed: 'Team closed',
   },
   members: {
+    title: 'Squad',
     manage: 'Manage {{name}}',
     setRole: { manager: 'Make manager', player: 'Make player' },
     demoteSelf: 'Step down as manager',

@@ -16,3 +16,5 @@ export const chatSizes = {
     { width: '40%', height: 36, isOwn: true },
   ],
 } as const;
+
+export const floatingButtonShadow = '0 2px 10px rgba(2, 6, 23, 0.35)';

@@ -1,8 +1,6 @@
 export const eventSizes = {
   dateBlock: 36,
-  cardSkeleton: 168,
-  /** Below this width, a selected "Maybe 12" does not fit its button at body size. */
-  narrowWindow: 375,
+  /** On a narrow screen, a selected "Maybe 12" needs more than a third of the row. */
   selectedAnswerFlex: 1.25,
   crestColumn: '29%',
   maxTeamName: '47%',
