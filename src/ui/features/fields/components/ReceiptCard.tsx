@@ -18,7 +18,7 @@ export function ReceiptCard({ booking }: { booking: Booking }): ReactNode {
           {joinDetails(booking.venue.name, booking.pitch.name)}
         </Text>
         <Row justify="space-between" wrap>
-          <Text variant="display" color="heroText">
+          <Text variant="display" color="heroText" isCompact numberOfLines={2}>
             {formatSlotRange(booking, timezone)}
           </Text>
           <Badge label={t(`bookings.statuses.${booking.status}`)} tone="hero" />
@@ -29,9 +29,9 @@ export function ReceiptCard({ booking }: { booking: Booking }): ReactNode {
       </HeroCard>
       <Column gap="md" style={styles.lines}>
         {listReceiptLines(booking).map(({ label, value }) => (
-          <Row key={label} gap="lg" align="flex-start">
+          <Row key={label} align="flex-start" justify="space-between" wrap>
             <Text color="secondaryText">{label}</Text>
-            <Text variant="bodyStrong" align="right" selectable flex>
+            <Text variant="bodyStrong" selectable>
               {value}
             </Text>
           </Row>

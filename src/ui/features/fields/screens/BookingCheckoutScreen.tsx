@@ -1,10 +1,21 @@
 import { type ReactNode, useEffect } from 'react';
 import { type Booking, useBooking } from '@data/queries/bookings';
-import { Banner, Header, ListGroup, QueryView, Screen, ScrollContent } from '@ui/shared/components';
+import {
+  Banner,
+  Column,
+  Header,
+  ListGroup,
+  QueryView,
+  Screen,
+  ScrollContent,
+  SkeletonBlock,
+  SkeletonRows,
+} from '@ui/shared/components';
 import { usePlatform } from '@ui/shared/hooks/usePlatform';
 import { useServerTime } from '@ui/shared/hooks/useServerTime';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
+import { sizes } from '@ui/shared/theme';
 import {
   COUNTDOWN_INTERVAL_MS,
   getRemainingHoldMs,
@@ -17,6 +28,16 @@ import { EndedHold } from '../components/EndedHold';
 import { HoldCountdown } from '../components/HoldCountdown';
 import { PaymentFooter } from '../components/PaymentFooter';
 import { useReleaseHoldOnExit } from '../hooks/useReleaseHoldOnExit';
+
+function CheckoutSkeleton(): ReactNode {
+  return (
+    <Column gap="md">
+      <SkeletonBlock height={sizes.row} />
+      <SkeletonRows rowCount={2} />
+      <SkeletonBlock height={sizes.skeletonCard} />
+    </Column>
+  );
+}
 
 function CheckoutContent({
   booking,
@@ -71,7 +92,7 @@ export function BookingCheckoutScreen({
       header={<Header title={t('bookings.checkout.title')} subtitle={booking?.venue.name} />}
       footer={booking && isActiveHold(booking, serverTimeMs) && <PaymentFooter booking={booking} />}
     >
-      <QueryView query={bookingQuery}>
+      <QueryView query={bookingQuery} skeleton={<CheckoutSkeleton />}>
         {loadedBooking => (
           <ScrollContent>
             <CheckoutContent booking={loadedBooking} serverTimeMs={serverTimeMs} />

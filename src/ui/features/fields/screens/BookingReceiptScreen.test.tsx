@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '@test/api/createFakeApi';
+import { buildPage } from '@test/api/FakeRouter';
 import { buildBooking } from '@test/factories/bookings';
+import { buildReminder } from '@test/factories/notifications';
 import { pressButton } from '@test/interactions';
+import { createFakePlatformServices } from '@test/platform';
 import { testQueryStates } from '@test/queryStates';
 import { renderScreen } from '@test/renderScreen';
 
@@ -53,4 +56,16 @@ test('explains why a booking cannot be cancelled', async () => {
 
   expect(await screen.findByText(/within 24 hours/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Cancel booking' })).not.toBeOnTheScreen();
+});
+
+test('warns that reminders are off without notification permission', async () => {
+  const api = createFakeApi();
+  const services = createFakePlatformServices();
+  services.localNotifications.isGranted = false;
+  api.tables.bookings.push(buildBooking());
+  api.setHandler('get', '/v1/bookings/{booking_id}/reminders', () => buildPage([buildReminder()]));
+
+  await renderScreen('bookings/booking-1', { api, services });
+
+  expect(await screen.findByText(/^Reminders are off/)).toBeOnTheScreen();
 });

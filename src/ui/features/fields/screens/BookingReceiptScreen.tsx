@@ -65,6 +65,7 @@ export function BookingReceiptScreen({
     <Screen
       header={
         <Header
+          title={bookingQuery.data ? undefined : t('bookings.receipt.title')}
           isModal
           actions={
             bookingQuery.data && (
@@ -80,15 +81,17 @@ export function BookingReceiptScreen({
         />
       }
       footer={
-        <Row>
-          <Button
-            label={t('bookings.title')}
-            variant="secondary"
-            flex
-            onPress={() => navigation.popTo('MyBookings')}
-          />
-          <Button label={t('common.done')} flex onPress={() => navigation.popTo('Tabs')} />
-        </Row>
+        bookingQuery.data && (
+          <Row>
+            <Button
+              label={t('bookings.title')}
+              variant="secondary"
+              flex
+              onPress={() => navigation.popTo('MyBookings')}
+            />
+            <Button label={t('common.done')} flex onPress={() => navigation.popTo('Tabs')} />
+          </Row>
+        )
       }
     >
       <QueryView query={bookingQuery} skeleton={<SkeletonDetail />}>

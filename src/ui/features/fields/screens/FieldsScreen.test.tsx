@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeApi } from '@test/api/createFakeApi';
 import { buildPage } from '@test/api/FakeRouter';
-import { buildVenueSearchResult } from '@test/factories/venues';
+import { buildVenue, buildVenueSearchResult } from '@test/factories/venues';
 import { pressButton } from '@test/interactions';
 import { createFakePlatformServices } from '@test/platform';
 import { testQueryStates } from '@test/queryStates';
@@ -25,6 +25,17 @@ test("opens checkout from a card's free slot", async () => {
   await pressButton('Book 19:00 at Canalside Arena, £54');
 
   expect(await screen.findByRole('button', { name: 'Pay £54.00' })).toBeOnTheScreen();
+});
+
+test("opens a venue on the date of its card's free slots", async () => {
+  const api = createFakeApi();
+  api.tables.venues.push(buildVenue());
+  api.tables.venueSearchResults.push(buildVenueSearchResult({ freeSlotsDate: '2027-01-14' }));
+  await renderScreen('fields', { api });
+
+  await pressButton(/^Canalside Arena/);
+
+  expect(await screen.findByRole('radio', { name: 'Thursday 14 January' })).toBeChecked();
 });
 
 test('searches around the rounded device position if location is permitted', async () => {

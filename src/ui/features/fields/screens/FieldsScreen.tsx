@@ -4,37 +4,27 @@ import { useVenueSearch, type VenueSearchResult } from '@data/queries/venues';
 import {
   Chip,
   CitySheet,
-  Column,
   EmptyState,
   PagedList,
   Screen,
-  SkeletonBlock,
   TabHeader,
   Toolbar,
 } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { sizes } from '@ui/shared/theme';
 import { HoldBar } from '../components/HoldBar';
 import { SearchAreaBar } from '../components/SearchAreaBar';
 import { SlotConflictSheet } from '../components/SlotConflictSheet';
 import { type SlotFilter, SlotFilterChips } from '../components/SlotFilterChips';
 import { VenueCard } from '../components/VenueCard';
+import { VenueListSkeleton } from '../components/VenueListSkeleton';
 import { VenueMap } from '../components/VenueMap';
 import { formatPitchSize } from '../formatVenue';
 import { useActiveHold } from '../hooks/useActiveHold';
 import { useMapPack } from '../hooks/useMapPack';
 import { useSearchArea } from '../hooks/useSearchArea';
 import { useSlotHold } from '../hooks/useSlotHold';
-
-const SKELETON = (
-  <Column gap="md">
-    {Array.from({ length: 4 }, (_, index) => (
-      <SkeletonBlock key={index} height={sizes.skeletonCard} />
-    ))}
-  </Column>
-);
 
 /** Puts the venue of the selected map pin directly under the map. */
 function moveVenueToFront(
@@ -65,7 +55,7 @@ export function FieldsScreen(): ReactNode {
     navigation.navigate('VenueDetail', {
       venueId: venue.id,
       distanceMeters: String(venue.distanceMeters),
-      date: filter.date ?? undefined,
+      date: filter.date ?? venue.freeSlotsDate ?? undefined,
       size: filter.size?.toString(),
     });
 
@@ -92,7 +82,7 @@ export function FieldsScreen(): ReactNode {
       <PagedList
         query={listQuery}
         layout="cards"
-        skeleton={SKELETON}
+        skeleton={<VenueListSkeleton />}
         header={
           mapPack && (
             <VenueMap

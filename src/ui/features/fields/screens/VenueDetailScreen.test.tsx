@@ -67,3 +67,11 @@ test('opens on the first bookable date when the requested date has passed', asyn
 
   expect(await screen.findByRole('radio', { name: 'Friday 8 January' })).toBeChecked();
 });
+
+test('opens on the next day when today has no slots left', async () => {
+  await renderVenue({ slots: [] });
+
+  expect(
+    await screen.findByRole('radio', { name: 'Saturday 9 January', checked: true }),
+  ).toBeOnTheScreen();
+});

@@ -80,6 +80,7 @@ export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetai
               venue={venue}
               pitch={selectedPitch}
               date={date}
+              isDefaultDate={route.params.date === undefined}
               hold={hold}
               slotHold={slotHold}
               onDateChange={selectDate}
@@ -100,7 +101,7 @@ export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetai
     <Screen
       header={
         <Header
-          title={venueQuery.data?.name}
+          title={venueQuery.data?.name ?? t('fields.venue.title')}
           subtitle={joinDetails(
             venueQuery.data?.address,
             distanceMeters && formatDistance(Number(distanceMeters)),

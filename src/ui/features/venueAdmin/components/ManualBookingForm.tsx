@@ -2,8 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { getServerTime } from '@data/api/serverTime';
 import type { Venue } from '@data/queries/venues';
 import { useCreateManualBookings } from '@data/queries/venueSchedule';
+import { formatTime, getCalendarDate } from '@domain/dates';
 import { shiftEndTime } from '@domain/eventTimes';
 import { WeeklyRepeatField } from '@ui/features/events';
 import { clampBookableDate } from '@ui/features/fields';
@@ -25,6 +27,8 @@ import { ManualBookingConflicts } from './ManualBookingConflicts';
 import { TimeRangeFields } from './TimeRangeFields';
 
 const MAX_NOTE_LENGTH = 100;
+const DEFAULT_START_TIME = '19:00';
+const DEFAULT_END_TIME = '20:00';
 const KINDS = ['phone', 'closure'] as const;
 const KIND_OPTIONS = KINDS.map(value => ({
   value,
@@ -45,21 +49,29 @@ const manualBookingSchema = z.object({
 type ManualBookingValues = z.infer<typeof manualBookingSchema>;
 type ManualBookingFormProps = { venue: Venue; initialValues: RouteParams['CreateManualBooking'] };
 
+/** Returns DEFAULT_START_TIME, or the start of the current hour if that is later on `date`. */
+function getDefaultStartTime(date: string, timezone: string): string {
+  const nowMs = getServerTime();
+  const currentHourStart = formatTime(nowMs, timezone).replace(/\d\d$/, '00');
+  const isToday = date === getCalendarDate(nowMs, timezone);
+  return isToday && currentHourStart > DEFAULT_START_TIME ? currentHourStart : DEFAULT_START_TIME;
+}
+
 function buildDefaultValues({
   venue,
   initialValues,
 }: ManualBookingFormProps): Partial<ManualBookingValues> {
+  const date = clampBookableDate(venue, initialValues.date);
   const {
     pitchId = venue.pitches[0]?.id,
-    date,
-    startTime = '19:00',
-    endTime = '20:00',
+    startTime = getDefaultStartTime(date, venue.timezone),
+    endTime = shiftEndTime(DEFAULT_START_TIME, DEFAULT_END_TIME, startTime),
   } = initialValues;
   return {
     kind: 'phone',
     note: '',
     pitchId,
-    date: clampBookableDate(venue, date),
+    date,
     startTime,
     endTime,
     weekCount: 1,

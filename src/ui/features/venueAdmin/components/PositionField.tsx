@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { City } from '@data/api/types';
 import type { Coordinates } from '@domain/mapPacks';
 import { MapCard, MapPin, useMapPack } from '@ui/features/fields';
-import { Button, Field } from '@ui/shared/components';
+import { Button, Column, Field } from '@ui/shared/components';
 import { usePlatform } from '@ui/shared/hooks/usePlatform';
 import { t } from '@ui/shared/i18n';
 
@@ -40,23 +40,25 @@ export function PositionField({ city, value, onChange }: PositionFieldProps): Re
       hint={pack ? `${source} ${t('venueAdmin.venueForm.positionOnMap')}` : source}
       error={hasFailed ? t('venueAdmin.venueForm.locationFailed') : undefined}
     >
-      {pack && (
-        <MapCard
-          pack={pack}
-          center={coordinates}
-          zoom={pack.maxZoom}
-          markers={[marker]}
-          onPress={onChange}
+      <Column gap="sm">
+        {pack && (
+          <MapCard
+            pack={pack}
+            center={coordinates}
+            zoom={pack.maxZoom}
+            markers={[marker]}
+            onPress={onChange}
+          />
+        )}
+        <Button
+          label={t('fields.useLocation')}
+          icon="crosshairs-gps"
+          variant="secondary"
+          isSmall
+          isBusy={locateDevice.isPending}
+          onPress={locateDevice.mutate}
         />
-      )}
-      <Button
-        label={t('fields.useLocation')}
-        icon="crosshairs-gps"
-        variant="secondary"
-        isSmall
-        isBusy={locateDevice.isPending}
-        onPress={locateDevice.mutate}
-      />
+      </Column>
     </Field>
   );
 }

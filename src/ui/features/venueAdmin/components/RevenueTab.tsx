@@ -17,6 +17,7 @@ import {
   QueryView,
   Row,
   ScrollContent,
+  SkeletonDetail,
   Text,
   Toolbar,
 } from '@ui/shared/components';
@@ -39,7 +40,7 @@ function CurrencyRevenue({ total, days, onSelectDate }: CurrencyRevenueProps): R
           <Text variant="overline" color="heroSecondaryText">
             {t('venueAdmin.revenue.bookingCount', { count: total.bookingCount })}
           </Text>
-          <Text variant="display" color="heroText">
+          <Text variant="display" color="heroText" isCompact adjustsFontSizeToFit>
             {formatRevenue(total.amount)}
           </Text>
         </Column>
@@ -73,10 +74,12 @@ function CurrencyRevenue({ total, days, onSelectDate }: CurrencyRevenueProps): R
               style={styles.day}
             >
               <Row>
-                <Text variant="bodyStrong">{date}</Text>
-                <Text variant="caption" color="secondaryText" isCompact flex>
-                  {bookingCount}
-                </Text>
+                <Row align="baseline" wrap flex>
+                  <Text variant="bodyStrong">{date}</Text>
+                  <Text variant="caption" color="secondaryText" isCompact>
+                    {bookingCount}
+                  </Text>
+                </Row>
                 <Text variant="bodyBold" isTabular>
                   {amount}
                 </Text>
@@ -97,7 +100,7 @@ export function RevenueTab({ venue, onSelectDate }: DateSelectProps & { venue: V
     <>
       <Toolbar>
         <Row>
-          <Text role="heading" variant="heading" flex>
+          <Text role="heading" variant="heading" isCompact flex>
             {formatCalendarDate(date, 'monthYear')}
           </Text>
           <IconButton
@@ -112,7 +115,11 @@ export function RevenueTab({ venue, onSelectDate }: DateSelectProps & { venue: V
           />
         </Row>
       </Toolbar>
-      <QueryView query={revenueQuery} unavailableMessage={t('venueAdmin.notOperator')}>
+      <QueryView
+        query={revenueQuery}
+        skeleton={<SkeletonDetail />}
+        unavailableMessage={t('venueAdmin.notOperator')}
+      >
         {({ totals, days }) => (
           <ScrollContent onRefresh={revenueQuery.refetch}>
             {totals.map(total => (

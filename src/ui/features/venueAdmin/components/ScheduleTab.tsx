@@ -1,10 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { FreeSlot, Venue } from '@data/queries/venues';
-import {
-  useVenueSchedule,
-  type VenueBooking,
-  type VenueSchedule,
-} from '@data/queries/venueSchedule';
+import { useVenueSchedule, type VenueBooking } from '@data/queries/venueSchedule';
 import { formatTime, getCalendarDate } from '@domain/dates';
 import { DateStrip } from '@ui/features/fields';
 import { EmptyState, QueryView, ScrollContent, Toolbar } from '@ui/shared/components';
@@ -12,6 +8,7 @@ import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { ScheduleGrid } from './ScheduleGrid';
+import { ScheduleSkeleton } from './ScheduleSkeleton';
 import { VenueBookingSheet } from './VenueBookingSheet';
 
 type ScheduleTabProps = { venue: Venue; date: string; onDateChange(date: string): void };
@@ -40,42 +37,28 @@ export function ScheduleTab({ venue, date, onDateChange }: ScheduleTabProps): Re
       endTime: formatTime(endsAt, timezone),
     });
 
-  const renderSchedule = (schedule: VenueSchedule): ReactNode => {
-    if (venue.pitches.length === 0) {
-      return (
-        <EmptyState
-          icon="soccer-field"
-          title={t('venueAdmin.schedule.noPitchesTitle')}
-          message={t('venueAdmin.schedule.noPitchesMessage')}
-          action={{
-            label: t('venueAdmin.pitchForm.add'),
-            onPress: () => navigation.navigate('EditPitch', { venueId }),
-          }}
-        />
-      );
-    }
-    if (schedule.bookings.length === 0 && schedule.freeSlots.length === 0) {
-      return (
-        <EmptyState
-          icon="calendar-blank"
-          title={t('venueAdmin.schedule.emptyTitle')}
-          message={t('venueAdmin.schedule.emptyMessage')}
-          action={{
-            label: t('venueAdmin.schedule.addBooking'),
-            onPress: () => navigation.navigate('CreateManualBooking', { venueId, date }),
-          }}
-        />
-      );
-    }
-    return (
-      <ScheduleGrid
-        venue={venue}
-        schedule={schedule}
-        onSelectBooking={openBooking}
-        onSelectFreeSlot={openBookingForm}
+  const emptyState =
+    venue.pitches.length === 0 ? (
+      <EmptyState
+        icon="soccer-field"
+        title={t('venueAdmin.schedule.noPitchesTitle')}
+        message={t('venueAdmin.schedule.noPitchesMessage')}
+        action={{
+          label: t('venueAdmin.pitchForm.add'),
+          onPress: () => navigation.navigate('EditPitch', { venueId }),
+        }}
+      />
+    ) : (
+      <EmptyState
+        icon="calendar-blank"
+        title={t('venueAdmin.schedule.emptyTitle')}
+        message={t('venueAdmin.schedule.emptyMessage')}
+        action={{
+          label: t('venueAdmin.schedule.addBooking'),
+          onPress: () => navigation.navigate('CreateManualBooking', { venueId, date }),
+        }}
       />
     );
-  };
 
   return (
     <>
@@ -84,12 +67,24 @@ export function ScheduleTab({ venue, date, onDateChange }: ScheduleTabProps): Re
           <DateStrip value={date} onChange={onDateChange} />
         </Toolbar>
       )}
-      <QueryView query={scheduleQuery} unavailableMessage={t('venueAdmin.notOperator')}>
-        {schedule => (
-          <ScrollContent onRefresh={scheduleQuery.refetch}>
-            {renderSchedule(schedule)}
-          </ScrollContent>
-        )}
+      <QueryView
+        query={scheduleQuery}
+        skeleton={<ScheduleSkeleton />}
+        unavailableMessage={t('venueAdmin.notOperator')}
+      >
+        {schedule =>
+          schedule.bookings.length === 0 && schedule.freeSlots.length === 0 ? (
+            <ScrollContent onRefresh={scheduleQuery.refetch}>{emptyState}</ScrollContent>
+          ) : (
+            <ScheduleGrid
+              venue={venue}
+              schedule={schedule}
+              onRefresh={scheduleQuery.refetch}
+              onSelectBooking={openBooking}
+              onSelectFreeSlot={openBookingForm}
+            />
+          )
+        }
       </QueryView>
       {selectedBooking && (
         <VenueBookingSheet

@@ -21,6 +21,7 @@ import {
   ScrollContent,
   Section,
   showToast,
+  SkeletonDetail,
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -69,7 +70,11 @@ export function SettingsTab({ venue }: { venue: Venue }): ReactNode {
     });
 
   return (
-    <QueryView query={operatorsQuery} unavailableMessage={t('venueAdmin.notOperator')}>
+    <QueryView
+      query={operatorsQuery}
+      skeleton={<SkeletonDetail />}
+      unavailableMessage={t('venueAdmin.notOperator')}
+    >
       {operators => (
         <ScrollContent>
           <PhotoField

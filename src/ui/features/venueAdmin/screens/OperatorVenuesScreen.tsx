@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import { useOperatedVenues } from '@data/queries/venueAdmin';
-import { VenueThumbnail } from '@ui/features/fields';
 import {
   type Action,
   EmptyState,
   Header,
   IconButton,
-  ListRow,
   PagedList,
   Screen,
+  SkeletonBlock,
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation/types';
+import { sizes } from '@ui/shared/theme';
+import { OperatedVenueCard } from '../components/OperatedVenueCard';
 
 export function OperatorVenuesScreen({ navigation }: ScreenProps<'OperatorVenues'>): ReactNode {
   const venuesQuery = useOperatedVenues();
@@ -31,14 +32,9 @@ export function OperatorVenuesScreen({ navigation }: ScreenProps<'OperatorVenues
       <PagedList
         query={venuesQuery}
         getKey={venue => venue.id}
-        renderItem={venue => (
-          <ListRow
-            leading={<VenueThumbnail venue={venue} />}
-            title={venue.name}
-            subtitle={venue.address}
-            onPress={() => navigation.navigate('VenueAdmin', { venueId: venue.id })}
-          />
-        )}
+        layout="cards"
+        renderItem={venue => <OperatedVenueCard venue={venue} />}
+        skeleton={<SkeletonBlock height={sizes.skeletonCard} />}
         empty={
           <EmptyState
             icon="stadium"

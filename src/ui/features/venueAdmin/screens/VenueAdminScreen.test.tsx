@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { recordServerTime } from '@data/api/serverTime';
 import { invalidateResources } from '@data/queries/queryClient';
 import { createFakeApi, type FakeApi } from '@test/api/createFakeApi';
 import { buildPage } from '@test/api/FakeRouter';
@@ -55,6 +56,15 @@ test('moves the end of a phone booking with its start', async () => {
   await selectHour('From', '23');
 
   expect(await screen.findByRole('button', { name: 'Until: 00:00' })).toBeOnTheScreen();
+});
+
+test('starts a phone booking at the current hour late in the evening', async () => {
+  await renderScreen('venue-admin/venue-1', { api });
+  recordServerTime('2027-01-08T21:40:00Z');
+
+  await pressButton('Add to diary');
+
+  expect(await screen.findByRole('button', { name: 'From: 21:00' })).toBeOnTheScreen();
 });
 
 test('offers a refund when the open hold becomes paid', async () => {

@@ -3,15 +3,13 @@ import { useVenue, type Venue } from '@data/queries/venues';
 import { useTopicSubscription } from '@data/realtime/useTopicSubscription';
 import { Header, IconButton, QueryView, Screen, TopTabs } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
-import type { VenueAdminTab } from '@ui/shared/navigation/params/venueAdmin';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { OutsideHoursBanner } from '../components/OutsideHoursBanner';
 import { RevenueTab } from '../components/RevenueTab';
+import { ScheduleSkeleton } from '../components/ScheduleSkeleton';
 import { ScheduleTab } from '../components/ScheduleTab';
 import { SettingsTab } from '../components/SettingsTab';
-
-const TABS: VenueAdminTab[] = ['schedule', 'revenue', 'settings'];
-const TAB_OPTIONS = TABS.map(value => ({ value, label: t(`venueAdmin.tabs.${value}`) }));
+import { TAB_OPTIONS } from '../tabs';
 
 function VenueAdmin({
   venue,
@@ -67,7 +65,9 @@ export function VenueAdminScreen(props: ScreenProps<'VenueAdmin'>): ReactNode {
   }
   return (
     <Screen header={<Header title={t('venueAdmin.title')} />}>
-      <QueryView query={venueQuery}>{() => null}</QueryView>
+      <QueryView query={venueQuery} skeleton={<ScheduleSkeleton />}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

@@ -8,7 +8,6 @@ export const fieldsSizes = {
   receiptIcon: 72,
   scheduleAxis: 40,
   scheduleColumn: 96,
-  scheduleHeader: 28,
   scheduleHour: 60,
   /** For a day with entries shorter than 45 minutes, which must stay large enough to tap. */
   tallScheduleHour: 96,
