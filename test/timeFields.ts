@@ -4,8 +4,7 @@ import { pressButton } from './interactions';
 /** Sets the hour of the TimeField with this label, and waits for its sheet to close. */
 export async function selectHour(label: string, hour: string): Promise<void> {
   await pressButton(new RegExp(`^${label}: `));
-  const [hourPicker] = screen.container.queryAll(element => element.type === 'RNCPicker');
-  await fireEvent(hourPicker!, 'valueChange', hour);
+  await fireEvent(screen.getByLabelText('Hour'), 'valueChange', hour);
   await pressButton('Done');
   await waitFor(() => expect(screen.queryByText('Hour')).toBeNull());
 }

@@ -1,7 +1,9 @@
 import { createTeam, createUser, getSeededUser } from '../support/api';
 import { createEvent, getInstantInHours } from '../support/events';
+import { openPath } from '../support/routes';
 import { captureScreen } from '../support/screenshots';
-import { getButton, test } from '../support/test';
+import { captureSheet } from '../support/sheets';
+import { getButton, getText, test } from '../support/test';
 
 const LONG_NAME = 'Club Atlético Defensores de la Rambla de Punta Sur';
 
@@ -24,6 +26,16 @@ test('schedule of a manager', async ({ openApp }) => {
   await captureScreen(page, 'events/menu');
   await getButton(page, 'Edit event').click();
   await captureScreen(page, 'events/edit');
+  await getButton(page, /^Apply changes to/).click();
+  await captureScreen(page, 'events/scope-sheet');
+  await openPath(page, 'agenda');
+  await getButton(page, /^(vs|at) /)
+    .first()
+    .click();
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Edit event').click();
+  await getButton(page, 'Save').waitFor();
+  await captureScreen(page, 'events/edit-fixture');
 });
 
 test('schedule of a new team with long names', async ({ openApp }) => {
@@ -31,9 +43,19 @@ test('schedule of a new team with long names', async ({ openApp }) => {
   const team = await createTeam(manager, LONG_NAME);
   const page = await openApp(manager, `teams/${team.id}`);
   await captureScreen(page, 'events/schedule-empty');
-  await getButton(page, 'Add an event').click();
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await captureScreen(page, 'events/schedule-past-empty');
+  await openPath(page, 'agenda');
+  await captureScreen(page, 'events/agenda-empty');
+  await openPath(page, '');
+  await captureScreen(page, 'home/no-events');
+  await captureSheet(page, 'events/meet-time-sheet', `teams/${team.id}/new-event`, /^Meet time/);
+  await page.getByRole('radio', { name: /^15 min/ }).click();
   await page.getByRole('switch', { name: 'Repeat weekly' }).click();
   await captureScreen(page, 'events/create');
+  await page.getByRole('radio', { name: 'Game' }).click();
+  await getButton(page, 'Create event').click();
+  await captureScreen(page, 'events/create-invalid');
 
   const event = await createEvent(manager, team.id, {
     title: LONG_NAME,
@@ -42,6 +64,28 @@ test('schedule of a new team with long names', async ({ openApp }) => {
     endsAt: getInstantInHours(1),
   });
   await captureScreen(await openApp(manager, `events/${event.id}`), 'events/detail-locked');
+});
+
+test('an availability request and a cancelled series', async ({ openApp }) => {
+  const manager = await createUser('Priya Shah');
+  const player = await createUser('Leah Novak');
+  const team = await createTeam(manager, 'Marsh Athletic', [player]);
+  const otherTeam = await createTeam(player, 'Bow United', [manager]);
+  const event = await createEvent(manager, team.id, { weekCount: 3 });
+  const page = await openApp(manager, `teams/${otherTeam.id}`);
+  await captureScreen(page, 'events/schedule-empty-player');
+  const path = `events/${event.id}`;
+  await openPath(page, path);
+  await getButton(page, /^Send a nudge/).click();
+  await getText(page, /^Nudge sent/).waitFor();
+  await captureScreen(page, 'events/availability-requested');
+  const cancelLabel = 'Cancel this and later ones';
+  await captureSheet(page, 'events/cancel-series', path, 'More options', cancelLabel);
+  await getButton(page, cancelLabel).click();
+  await getText(page, /^This is cancelled/).waitFor();
+  await captureScreen(page, 'events/detail-cancelled');
+  await openPath(page, `teams/${team.id}`);
+  await captureScreen(page, 'events/schedule-cancelled');
 });
 
 test('agenda of a player', async ({ openApp }) => {
@@ -59,4 +103,9 @@ test('agenda of a player', async ({ openApp }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Add to your calendar').click();
   await captureScreen(page, 'events/calendar-sheet');
+  await getButton(page, 'Reset link').click();
+  await captureScreen(page, 'events/calendar-reset');
+  await getButton(page, 'Reset link').click();
+  await getButton(page, 'Copy link').waitFor();
+  await captureScreen(page, 'events/calendar-reset-done');
 });

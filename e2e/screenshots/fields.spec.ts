@@ -1,5 +1,13 @@
 import { advanceClock, createTeam, createUser, getSeededUser } from '../support/api';
-import { createBookableVenue, createHold, payWithTestCard } from '../support/bookings';
+import {
+  createBookableVenue,
+  createHold,
+  createPaidBooking,
+  payWithTestCard,
+} from '../support/bookings';
+import { HOUR_SECONDS } from '../support/events';
+import { captureSubmission } from '../support/forms';
+import { closeScreen, markQueriesStale, openPath } from '../support/routes';
 import { captureScreen } from '../support/screenshots';
 import { getButton, getText, test } from '../support/test';
 
@@ -8,6 +16,21 @@ const LONG_NAME = 'Complejo Deportivo Municipal Hermanos Wanderers 50';
 test('search and venue', async ({ openApp }) => {
   const page = await openApp(await getSeededUser('player'), 'fields');
   await captureScreen(page, 'fields/search');
+  await getButton(page, 'Enlarge map').click();
+  await captureScreen(page, 'fields/search-large-map');
+  await getButton(page, 'Shrink map').click();
+  await getButton(page, /^Day:/).click();
+  await getButton(page, 'Next month').click();
+  await page
+    .getByRole('radio', { name: /^Tuesday/ })
+    .first()
+    .click();
+  await getButton(page, /^Time of day/).click();
+  await page.getByRole('radio', { name: 'Morning' }).click();
+  await getText(page, /^No free slots/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'fields/search-filtered');
   await getButton(page, /^Day:/).click();
   await captureScreen(page, 'fields/day-sheet');
   await getButton(page, 'Any day').click();
@@ -36,8 +59,47 @@ test('empty states', async ({ openApp }) => {
   });
   await getButton(page, 'Use my location').click();
   await captureScreen(page, 'fields/search-empty');
+  await getButton(page, /^Pitch size/).click();
+  await captureScreen(page, 'fields/size-sheet');
+  await page.getByRole('radio', { name: '11-a-side' }).click();
+  await captureScreen(page, 'fields/search-empty-size');
   await getButton(page, 'My bookings').click();
   await captureScreen(page, 'fields/bookings-empty');
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await captureScreen(page, 'fields/bookings-past-empty');
+});
+
+test('venues that cannot be booked', async ({ openApp }) => {
+  const venue = await createBookableVenue();
+  const page = await openApp(await createUser('Sam Okafor'));
+  const overridesByName = {
+    'fields/venue-without-online-booking': { isOnlineBookingAvailable: false },
+    'fields/venue-without-pitches': { pitches: [] },
+  };
+  for (const [name, overrides] of Object.entries(overridesByName)) {
+    await page.route(`**/v1/venues/${venue.venueId}`, async route => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), ...overrides } });
+    });
+    await closeScreen(page);
+    await markQueriesStale(page);
+    await openPath(page, venue.path);
+    await captureScreen(page, name);
+  }
+});
+
+test('a booking within 24 hours and after the game', { tag: '@clock' }, async ({ openApp }) => {
+  const player = await createUser('Leah Novak');
+  const booking = await createPaidBooking(player, await createBookableVenue());
+  await advanceClock((Date.parse(booking.startsAt) - Date.now()) / 1000 - 3 * HOUR_SECONDS);
+  const page = await openApp(player, `bookings/${booking.id}`);
+  await captureScreen(page, 'fields/receipt-non-refundable');
+  await advanceClock(5 * HOUR_SECONDS);
+  await getButton(page, 'My bookings').click();
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await captureScreen(page, 'fields/bookings-past');
+  await getButton(page, /^Canalside Arena/).click();
+  await captureScreen(page, 'fields/receipt-played');
 });
 
 test('checkout and receipt', { tag: '@clock' }, async ({ openApp }) => {
@@ -53,10 +115,13 @@ test('checkout and receipt', { tag: '@clock' }, async ({ openApp }) => {
   await getButton(page, 'Close').click();
   await payWithTestCard(page, 'Declines');
   await captureScreen(page, 'fields/checkout-declined');
+  await captureSubmission(page, 'BookingCheckout', /^Pay /);
   await payWithTestCard(page, 'Times out');
   await captureScreen(page, 'fields/checkout-timeout');
   await advanceClock(60);
   await getText(page, 'The pitch is yours').waitFor();
+  await getButton(page, 'Turn on').click();
+  await getButton(page, 'Allow').click();
   await captureScreen(page, 'fields/receipt');
   await getButton(page, 'Cancel booking').click();
   await captureScreen(page, 'fields/cancel-sheet');

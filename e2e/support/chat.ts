@@ -5,10 +5,10 @@ import { API_URL } from './addresses';
 import type { TestUser } from './api';
 import { expect, getButton } from './test';
 
-export async function createMessages(
+export async function emitSocketEvents(
   sender: TestUser,
-  conversationId: string,
-  texts: string[],
+  eventName: string,
+  payloads: object[],
 ): Promise<void> {
   const socket = io(API_URL, {
     auth: { token: sender.token },
@@ -16,13 +16,21 @@ export async function createMessages(
     forceNew: true,
   });
   try {
-    for (const text of texts) {
-      const payload = { id: randomUUID(), conversationId, text };
-      expect(await socket.emitWithAck('message:send', payload)).toMatchObject({ ok: true });
+    for (const payload of payloads) {
+      expect(await socket.emitWithAck(eventName, payload)).toMatchObject({ ok: true });
     }
   } finally {
     socket.disconnect();
   }
+}
+
+export function createMessages(
+  sender: TestUser,
+  conversationId: string,
+  texts: string[],
+): Promise<void> {
+  const payloads = texts.map(text => ({ id: randomUUID(), conversationId, text }));
+  return emitSocketEvents(sender, 'message:send', payloads);
 }
 
 export function getComposer(page: Page): Locator {
