@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { City, Schemas } from '@data/api/types';
 import {
   CityField,
-  ErrorBanner,
+  Field,
   FormScreen,
   FormStepperRow,
   FormTextField,
@@ -76,23 +76,27 @@ export function LeagueForm({
         enterKeyHint="done"
       />
       <CityField {...cityField} />
-      <ListGroup>
-        <FormStepperRow
-          control={control}
-          name="pointsWin"
-          label={t('leagueAdmin.form.pointsWin')}
-          min={1}
-          max={MAX_POINTS_PER_GAME}
-        />
-        <FormStepperRow
-          control={control}
-          name="pointsDraw"
-          label={t('leagueAdmin.form.pointsDraw')}
-          min={0}
-          max={MAX_POINTS_PER_GAME}
-        />
-      </ListGroup>
-      <ErrorBanner message={form.formState.errors.pointsDraw?.message} />
+      <Field
+        label={t('leagueAdmin.points.points')}
+        error={form.formState.errors.pointsDraw?.message}
+      >
+        <ListGroup>
+          <FormStepperRow
+            control={control}
+            name="pointsWin"
+            label={t('leagueAdmin.form.pointsWin')}
+            min={1}
+            max={MAX_POINTS_PER_GAME}
+          />
+          <FormStepperRow
+            control={control}
+            name="pointsDraw"
+            label={t('leagueAdmin.form.pointsDraw')}
+            min={0}
+            max={MAX_POINTS_PER_GAME}
+          />
+        </ListGroup>
+      </Field>
     </FormScreen>
   );
 }

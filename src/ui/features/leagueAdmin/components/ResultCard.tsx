@@ -19,6 +19,7 @@ import {
   Text,
 } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
+import { useIsNarrowScreen } from '@ui/shared/hooks/useIsNarrowScreen';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, maxFontScales, sizes } from '@ui/shared/theme';
 import {
@@ -46,6 +47,7 @@ function SideEditor({
   onChange,
 }: SideEditorProps): ReactNode {
   const scorerSheet = useDisclosure();
+  const isNarrow = useIsNarrowScreen();
   const addScorer = (scorer: GoalScorer): void => {
     onChange({ goals, scorers: [...scorers, scorer] });
     scorerSheet.close();
@@ -53,7 +55,7 @@ function SideEditor({
   return (
     <Column gap="sm">
       <Row>
-        <Crest team={team} size="sm" />
+        {!isNarrow && <Crest team={team} size="sm" />}
         <Text variant="bodyStrong" maxFontSizeMultiplier={maxFontScales.compact} flex>
           {team.name}
         </Text>

@@ -86,7 +86,11 @@ function TeamSearch({ league }: { league: League }): ReactNode {
         query={candidatesQuery}
         getKey={team => team.id}
         header={<Section title={t('leagueAdmin.addTeams.registered')} isMinor />}
-        empty={<Text color="secondaryText">{t('leagueAdmin.addTeams.empty')}</Text>}
+        empty={
+          <Text color="secondaryText">
+            {t(search.query ? 'leagueAdmin.addTeams.noMatch' : 'leagueAdmin.addTeams.empty')}
+          </Text>
+        }
         renderItem={team => (
           <ListRow
             title={team.name}

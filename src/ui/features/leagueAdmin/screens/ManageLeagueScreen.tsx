@@ -7,6 +7,7 @@ import {
   ActionSheet,
   ConfirmRow,
   Header,
+  IconTile,
   ListGroup,
   ListRow,
   type ListRowProps,
@@ -35,7 +36,7 @@ function ActionRow({
 }: ListRowProps & { disabledReason: string | false }): ReactNode {
   return disabledReason ? (
     <ListRow
-      icon="lock-outline"
+      leading={<IconTile name="lock-outline" tone="neutral" />}
       title={row.title}
       titleColor="secondaryText"
       subtitle={disabledReason}

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TeamSummary } from '@data/api/types';
-import { Column, Crest, ListGroupCell, Row, Text } from '@ui/shared/components';
+import { Column, Crest, ListGroupCell, Row, Text, VirtualList } from '@ui/shared/components';
 import { useRefreshControl } from '@ui/shared/hooks/useRefreshControl';
 import { t } from '@ui/shared/i18n';
 import { gutter, sizes, spacing } from '@ui/shared/theme';
@@ -98,7 +97,7 @@ export function FixtureList<Item>({
   };
 
   return (
-    <FlashList
+    <VirtualList
       data={sections.flatMap(flattenSection)}
       keyExtractor={item => item.key}
       getItemType={item => item.type}

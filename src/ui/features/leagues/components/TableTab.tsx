@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { League } from '@data/queries/leagues';
 import { type StandingsScope, useStandings } from '@data/queries/standings';
 import {
@@ -6,6 +7,7 @@ import {
   Column,
   EmptyState,
   FilterChip,
+  IconNote,
   QueryView,
   Row,
   ScrollContent,
@@ -16,6 +18,7 @@ import {
 } from '@ui/shared/components';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { t } from '@ui/shared/i18n';
+import { sizes } from '@ui/shared/theme';
 import { useSetupActions } from '../hooks/useSetupActions';
 import { listOwnTeamIds } from '../leagueTeams';
 import { TableSkeleton } from './LeagueSkeletons';
@@ -34,6 +37,7 @@ export function TableTab({ league }: { league: League }): ReactNode {
   const standingsQuery = useStandings(league.id, scope);
   const setupActions = useSetupActions(league);
   const shareSheet = useDisclosure();
+  const hasHiddenColumn = useWindowDimensions().width < sizes.narrowScreen;
   const { pointsWin, pointsDraw } = league;
 
   if (standingsQuery.data?.items.length === 0) {
@@ -66,6 +70,9 @@ export function TableTab({ league }: { league: League }): ReactNode {
       <QueryView query={standingsQuery} skeleton={<TableSkeleton />}>
         {standings => (
           <ScrollContent onRefresh={standingsQuery.refetch}>
+            {view === 'full' && hasHiddenColumn && (
+              <IconNote icon="gesture-swipe-horizontal" message={t('leagues.table.swipeHint')} />
+            )}
             <StandingsTable
               standings={standings.items}
               highlightedTeamIds={listOwnTeamIds(league)}

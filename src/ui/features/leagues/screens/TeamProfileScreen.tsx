@@ -154,7 +154,7 @@ export function TeamProfileScreen({ navigation, route }: ScreenProps<'TeamProfil
         {team => (
           <ScrollContent onRefresh={profileQuery.refetch}>
             <TeamHero team={team} />
-            {team.memberCount > 0 && <MessageTeamButton teamId={teamId} />}
+            {team.memberCount > 0 && !team.isMember && <MessageTeamButton teamId={teamId} />}
             {team.leagues.map(record => (
               <LeagueRecord key={record.league.id} {...record} />
             ))}

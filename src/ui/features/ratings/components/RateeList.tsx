@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -12,25 +12,23 @@ import {
   ListGroupCell,
   ListRow,
   Text,
+  VirtualList,
 } from '@ui/shared/components';
-import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
+import { useIsNarrowScreen } from '@ui/shared/hooks/useIsNarrowScreen';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, gutter, spacing } from '@ui/shared/theme';
 import { formatEntryDetails } from '../formatters';
 import type { Ratee } from '../hooks/useRatingForm';
 
 function RateeScore({ ratee }: { ratee: Ratee }): ReactNode {
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowScreen();
   const score = SCORES.find(value => value === ratee.score);
   if (!score) {
     return <Icon name="star-outline" color="inputOutline" />;
   }
   if (score === ratee.myScore) {
     return (
-      <Badge
-        icon="check"
-        label={hasLargeText ? String(score) : t('ratings.sentScore', { score })}
-      />
+      <Badge icon="check" label={isNarrow ? String(score) : t('ratings.sentScore', { score })} />
     );
   }
   return (
@@ -65,7 +63,7 @@ export function RateeList({ ratees, selectedRatee, onSelect }: RateeListProps): 
   }, [selectedIndex, isLoaded, isAnimated]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       data={ratees}
       keyExtractor={ratee => ratee.player.id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -19,6 +18,7 @@ import {
   SectionPlaceholder,
   SkeletonBlock,
   Text,
+  VirtualList,
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { gutter, spacing } from '@ui/shared/theme';
@@ -86,7 +86,7 @@ export function CandidateList({ drag, filters, lineup, onSelect }: CandidateList
   }
   return (
     <View style={styles.list}>
-      <FlashList
+      <VirtualList
         horizontal
         data={candidates}
         keyExtractor={player => player.id}

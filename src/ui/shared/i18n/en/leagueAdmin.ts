@@ -89,6 +89,7 @@ export const leagueAdmin = {
     inviteTeam: 'Invite {{team}}',
     added: '{{team}} added',
     invited: "{{team}}'s manager has been invited",
+    noMatch: 'No team to invite has that name.',
     empty: "No teams to invite. Type a team's name to add it yourself.",
   },
   claim: {

@@ -100,6 +100,7 @@ export const leagues = {
     withdrawn: '{{team}} has withdrawn. Its results stand.',
     rules:
       '{{pointsWin}} for a win, {{pointsDraw}} for a draw. Level on points? Goal difference, then goals scored.',
+    swipeHint: 'Swipe the figures to see every column.',
     share: 'Share table',
     emptyTitle: 'No teams yet',
     emptyMessage: 'The table appears once teams have joined the league.',
