@@ -1,10 +1,14 @@
 import type { Page } from '@playwright/test';
-import { createUser, getData, getSeededUser } from '../support/api';
+import { createTeam, createUser, getData, getSeededUser } from '../support/api';
+import { captureSubmission } from '../support/forms';
 import { createLeague, generateFixtures, selectTab } from '../support/leagues';
+import { fillField } from '../support/onboarding';
+import { LONG_NAME } from '../support/routeFixtures';
+import { openPath } from '../support/routes';
 import { captureScreen } from '../support/screenshots';
+import { captureSheet } from '../support/sheets';
 import { getButton, getText, test } from '../support/test';
 
-const LONG_NAME = 'Club Social y Deportivo Veteranos de Punta Carreta';
 const COLOGNE_ID = 2886242;
 
 async function openAndCapture(
@@ -37,6 +41,17 @@ test('league calendar of a player', async ({ openApp }) => {
   await getText(page, 'Earlier meetings').scrollIntoViewIfNeeded();
   await captureScreen(page, 'leagues/fixture-comparison');
   await openAndCapture(page, 'Rambla Sur', 'team-profile');
+  await captureSheet(page, 'leagues/add-menu', 'leagues', 'Add a league');
+  await closeModal(page);
+  await fillField(page, 'Search leagues', 'east london');
+  await captureScreen(page, 'leagues/search');
+  await openAndCapture(page, /^East London Marshes/, 'calendar-other-timezone');
+  await page
+    .getByRole('radio', { name: /day \d+ \w+$/ })
+    .first()
+    .click();
+  await captureScreen(page, 'leagues/calendar-no-games');
+  await openAndCapture(page, 'Subscribe', 'calendar-subscribe');
 });
 
 test('league table and results of a player', async ({ openApp }) => {
@@ -69,6 +84,7 @@ test('league setup by an admin', async ({ openApp }) => {
   await getButton(page, 'Back').click();
   await openAndCapture(page, 'Generate fixtures', 'setup-generate');
   await openAndCapture(page, 'Preview fixtures', 'setup-preview');
+  await captureSubmission(page, 'PublishFixtures', 'Publish fixtures');
 });
 
 test('league management by an admin', async ({ openApp }) => {
@@ -92,6 +108,7 @@ test('league rescheduling by an admin', async ({ openApp }) => {
   await closeModal(page);
   await openAndCapture(page, /Postponed$/, 'schedule-postponed');
   await openAndCapture(page, 'Game options', 'schedule-fixture-menu');
+  await closeModal(page);
   await openAndCapture(page, 'Set a new date', 'schedule-move-fixture');
   await closeModal(page);
   await getButton(page, 'Back').click();
@@ -138,7 +155,41 @@ test('leagues of a new user', async ({ openApp }) => {
   const page = await openApp(await createUser('Sam Okafor', { cityId: COLOGNE_ID }), 'leagues');
   await captureScreen(page, 'leagues/new-list');
   await openAndCapture(page, 'Claim a team', 'new-claim');
+  await openAndCapture(page, 'Claim team', 'new-claim-invalid');
   await closeModal(page);
-  await getButton(page, 'Create a league').click();
+  await fillField(page, 'Search leagues', 'zzzz');
+  await captureScreen(page, 'leagues/search-empty');
+  await fillField(page, 'Search leagues', 'rambla');
+  await getButton(page, /^Liga de la Rambla/).click();
+  await getButton(page, 'Next week').click();
+  await getButton(page, /Postponed$/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'leagues/calendar-postponed');
+  await selectTab(page, 'Table');
+  await openAndCapture(page, /^\d+\. Rambla Sur/, 'team-profile-recruiting');
+  await openPath(page, 'new-league');
+  await getButton(page, 'Increase Points for a draw').click({ clickCount: 3 });
   await openAndCapture(page, 'Create league', 'new-league-invalid');
+});
+
+test('league entries of a manager', async ({ openApp }) => {
+  const admin = await createUser('Graciela Etchart');
+  const manager = await createUser('Sam Okafor');
+  const league = await createLeague(admin, 'Copa del Cerro', []);
+  await createTeam(manager, LONG_NAME);
+  const teamId = (await createTeam(manager, 'La Teja')).id;
+  const params = { path: { league_id: league.id } };
+  await getData(admin.api.POST('/v1/leagues/{league_id}/teams', { params, body: { teamId } }));
+  const page = await openApp(manager, `leagues/${league.id}`);
+  await captureScreen(page, 'leagues/entry-calendar-empty');
+  await openAndCapture(page, 'Copa del Cerro options', 'entry-menu');
+  await getButton(page, /^Enter Club/).click();
+  await selectTab(page, 'Table');
+  await captureScreen(page, 'leagues/entry-table-empty');
+  await selectTab(page, 'Results');
+  await selectAndCapture(page, 'Top scorers', 'entry-scorers-empty');
+  await openPath(page, 'leagues');
+  await captureScreen(page, 'leagues/entry-list');
+  await openAndCapture(page, /^La Teja, /, 'team-profile-empty');
+  await openPath(page, `leagues/${league.id}/manage`);
+  await captureScreen(page, 'leagues/manage-forbidden');
 });

@@ -8,6 +8,8 @@ import {
 import { advanceClock, createTeam, createUser, getSeededUser } from '../support/api';
 import { createEvent, HOUR_SECONDS } from '../support/events';
 import { disconnectFromApi, reconnectToApi, waitForStoredCache } from '../support/offline';
+import { fillField } from '../support/onboarding';
+import { openPath } from '../support/routes';
 import { captureScreen } from '../support/screenshots';
 import { getButton, test } from '../support/test';
 
@@ -16,6 +18,9 @@ test('stats of a player', async ({ openApp }) => {
   await captureScreen(page, 'stats/past');
   await page.getByRole('radio', { name: 'A pro' }).click();
   await captureScreen(page, 'stats/pro-picker');
+  await fillField(page, 'Search by player or club', 'zzzz');
+  await getButton(page, 'Show all pros').waitFor();
+  await captureScreen(page, 'stats/pro-picker-empty');
   await selectProPlayer(page, 'suarez', /^Luis Suárez/);
   await captureScreen(page, 'stats/pro');
   await writeFile('screenshots/stats/card.png', await shareStatsCard(page));
@@ -40,6 +45,9 @@ test('activities of a player', async ({ openApp }) => {
   const page = await openApp(await getSeededUser('player'), 'stats');
   await getButton(page, 'Activities').click();
   await getButton(page, 'Log activity').click();
+  await getButton(page, /^Date/).click();
+  await captureScreen(page, 'stats/date-picker');
+  await getButton(page.getByRole('dialog'), 'Close').click();
   await getButton(page, /^Fixture/).click();
   await captureScreen(page, 'stats/fixture-picker');
   await page.getByRole('radio', { name: /\d–\d/ }).first().click();
@@ -56,13 +64,15 @@ test('activities of a player', async ({ openApp }) => {
 
 test('stats of a new goalkeeper with a long name', async ({ openApp }) => {
   const user = await createUser('Maximiliano Wolfeschlegelsteinhausen Jr.', { position: 'GK' });
-  const page = await openApp(user, 'stats');
+  const page = await openApp(user, 'activities');
+  await captureScreen(page, 'stats/history-empty');
+  await openPath(page, 'stats');
   await captureScreen(page, 'stats/empty');
-  await captureScreen(await openApp(user, 'activities'), 'stats/history-empty');
   await createActivity(user, { saves: 7 });
   await page.getByRole('radio', { name: 'A friend' }).click();
   await captureScreen(page, 'stats/friend-picker-empty');
   await getButton(page, 'Close').click();
+  await captureScreen(page, 'stats/share-disabled');
   await page.getByRole('radio', { name: 'A pro' }).click();
   await selectProPlayer(page, 'stegen', /^Marc-André ter Stegen/);
   await disconnectFromApi(page);
