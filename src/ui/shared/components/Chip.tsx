@@ -56,7 +56,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const revealChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     const overflow = layout.x + layout.width + 2 * gutter - windowWidth;
     if (overflow > 0) {
-      scrollRef.current?.scrollTo({ x: overflow, animated: false });
+      scrollRef.current?.scrollTo({ x: Math.min(overflow, layout.x - gutter), animated: false });
     }
   };
   return (

@@ -51,6 +51,7 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     flexShrink: 1,
     minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: sizes.indicator,

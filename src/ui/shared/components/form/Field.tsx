@@ -43,6 +43,8 @@ type PickerFieldProps = FieldProps & {
   valueLabel: string | undefined;
   placeholder?: string;
   icon?: IconName;
+  /** Keeps a short value on one line, for a field that shares a Row. */
+  isCompact?: boolean;
   onPress(): void;
 };
 
@@ -51,6 +53,7 @@ export function PickerField({
   valueLabel,
   placeholder = t('common.choose'),
   icon = 'chevron-down',
+  isCompact,
   onPress,
   ...field
 }: PickerFieldProps): ReactNode {
@@ -67,7 +70,7 @@ export function PickerField({
         onPress={openPicker}
         style={[styles.outline, styles.picker, field.error ? styles.invalid : null]}
       >
-        <Text color={valueLabel ? 'text' : 'secondaryText'} numberOfLines={2} flex>
+        <Text color={valueLabel ? 'text' : 'secondaryText'} isCompact={isCompact} flex>
           {valueLabel ?? placeholder}
         </Text>
         <Icon name={icon} color="secondaryText" />

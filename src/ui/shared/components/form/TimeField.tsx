@@ -51,7 +51,13 @@ export function TimeField({ value, onChange, ...field }: FieldProps & TimePicker
   const sheet = useDisclosure();
   return (
     <>
-      <PickerField {...field} icon="clock-outline" valueLabel={value} onPress={sheet.open} />
+      <PickerField
+        {...field}
+        icon="clock-outline"
+        isCompact
+        valueLabel={value}
+        onPress={sheet.open}
+      />
       <Sheet title={field.label} isOpen={sheet.isOpen} onClose={sheet.close}>
         <TimePicker value={value} onChange={onChange} />
         <Button label={t('common.done')} onPress={sheet.close} />
