@@ -1,4 +1,4 @@
-export { clampBookableDate } from './clampBookableDate';
+export { clampBookableDate } from './bookableDates';
 export { DateStrip } from './components/DateStrip';
 export { MapCard, MapPin } from './components/MapCard';
 export { ProgressBar } from './components/ProgressBar';

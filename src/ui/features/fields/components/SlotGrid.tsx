@@ -1,4 +1,4 @@
-import { Children, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Booking } from '@data/queries/bookings';
 import { type Pitch, type Slot, usePitchSlots, type Venue } from '@data/queries/venues';
@@ -24,8 +24,6 @@ type SlotGridProps = {
   venue: Venue;
   pitch: Pitch;
   date: string;
-  /** The user has not chosen `date`, so the next day replaces it if it has no slots left. */
-  isDefaultDate: boolean;
   hold: Booking | undefined;
   slotHold: SlotHold;
   onDateChange(date: string): void;
@@ -55,7 +53,6 @@ export function SlotGrid({
   venue,
   pitch,
   date,
-  isDefaultDate,
   hold,
   slotHold,
   onDateChange,
@@ -65,20 +62,14 @@ export function SlotGrid({
   const slots = slotsQuery.data;
   const { timezone } = venue;
 
-  const selectNextDate = (): void => onDateChange(addDays(date, 1));
-  const skipDate = useEffectEvent(selectNextDate);
-  const shouldSkipDate = isDefaultDate && slots?.length === 0;
-  useEffect(() => {
-    if (shouldSkipDate) {
-      skipDate();
-    }
-  }, [shouldSkipDate]);
-
   if (!slots) {
     return <SectionPlaceholder query={slotsQuery} skeleton={<SlotGridSkeleton />} />;
   }
   if (slots.length === 0) {
-    const action = { label: t('fields.slots.nextDay'), onPress: selectNextDate };
+    const action = {
+      label: t('fields.slots.nextDay'),
+      onPress: () => onDateChange(addDays(date, 1)),
+    };
     return (
       <EmptyState
         icon="calendar-remove"

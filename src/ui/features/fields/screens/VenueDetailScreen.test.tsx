@@ -68,8 +68,10 @@ test('opens on the first bookable date when the requested date has passed', asyn
   expect(await screen.findByRole('radio', { name: 'Friday 8 January' })).toBeChecked();
 });
 
-test('opens on the next day when today has no slots left', async () => {
-  await renderVenue({ slots: [] });
+test('opens on the first day on which the venue is open', async () => {
+  const openHours = [{ weekday: 6, opensAt: '09:00', closesAt: '17:00' }];
+
+  await renderVenue({ venue: buildVenue({ openHours }) });
 
   expect(
     await screen.findByRole('radio', { name: 'Saturday 9 January', checked: true }),

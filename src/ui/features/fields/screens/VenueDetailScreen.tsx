@@ -17,7 +17,7 @@ import {
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import type { RouteParams, ScreenProps } from '@ui/shared/navigation/types';
-import { clampBookableDate } from '../clampBookableDate';
+import { clampBookableDate, getFirstOpenDate } from '../bookableDates';
 import { DateStrip } from '../components/DateStrip';
 import { HoldBar } from '../components/HoldBar';
 import { SlotConflictSheet } from '../components/SlotConflictSheet';
@@ -50,8 +50,11 @@ export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetai
 
   const selectDate = (date: string): void => navigation.setParams({ date });
   const renderVenue = (venue: Venue): ReactNode => {
-    const date = clampBookableDate(venue, route.params.date);
     const selectedPitch = selectPitch(venue, route.params);
+    const date = clampBookableDate(
+      venue,
+      route.params.date ?? getFirstOpenDate(venue, selectedPitch?.slotMinutes),
+    );
     return (
       <ScrollContent onRefresh={() => invalidateResources(['venues', 'slots'])}>
         <VenueHero venue={venue} date={date} />
@@ -80,7 +83,6 @@ export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetai
               venue={venue}
               pitch={selectedPitch}
               date={date}
-              isDefaultDate={route.params.date === undefined}
               hold={hold}
               slotHold={slotHold}
               onDateChange={selectDate}
