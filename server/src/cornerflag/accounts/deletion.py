@@ -10,6 +10,7 @@ from cornerflag.access.venue_roles import build_is_operator
 from cornerflag.accounts.sole_roles import list_sole_roles
 from cornerflag.auth.service import revoke_credentials
 from cornerflag.blocks.service import delete_user_blocks
+from cornerflag.bookings.cancellation import cancel_refundable_bookings, lock_user_bookings
 from cornerflag.chat.editing import erase_user_messages
 from cornerflag.core.database import Transaction
 from cornerflag.friends.service import delete_friendships, match_user
@@ -75,7 +76,10 @@ def anonymize_user(tx: Transaction, user: User) -> None:
 
 
 async def delete_account(tx: Transaction, *, user: User) -> None:
+    # Settlement and cancellation lock a booking before its team, so the opposite order could deadlock.
+    bookings = await lock_user_bookings(tx, user_id=user.id)
     await lock_roles(tx, user_id=user.id)
+    await cancel_refundable_bookings(tx, bookings)
     await release_sole_roles(tx, user_id=user.id)
     for team_id in await tx.session.scalars(select_team_ids(user.id).order_by(Membership.team_id)):
         await end_membership(tx, team_id=team_id, user_id=user.id, actor_id=user.id)

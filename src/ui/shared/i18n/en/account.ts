@@ -32,7 +32,7 @@ export const account = {
     erasedText: 'Your email, name, photo, city, activities, messages and friends.',
     keptTitle: 'Kept without your name',
     keptText:
-      'Ratings, the games you played in, and payment records. Cancel any upcoming bookings first if you want a refund.',
+      'Ratings, the games you played in, payment records, and bookings in the next 24 hours. Your later bookings are cancelled and refunded to your card.',
     rolesTitle: 'Only you run these',
     rolesMessage: 'Tap one to choose who takes over. Otherwise, this is what happens.',
     transferTitle: 'Who takes over?',
