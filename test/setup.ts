@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -14,6 +15,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Native's mock has a font scale of 2, which would select the large-text layouts.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 configure({ asyncUtilTimeout: 15_000 });
 
 // Responses arrive outside act(), as on a phone, and tests wait for them with findBy queries.
