@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { type ColorName, opacities, radius, sizes, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 const VARIANT_COLORS = {
@@ -58,7 +59,7 @@ export function Button({
       ]}
     >
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors[foreground]} />
+        <Spinner color={foreground} />
       ) : (
         icon && <Icon name={icon} size="sm" color={foreground} />
       )}

@@ -4,6 +4,7 @@ import { createThemedStyles, gutter, radius, sizes, spacing } from '../theme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 const RevealChipContext = createContext<((event: LayoutChangeEvent) => void) | undefined>(
@@ -13,6 +14,7 @@ const RevealChipContext = createContext<((event: LayoutChangeEvent) => void) | u
 type ChipProps = Action & {
   accessibilityLabel?: string;
   isSelected?: boolean;
+  isBusy?: boolean;
   /** Shows a chevron, for a chip that opens a sheet. */
   hasMenu?: boolean;
 };
@@ -23,6 +25,7 @@ export function Chip({
   onPress,
   icon,
   isSelected,
+  isBusy,
   hasMenu,
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -34,12 +37,14 @@ export function Chip({
       role={isChoice ? 'radio' : 'button'}
       label={accessibilityLabel}
       aria-checked={isChoice ? isSelected : undefined}
+      aria-busy={isBusy}
+      disabled={isBusy}
       onPress={() => onPress()}
       onLayout={isChoice && isSelected ? revealChip : undefined}
       hitSlop={spacing.xs}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      {icon && <Icon name={icon} size="sm" color={color} />}
+      {isBusy ? <Spinner /> : icon && <Icon name={icon} size="sm" color={color} />}
       <Text variant="captionStrong" color={color} isCompact>
         {label}
       </Text>

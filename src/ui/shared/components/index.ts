@@ -50,6 +50,7 @@ export * from './ShareImageSheet';
 export * from './Sheet';
 export * from './ShowMoreButton';
 export * from './Skeleton';
+export * from './Spinner';
 export * from './StatTile';
 export * from './SwitchRow';
 export * from './Text';

@@ -14,6 +14,7 @@ import {
   Screen,
   Section,
   showToast,
+  Spinner,
   Text,
   TextField,
   Toolbar,
@@ -76,7 +77,7 @@ function TeamSearch({ league }: { league: League }): ReactNode {
               icon="plus"
               title={t('leagueAdmin.addTeams.addByName', { name })}
               subtitle={t('leagueAdmin.addTeams.addByNameHint')}
-              trailing={false}
+              trailing={addLeagueTeam.isPending && <Spinner />}
               onPress={() => addTeam({ name })}
             />
           </ListGroup>

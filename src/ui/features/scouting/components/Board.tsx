@@ -101,6 +101,7 @@ export function Board({
         filters={filters}
         selectedPlayer={selectedPlayer}
         hasEmptySlot={lineup.includes(null)}
+        isFilling={fetchBestPlayers.isPending}
         onFill={() => fetchBestPlayers.mutate(filters.request, { onSuccess: fillWithPlayers })}
         onRemove={player => movePlayer(player, null)}
       />

@@ -11,6 +11,7 @@ type BoardToolbarProps = {
   filters: ScoutFilters;
   selectedPlayer: PlayerSearchResult | null | undefined;
   hasEmptySlot: boolean;
+  isFilling: boolean;
   onFill(): void;
   onRemove(player: PlayerSearchResult): void;
 };
@@ -20,6 +21,7 @@ export function BoardToolbar({
   filters,
   selectedPlayer,
   hasEmptySlot,
+  isFilling,
   onFill,
   onRemove,
 }: BoardToolbarProps): ReactNode {
@@ -43,7 +45,12 @@ export function BoardToolbar({
           </>
         )}
         {hasEmptySlot && (
-          <Chip label={t('scouting.board.fillWithBest')} icon="auto-fix" onPress={onFill} />
+          <Chip
+            label={t('scouting.board.fillWithBest')}
+            icon="auto-fix"
+            isBusy={isFilling}
+            onPress={onFill}
+          />
         )}
         <ScoutFilterChips filters={filters} />
         <Chip
