@@ -72,6 +72,12 @@ test('empty states', async ({ openApp }) => {
 test('venues that cannot be booked', async ({ openApp }) => {
   const venue = await createBookableVenue();
   const page = await openApp(await createUser('Sam Okafor'));
+  const slotsPattern = /\/slots\?/;
+  await page.route(slotsPattern, route => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await openPath(page, venue.path);
+  await captureScreen(page, 'fields/venue-without-slots');
+  await page.unroute(slotsPattern);
+
   const overridesByName = {
     'fields/venue-without-online-booking': { isOnlineBookingAvailable: false },
     'fields/venue-without-pitches': { pitches: [] },
