@@ -64,7 +64,13 @@ export function Button({
         icon && <Icon name={icon} size="sm" color={foreground} />
       )}
       {!isIconOnly && (
-        <Text variant="bodyBold" color={foreground} align="center" isCompact={isSmall || flex}>
+        <Text
+          variant="bodyBold"
+          color={foreground}
+          align="center"
+          isCompact={isSmall || flex}
+          adjustsFontSizeToFit={flex}
+        >
           {label}
         </Text>
       )}

@@ -58,7 +58,7 @@ export function Header({
 export function TabHeader({ title, actions }: { title: string; actions?: ReactNode }): ReactNode {
   return (
     <Row style={styles.header}>
-      <Text role="heading" variant="display" isCompact flex>
+      <Text role="heading" variant="display" isCompact adjustsFontSizeToFit flex>
         {title}
       </Text>
       {actions}

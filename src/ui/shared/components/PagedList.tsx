@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@data/queries/paging';
-import { refetchActiveQueries } from '@data/queries/queryClient';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { t } from '../i18n';
 import { gutter, spacing, useTheme } from '../theme';
@@ -34,7 +33,7 @@ export function PagedList<Item>({
   skeleton,
 }: PagedListProps<Item>): ReactNode {
   const { colors } = useTheme();
-  const refreshControl = useRefreshControl(refetchActiveQueries);
+  const refreshControl = useRefreshControl();
 
   const loadNextPage = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) {

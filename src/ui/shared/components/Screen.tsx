@@ -48,22 +48,22 @@ type ScrollContentProps = Pick<
 > & {
   children: ReactNode;
   gap?: SpacingName;
-  onRefresh?(): Promise<unknown>;
+  isRefreshable?: boolean;
 };
 
 /** A screen's scrolling body, inside the gutter. */
 export function ScrollContent({
   children,
   gap = 'md',
-  onRefresh,
+  isRefreshable,
   ...scrollView
 }: ScrollContentProps): ReactNode {
   const styles = useStyles();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl();
   return (
     <ScrollView
       {...scrollView}
-      refreshControl={refreshControl}
+      refreshControl={isRefreshable ? refreshControl : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { gap: spacing[gap] }]}
     >

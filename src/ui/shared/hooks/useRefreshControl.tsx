@@ -1,19 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { refetchActiveQueries } from '@data/queries/queryClient';
 import { useTheme } from '../theme';
 
-/** Returns a pull-to-refresh control that spins only for a refresh that the user started. */
-export function useRefreshControl(
-  onRefresh?: () => Promise<unknown>,
-): ReactElement<RefreshControlProps> | undefined {
+/** Returns a pull-to-refresh control that refetches every mounted query, so no section of a screen stays stale. */
+export function useRefreshControl(): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  if (!onRefresh) {
-    return undefined;
-  }
   const startRefresh = (): void => {
     setIsRefreshing(true);
-    void onRefresh().finally(() => setIsRefreshing(false));
+    void refetchActiveQueries().finally(() => setIsRefreshing(false));
   };
   return (
     <RefreshControl

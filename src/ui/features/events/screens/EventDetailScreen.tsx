@@ -37,7 +37,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactN
         unavailableMessage={t('events.detail.unavailable')}
       >
         {event => (
-          <ScrollContent onRefresh={eventQuery.refetch}>
+          <ScrollContent isRefreshable>
             <EventHero event={event} label={formatRelativeDay(event)} />
             <EventFacts event={event} />
             {event.status !== 'cancelled' && <EventReplies event={event} />}

@@ -40,7 +40,7 @@ export function BookingReceiptScreen({
   const renderReceipt = (booking: Booking): ReactNode => {
     const hasEnded = Date.parse(booking.endsAt) <= serverTimeMs;
     return (
-      <ScrollContent onRefresh={bookingQuery.refetch}>
+      <ScrollContent isRefreshable>
         <ReceiptHeadline booking={booking} hasEnded={hasEnded} />
         <ReceiptCard booking={booking} />
         {booking.status === 'paid' && !hasEnded ? (

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { invalidateResources } from '@data/queries/queryClient';
 import { type Pitch, useVenue, type Venue } from '@data/queries/venues';
 import { useTopicSubscription } from '@data/realtime/useTopicSubscription';
 import { joinDetails } from '@domain/names';
@@ -56,7 +55,7 @@ export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetai
       route.params.date ?? getFirstOpenDate(venue, selectedPitch?.slotMinutes),
     );
     return (
-      <ScrollContent onRefresh={() => invalidateResources(['venues', 'slots'])}>
+      <ScrollContent isRefreshable>
         <VenueHero venue={venue} date={date} />
         {!venue.isOnlineBookingAvailable && (
           <Banner icon="credit-card-off-outline" message={t('errors.online_booking_unavailable')} />

@@ -19,7 +19,7 @@ export function HomeScreen(): ReactNode {
     <Screen header={<HomeHeader home={homeQuery.data} />}>
       <QueryView query={homeQuery} skeleton={<SkeletonDetail />}>
         {home => (
-          <ScrollContent onRefresh={homeQuery.refetch}>
+          <ScrollContent isRefreshable>
             <NotificationPermissionBanner />
             <NextGameSection home={home} />
             {home.invites.map(invite => (

@@ -63,7 +63,7 @@ export function LeagueAdminsScreen({ route }: ScreenProps<'LeagueAdmins'>): Reac
     >
       <QueryView query={adminsQuery}>
         {admins => (
-          <ScrollContent onRefresh={adminsQuery.refetch}>
+          <ScrollContent isRefreshable>
             <Text color="secondaryText">
               {t(admins.length > 0 ? 'leagueAdmin.admins.hint' : 'leagues.closed')}
             </Text>

@@ -76,7 +76,7 @@ export function LeagueTeamsScreen({ navigation, route }: ScreenProps<'LeagueTeam
     >
       <QueryView query={leagueQuery}>
         {league => (
-          <ScrollContent onRefresh={leagueQuery.refetch}>
+          <ScrollContent isRefreshable>
             {league.entries.length === 0 && (
               <EmptyState
                 icon="shield-plus"

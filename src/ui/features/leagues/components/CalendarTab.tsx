@@ -26,9 +26,9 @@ import { CalendarSkeleton } from './LeagueSkeletons';
 import { RoundMenu } from './RoundMenu';
 import { TimezoneNote } from './TimezoneNote';
 
-type CalendarProps = { league: League; fixtures: Fixture[]; onRefresh(): Promise<unknown> };
+type CalendarProps = { league: League; fixtures: Fixture[] };
 
-function Calendar({ league, fixtures, onRefresh }: CalendarProps): ReactNode {
+function Calendar({ league, fixtures }: CalendarProps): ReactNode {
   const [isOwnTeamOnly, setIsOwnTeamOnly] = useState(false);
   const subscriptionSheet = useDisclosure();
   const { today, selectedDate, selectDate, gameDates, visibleGroups, postponedFixtures } =
@@ -56,7 +56,7 @@ function Calendar({ league, fixtures, onRefresh }: CalendarProps): ReactNode {
             isHighlighted={!isOwnTeamOnly && hasAnyTeam(fixture, ownTeamIds)}
           />
         )}
-        onRefresh={onRefresh}
+        isRefreshable
         header={
           <>
             <GameDayPicker
@@ -115,9 +115,9 @@ export function CalendarTab({ league }: { league: League }): ReactNode {
     <QueryView query={fixturesQuery} skeleton={<CalendarSkeleton />}>
       {fixtures =>
         fixtures.length > 0 ? (
-          <Calendar league={league} fixtures={fixtures} onRefresh={fixturesQuery.refetch} />
+          <Calendar league={league} fixtures={fixtures} />
         ) : (
-          <ScrollContent onRefresh={fixturesQuery.refetch}>
+          <ScrollContent isRefreshable>
             <EmptyState
               icon="calendar-month"
               title={t('leagues.calendar.emptyTitle')}

@@ -25,7 +25,7 @@ type FixtureListProps<Item> = {
   renderFixture(fixture: Item): ReactNode;
   header?: ReactNode;
   empty?: ReactElement;
-  onRefresh?(): Promise<unknown>;
+  isRefreshable?: boolean;
 };
 
 function flattenSection<Item>(
@@ -61,9 +61,9 @@ export function FixtureList<Item>({
   renderFixture,
   header,
   empty,
-  onRefresh,
+  isRefreshable,
 }: FixtureListProps<Item>): ReactNode {
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl();
 
   const renderItem = ({ item }: { item: ListItem<Item> }): ReactElement => {
     switch (item.type) {
@@ -104,7 +104,7 @@ export function FixtureList<Item>({
       renderItem={renderItem}
       ListHeaderComponent={<Column gap="md">{header}</Column>}
       ListEmptyComponent={empty}
-      refreshControl={refreshControl}
+      refreshControl={isRefreshable ? refreshControl : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />

@@ -69,7 +69,7 @@ function RoundResults({ league, onOpenCalendar }: ResultsTabProps): ReactNode {
             <FixtureRow fixture={fixture} isHighlighted={hasAnyTeam(fixture, ownTeamIds)} />
           )}
           header={league.isAdmin && <MissingResultsBanner fixtures={fixtures} />}
-          onRefresh={fixturesQuery.refetch}
+          isRefreshable
           empty={
             <EmptyState
               icon="scoreboard"

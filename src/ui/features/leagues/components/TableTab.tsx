@@ -42,7 +42,7 @@ export function TableTab({ league }: { league: League }): ReactNode {
 
   if (standingsQuery.data?.items.length === 0) {
     return (
-      <ScrollContent onRefresh={standingsQuery.refetch}>
+      <ScrollContent isRefreshable>
         <EmptyState
           icon="format-list-numbered"
           title={t('leagues.table.emptyTitle')}
@@ -69,7 +69,7 @@ export function TableTab({ league }: { league: League }): ReactNode {
       </Toolbar>
       <QueryView query={standingsQuery} skeleton={<TableSkeleton />}>
         {standings => (
-          <ScrollContent onRefresh={standingsQuery.refetch}>
+          <ScrollContent isRefreshable>
             {view === 'full' && hasHiddenColumn && (
               <IconNote icon="gesture-swipe-horizontal" message={t('leagues.table.swipeHint')} />
             )}

@@ -50,7 +50,7 @@ export function TopScorers({ leagueId }: { leagueId: string }): ReactNode {
   return (
     <QueryView query={scorersQuery}>
       {scorers => (
-        <ScrollContent onRefresh={scorersQuery.refetch}>
+        <ScrollContent isRefreshable>
           {scorers.length === 0 ? (
             <EmptyState
               icon="soccer"

@@ -95,7 +95,7 @@ export function FixtureDetailScreen({ route }: ScreenProps<'FixtureDetail'>): Re
     >
       <QueryView query={fixtureQuery} skeleton={<SkeletonDetail />}>
         {loadedFixture => (
-          <ScrollContent onRefresh={fixtureQuery.refetch}>
+          <ScrollContent isRefreshable>
             <FixtureSections fixture={loadedFixture} />
           </ScrollContent>
         )}

@@ -70,9 +70,7 @@ function LeagueOverview(
   return (
     <QueryView<LeagueSearchResult[]> query={primaryQuery} skeleton={<SkeletonDetail />}>
       {primaryLeagues => (
-        <ScrollContent
-          onRefresh={() => Promise.all([myLeaguesQuery.refetch(), cityLeaguesQuery.refetch()])}
-        >
+        <ScrollContent isRefreshable>
           {primaryLeagues.length === 0 && (
             <EmptyState
               icon="trophy"

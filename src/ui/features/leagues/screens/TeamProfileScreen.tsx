@@ -152,7 +152,7 @@ export function TeamProfileScreen({ navigation, route }: ScreenProps<'TeamProfil
     >
       <QueryView query={profileQuery} skeleton={<SkeletonDetail />}>
         {team => (
-          <ScrollContent onRefresh={profileQuery.refetch}>
+          <ScrollContent isRefreshable>
             <TeamHero team={team} />
             {team.memberCount > 0 && !team.isMember && <MessageTeamButton teamId={teamId} />}
             {team.leagues.map(record => (

@@ -47,7 +47,7 @@ export function MeScreen(): ReactNode {
     >
       <QueryView query={meQuery} skeleton={<SkeletonDetail />}>
         {me => (
-          <ScrollContent onRefresh={() => Promise.all([meQuery.refetch(), profileQuery.refetch()])}>
+          <ScrollContent isRefreshable>
             <ConfirmEmailBanner />
             <PlayerHero player={{ ...me, cityName: me.city?.name ?? null }} profile={profile} />
             <PlayerTotals profile={profile} />

@@ -113,7 +113,7 @@ export function PlayerProfileScreen({ route }: ScreenProps<'PlayerProfile'>): Re
     >
       <QueryView query={profileQuery} skeleton={<SkeletonDetail />}>
         {profile => (
-          <ScrollContent onRefresh={profileQuery.refetch}>
+          <ScrollContent isRefreshable>
             <ProfileSections profile={profile} />
           </ScrollContent>
         )}

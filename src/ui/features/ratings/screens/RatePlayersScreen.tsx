@@ -36,7 +36,7 @@ export function RatePlayersScreen({ route }: ScreenProps<'RatePlayers'>): ReactN
     <Screen header={header}>
       <QueryView query={lineupsQuery}>
         {fixtureLineups => (
-          <ScrollContent onRefresh={lineupsQuery.refetch}>
+          <ScrollContent isRefreshable>
             <JoinLineupCard {...fixtureLineups} />
             <EmptyState
               icon="star-off-outline"

@@ -89,7 +89,7 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactNode {
       {pendingBanner && !statsQuery.data && <Toolbar>{pendingBanner}</Toolbar>}
       <QueryView query={statsQuery} skeleton={<StatsSkeleton />}>
         {stats => (
-          <ScrollContent onRefresh={statsQuery.refetch}>
+          <ScrollContent isRefreshable>
             {pendingBanner}
             {stats.hasActivities ? (
               <>

@@ -109,7 +109,7 @@ export function TeamSettings({ teamId }: { teamId: string }): ReactNode {
   return (
     <QueryView query={teamQuery} skeleton={<SkeletonDetail />}>
       {team => (
-        <ScrollContent onRefresh={teamQuery.refetch}>
+        <ScrollContent isRefreshable>
           {team.myRole === 'manager' && <ManagerSettings team={team} />}
           <MembershipSettings team={team} />
           {team.myRole !== 'manager' && (

@@ -121,7 +121,7 @@ export function RevenueTab({ venue, onSelectDate }: DateSelectProps & { venue: V
         unavailableMessage={t('venueAdmin.notOperator')}
       >
         {({ totals, days }) => (
-          <ScrollContent onRefresh={revenueQuery.refetch}>
+          <ScrollContent isRefreshable>
             {totals.map(total => (
               <CurrencyRevenue
                 key={total.currency}

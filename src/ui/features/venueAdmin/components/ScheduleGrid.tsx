@@ -17,7 +17,6 @@ type ScheduleGridProps = {
   venue: Venue;
   /** Has at least one booking or free slot. */
   schedule: VenueSchedule;
-  onRefresh(): Promise<unknown>;
   onSelectBooking(booking: VenueBooking): void;
   onSelectFreeSlot(slot: FreeSlot): void;
 };
@@ -26,7 +25,6 @@ type ScheduleGridProps = {
 export function ScheduleGrid({
   venue,
   schedule,
-  onRefresh,
   onSelectBooking,
   onSelectFreeSlot,
 }: ScheduleGridProps): ReactNode {
@@ -69,7 +67,7 @@ export function ScheduleGrid({
           </View>
         ))}
       </ScrollView>
-      <ScrollContent onRefresh={onRefresh}>
+      <ScrollContent isRefreshable>
         <Row gap="none" align="stretch" style={styles.grid}>
           <View aria-hidden style={{ width: axisWidth }}>
             {hourStarts.map(hourStart => (

@@ -74,12 +74,11 @@ export function ScheduleTab({ venue, date, onDateChange }: ScheduleTabProps): Re
       >
         {schedule =>
           schedule.bookings.length === 0 && schedule.freeSlots.length === 0 ? (
-            <ScrollContent onRefresh={scheduleQuery.refetch}>{emptyState}</ScrollContent>
+            <ScrollContent isRefreshable>{emptyState}</ScrollContent>
           ) : (
             <ScheduleGrid
               venue={venue}
               schedule={schedule}
-              onRefresh={scheduleQuery.refetch}
               onSelectBooking={openBooking}
               onSelectFreeSlot={openBookingForm}
             />
