@@ -32,7 +32,7 @@ export async function startSession({ userId, token }: Credentials): Promise<void
   useSessionStore.setState({ credentials: { userId, token } });
 }
 
-/** Removes the token and the cached data from this device. Queued writes stay for the user's next sign-in. */
+/** Removes the token and the cached data from this device. Queued writes and the outbox stay for the user's next sign-in. */
 export async function endSession(): Promise<void> {
   useSessionStore.setState({ credentials: null });
   await tokenStorage.clearCredentials();

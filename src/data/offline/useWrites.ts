@@ -15,3 +15,10 @@ export function usePendingWrites<Selection>(
 ): Selection {
   return useWrites(writes => select(writes.filter(write => write.errorCode === null)));
 }
+
+/** True while a pending write to the event or activity has had a 5xx response. */
+export function useIsWriteRetrying(targetId: string): boolean {
+  return usePendingWrites(writes =>
+    writes.some(write => write.targetId === targetId && write.serverErrorCount > 0),
+  );
+}

@@ -65,6 +65,13 @@ export function useUnsentMessages(conversationId: string): UnsentMessage[] {
   );
 }
 
+export function useUnsentMessageCount(): number {
+  const userId = useCurrentUserId();
+  return useOutboxStore(
+    ({ messages }) => messages.filter(message => message.sender.id === userId).length,
+  );
+}
+
 /** Reports that the user has read up to `sequence`, and again after each reconnect. Zero reports nothing. */
 export function useReadMark(conversationId: string, sequence: number): void {
   useEffect(() => {

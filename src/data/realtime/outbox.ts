@@ -1,10 +1,9 @@
-// What the user has typed and the server has not yet stored. It survives a restart, but not a sign-out.
+// What the user has typed and the server has not yet stored. It survives a restart and a 401, but not a sign-out.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Socket } from 'socket.io-client';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ErrorCode } from '../api/types';
-import { useSessionStore } from '../auth/session';
 import type { Message } from '../queries/messages';
 import { isCurrentUser, receiveMessage } from './chatCache';
 
@@ -18,7 +17,7 @@ export type UnsentMessage = Pick<Message, 'id' | 'conversationId' | 'text' | 'cr
   failure: SendFailure | null;
 };
 type OutboxState = {
-  /** By user id and conversation id. */
+  /** By `<userId>:<conversationId>`. */
   drafts: Record<string, string>;
   messages: UnsentMessage[];
 };
@@ -31,11 +30,15 @@ export const useOutboxStore = create(
   }),
 );
 
-useSessionStore.subscribe((session, previousSession) => {
-  if (previousSession.credentials && !session.credentials) {
-    useOutboxStore.setState({ drafts: {}, messages: [] });
-  }
-});
+/** Removes the user's drafts and unsent messages. Those of the device's other users stay. */
+export function clearUserOutbox(userId: string): void {
+  useOutboxStore.setState(({ drafts, messages }) => ({
+    drafts: Object.fromEntries(
+      Object.entries(drafts).filter(([key]) => !key.startsWith(`${userId}:`)),
+    ),
+    messages: messages.filter(({ sender }) => sender.id !== userId),
+  }));
+}
 
 function setFailure(messageId: string, failure: SendFailure | null): void {
   useOutboxStore.setState(({ messages }) => ({

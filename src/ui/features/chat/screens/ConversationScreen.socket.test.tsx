@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { endSession } from '@data/auth/session';
+import { startSession } from '@data/auth/session';
+import { invalidateResources } from '@data/queries/queryClient';
+import { signOut } from '@data/queries/signOut';
 import { useOutboxStore } from '@data/realtime/outbox';
 import { socket } from '@data/realtime/socket';
 import { createFakeApi, type FakeApi } from '@test/api/createFakeApi';
@@ -22,6 +24,20 @@ beforeEach(async () => {
 async function sendText(text: string): Promise<void> {
   await fillField('Message', text);
   await pressButton('Send');
+}
+
+function storeTextOfOtherUser(): void {
+  useOutboxStore.setState({
+    drafts: { 'user-7:team-1': 'Private draft' },
+    messages: [{ ...buildMessage(9), sender: { id: 'user-7' }, failure: 'offline' }],
+  });
+}
+
+async function expireSession(): Promise<void> {
+  const removeError = api.setError('get', '/v1/me', { status: 401, code: 'unauthorized' });
+  await invalidateResources(['me']);
+  await screen.findByRole('button', { name: 'Sign in' });
+  removeError();
 }
 
 test('shows a message as sent, then as read', async () => {
@@ -102,10 +118,7 @@ test('shows typing until the message arrives', async () => {
 
 test('neither shows nor sends the stored text of another user', async () => {
   socket.disconnect();
-  useOutboxStore.setState({
-    drafts: { 'user-7:team-1': 'Private draft' },
-    messages: [{ ...buildMessage(9), sender: { id: 'user-7' }, failure: 'offline' }],
-  });
+  storeTextOfOtherUser();
 
   await connectApp();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
@@ -121,9 +134,39 @@ test('erases drafts and unsent messages at sign-out', async () => {
   await sendText('Unsent');
   await fillField('Message', 'Draft');
 
-  await endSession();
+  await signOut();
 
   expect(useOutboxStore.getState()).toEqual({ drafts: {}, messages: [] });
+});
+
+test("keeps another user's draft and unsent message at sign-out", async () => {
+  storeTextOfOtherUser();
+
+  await signOut();
+
+  expect(useOutboxStore.getState()).toMatchObject({
+    drafts: { 'user-7:team-1': 'Private draft' },
+    messages: [{ text: 'Message 9' }],
+  });
+});
+
+test('keeps a draft when a 401 ends the session', async () => {
+  await fillField('Message', 'Draft');
+
+  await expireSession();
+
+  expect(useOutboxStore.getState().drafts).toEqual({ 'user-1:team-1': 'Draft' });
+});
+
+test("sends a message that was unsent at a 401 after its user's next sign-in", async () => {
+  socket.disconnect();
+  await sendText('On my way');
+  await expireSession();
+
+  await startSession({ userId: 'user-1', token: 'new-token' });
+  await connectApp();
+
+  await waitFor(() => expect(api.tables.messages.at(-1)?.text).toBe('On my way'));
 });
 
 test('renders one row for one incoming message', async () => {

@@ -40,7 +40,7 @@ export function AvailabilityPanel({ event }: { event: TeamEvent }): ReactNode {
       {!isLocked && <AvailabilityButtons availability={availability} />}
       <AvailabilityBar summary={availability} />
       {availability.isPending ? (
-        <PendingAnswerNote />
+        <PendingAnswerNote eventId={event.id} />
       ) : (
         <Text variant="caption" color="secondaryText">
           {isLocked

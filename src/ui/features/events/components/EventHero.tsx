@@ -59,7 +59,9 @@ export function EventHero({ event, label, onPress }: EventHeroProps): ReactNode 
           {joinDetails(label, fixture && t('events.round', { round: fixture.round }))}
         </Text>
         {status === 'scheduled' ? (
-          <ReminderBadge leadHours={event.reminderLeadHours} />
+          <ReminderBadge
+            leadHours={availability.myAnswer === 'no' ? [] : event.reminderLeadHours}
+          />
         ) : (
           badge && <Badge {...badge} />
         )}
@@ -112,7 +114,7 @@ export function EventHero({ event, label, onPress }: EventHeroProps): ReactNode 
       ) : (
         <AvailabilityButtons availability={availability} isOnHero />
       )}
-      {availability.isPending && <PendingAnswerNote isOnHero />}
+      {availability.isPending && <PendingAnswerNote eventId={event.id} isOnHero />}
     </HeroCard>
   );
 }

@@ -66,6 +66,15 @@ test('marks an answer as waiting while offline', async () => {
   ).toBeOnTheScreen();
 });
 
+test('marks an answer as being retried after a 5xx', async () => {
+  const { api } = await renderSchedule();
+  api.setError('put', AVAILABILITY_PATH, { status: 500, code: 'internal_error' });
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Yes 6' }));
+
+  expect(await screen.findByText('Answer not sent yet. Retrying…')).toBeOnTheScreen();
+});
+
 test('reverts a rejected answer', async () => {
   const { api } = await renderSchedule();
   api.setError('put', AVAILABILITY_PATH, { status: 409, code: 'availability_locked' });

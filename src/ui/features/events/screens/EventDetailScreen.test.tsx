@@ -55,3 +55,21 @@ test('cancels the event after a confirmation', async () => {
 
   expect(await screen.findByText('Cancelled. The team has been told.')).toBeOnTheScreen();
 });
+
+test('hides the reminder badge after an offline No', async () => {
+  const { api } = await renderEvent({ reminderLeadHours: [24, 2] });
+  await screen.findByText('24 h and 2 h');
+  api.isOffline = true;
+
+  await userEvent.press(screen.getByRole('radio', { name: 'No' }));
+
+  await screen.findByRole('radio', { name: 'No', checked: true });
+  expect(screen.queryByText('24 h and 2 h')).not.toBeOnTheScreen();
+});
+
+test('does not count the days to a postponed event', async () => {
+  await renderEvent({ status: 'postponed', isAvailabilityLocked: true });
+
+  await screen.findByText('Postponed');
+  expect(screen.queryByText('In 4 days')).not.toBeOnTheScreen();
+});

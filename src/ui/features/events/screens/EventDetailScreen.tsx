@@ -10,7 +10,10 @@ import { EventHero } from '../components/EventHero';
 import { EventMenu } from '../components/EventMenu';
 import { EventReplies } from '../components/EventReplies';
 
-function formatRelativeDay({ startsAt, timezone }: TeamEvent): string {
+function formatHeroLabel({ type, status, startsAt, timezone }: TeamEvent): string {
+  if (status === 'postponed' || status === 'cancelled') {
+    return t(`events.types.${type}`);
+  }
   const dayCount = countCalendarDays(getServerTime(), startsAt, timezone);
   if (dayCount < 0) {
     return t('common.daysAgo', { count: -dayCount });
@@ -38,7 +41,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactN
       >
         {event => (
           <ScrollContent isRefreshable>
-            <EventHero event={event} label={formatRelativeDay(event)} />
+            <EventHero event={event} label={formatHeroLabel(event)} />
             <EventFacts event={event} />
             {event.status !== 'cancelled' && <EventReplies event={event} />}
           </ScrollContent>

@@ -5,6 +5,7 @@ import { queryClient } from '@data/queries/queryClient';
 import { ACTIVITY_FIXTURE, buildActivity } from '@test/factories/stats';
 import { pressButton } from '@test/interactions';
 import { configureTestEnvironment } from '@test/renderScreen';
+import { showToast, useToastStore } from '@ui/shared/components';
 import { RejectedWriteNotice } from './RejectedWriteNotice';
 
 const ACTIVITY_PATH = '/v1/activities/{activity_id}';
@@ -15,6 +16,7 @@ async function renderRejectedActivity() {
   api.setError('put', ACTIVITY_PATH, { status: 409, code: 'duplicate_activity' });
   const activity = buildActivity({ fixtureId: ACTIVITY_FIXTURE.id, fixture: ACTIVITY_FIXTURE });
   await enqueueWrite({ kind: 'saveActivity', targetId: activity.id, activity });
+  showToast('Activity saved');
   await render(
     <QueryClientProvider client={queryClient}>
       <RejectedWriteNotice />
@@ -28,6 +30,12 @@ test('shows the reason for a rejection', async () => {
   await renderRejectedActivity();
 
   expect(screen.getByText("You've already logged that game.")).toBeOnTheScreen();
+});
+
+test('hides the success toast that a rejection contradicts', async () => {
+  await renderRejectedActivity();
+
+  expect(useToastStore.getState().toast).toBeNull();
 });
 
 test('removes a dismissed rejection', async () => {

@@ -6,7 +6,7 @@ import { useWrites } from '@data/offline/useWrites';
 import { enqueueWrite } from '@data/offline/writeQueue';
 import { type QueuedWrite, removeWrite, type Write } from '@data/offline/writeStore';
 import { formatCalendarDate } from '@domain/dates';
-import { Button, Card, Column, IconTile, Row, Text } from '@ui/shared/components';
+import { Button, Card, Column, IconTile, Row, Text, useToastStore } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
 
@@ -53,10 +53,11 @@ function NoticeCard({ write, reason }: { write: QueuedWrite; reason: string }): 
       await removeWrite(write.id);
     },
   });
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title}. ${reason}`),
-    [title, reason],
-  );
+  useEffect(() => {
+    // A form's success toast appears when the write is queued, and would contradict this notice.
+    useToastStore.setState({ toast: null });
+    AccessibilityInfo.announceForAccessibility(`${title}. ${reason}`);
+  }, [title, reason]);
 
   return (
     <Card style={[styles.notice, { top: insets.top + spacing.sm }]}>

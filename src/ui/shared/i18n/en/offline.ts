@@ -1,7 +1,10 @@
 export const offline = {
   answerWaiting: "Your answer will send when you're back online",
   answerSending: 'Sending your answer…',
+  answerRetrying: 'Answer not sent yet. Retrying…',
   waiting: 'Waiting',
+  retrying: 'Retrying',
+  notSent: 'Not sent yet',
   rejected: {
     setAnswer: "Your “{{answer}}” for {{title}} wasn't saved",
     setUntitledAnswer: "Your “{{answer}}” to a reminder wasn't saved",
@@ -12,9 +15,13 @@ export const offline = {
   },
   signOut: {
     title: 'Sign out and lose changes?',
-    message_one: "{{count}} change hasn't been sent yet. If you sign out now, it will be lost.",
-    message_other:
-      "{{count}} changes haven't been sent yet. If you sign out now, they will be lost.",
+    message_one: "{{items}} hasn't been sent yet. If you sign out now, it will be lost.",
+    message_other: "{{items}} haven't been sent yet. If you sign out now, they will be lost.",
+    changeCount_one: '{{count}} change',
+    changeCount_other: '{{count}} changes',
+    messageCount_one: '{{count}} message',
+    messageCount_other: '{{count}} messages',
+    changesAndMessages: '{{changes}} and {{messages}}',
     confirm: 'Sign out anyway',
   },
 } as const;
