@@ -1,6 +1,7 @@
 import { buildReminder } from '@test/factories/notifications';
 import { configureTestEnvironment, SERVER_TIME } from '@test/renderScreen';
-import { reconcileReminders, showNotificationOnce } from './deviceNotifications';
+import { storeWrite } from '../offline/writeQueue';
+import { applyQueuedAnswer, reconcileReminders, showNotificationOnce } from './deviceNotifications';
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -118,4 +119,27 @@ test('shows two concurrent pushes of one id once', async () => {
   ]);
 
   expect(device.shownNotifications).toHaveLength(1);
+});
+
+test('ignores a pushed reminder for an event with a queued No', async () => {
+  const { device } = await createReconciledDevice();
+  await storeWrite({ kind: 'setAnswer', targetId: 'event-1', answer: 'no' });
+
+  await showNotificationOnce(device, buildReminder());
+
+  expect(device.shownNotifications).toEqual([]);
+});
+
+test('restores a reminder offline when a queued No becomes Yes', async () => {
+  const { api, device } = await createReconciledDevice();
+  api.isOffline = true;
+  const triggerCounts = [];
+
+  for (const answer of ['no', 'yes'] as const) {
+    await storeWrite({ kind: 'setAnswer', targetId: 'event-1', answer });
+    await applyQueuedAnswer(device, 'event-1');
+    triggerCounts.push(device.triggers.size);
+  }
+
+  expect(triggerCounts).toEqual([0, 1]);
 });

@@ -1,11 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { endSession } from '@data/auth/session';
+import { enqueueWrite } from '@data/offline/writeQueue';
 import { useWriteStore } from '@data/offline/writeStore';
 import { buildEvent } from '@test/factories/events';
 import { buildReminder } from '@test/factories/notifications';
 import { configureTestEnvironment, renderScreen } from '@test/renderScreen';
 import { initializeNotifications } from './initializeNotifications';
 
+const AVAILABILITY_PATH = '/v1/events/{event_id}/availability';
 const REMINDER = buildReminder({ answerEventId: 'event-1', sendAt: '2099-01-01T00:00:00Z' });
 
 async function initializeWithoutScreens() {
@@ -14,6 +16,13 @@ async function initializeWithoutScreens() {
   api.tables.reminders.push(REMINDER);
   await initializeNotifications(services, Promise.resolve());
   return { api, services, device: services.localNotifications };
+}
+
+async function scheduleRemindersOfTwoEvents() {
+  const { api, services, device } = await initializeWithoutScreens();
+  api.tables.reminders.push({ ...REMINDER, id: 'reminder-2', link: 'events/event-2' });
+  await services.backgroundRefresh.runTask();
+  return { api, device, listScheduledIds: () => [...device.triggers.keys()].sort() };
 }
 
 test('opens the event of a notification that launched the app', async () => {
@@ -56,10 +65,7 @@ test('sends the answer of a notification action', async () => {
 
 test('shows a notification when an answer is refused', async () => {
   const { api, device } = await initializeWithoutScreens();
-  api.setError('put', '/v1/events/{event_id}/availability', {
-    status: 409,
-    code: 'availability_locked',
-  });
+  api.setError('put', AVAILABILITY_PATH, { status: 409, code: 'availability_locked' });
 
   await device.setup?.onAnswer(REMINDER, 'yes');
 
@@ -83,4 +89,22 @@ test('cancels scheduled reminders on sign-out', async () => {
   await endSession();
 
   await waitFor(() => expect(device.triggers.size).toBe(0));
+});
+
+test("cancels only that event's reminders after an offline No", async () => {
+  const { api, listScheduledIds } = await scheduleRemindersOfTwoEvents();
+  api.isOffline = true;
+
+  await enqueueWrite({ kind: 'setAnswer', targetId: 'event-1', answer: 'no' });
+
+  await waitFor(() => expect(listScheduledIds()).toEqual(['reminder-2']));
+});
+
+test('does not reschedule the reminders while a No is being retried', async () => {
+  const { api, device, listScheduledIds } = await scheduleRemindersOfTwoEvents();
+  api.setError('put', AVAILABILITY_PATH, { status: 500, code: 'internal_error' });
+
+  await device.setup?.onAnswer(REMINDER, 'no');
+
+  expect(listScheduledIds()).toEqual(['reminder-2']);
 });

@@ -1,6 +1,7 @@
 import { useSessionStore } from '@data/auth/session';
+import { useWriteStore } from '@data/offline/writeStore';
 import { submitAnswer } from '@data/queries/availability';
-import { clearDeviceNotifications } from '@data/reminders/deviceNotifications';
+import { applyQueuedAnswer, clearDeviceNotifications } from '@data/reminders/deviceNotifications';
 import { runBackgroundSync } from '@data/reminders/notificationSync';
 import type { PlatformServices } from '@platform/services';
 import type { LocalNotification } from '@platform/services/localNotifications';
@@ -17,7 +18,7 @@ function buildFailureNotification(original: LocalNotification, error: unknown): 
   };
 }
 
-/** Registers what must also work without a screen: taps, Yes and No, background refresh and sign-out. */
+/** Registers what must also work without a screen: taps, answers, background refresh and sign-out. */
 export async function initializeNotifications(
   services: PlatformServices,
   sessionRestoration: Promise<void>,
@@ -50,6 +51,13 @@ export async function initializeNotifications(
       previousSession.credentials.userId !== session.credentials?.userId
     ) {
       clearDeviceNotifications(localNotifications).catch(crashReporter.reportError);
+    }
+  });
+  useWriteStore.subscribe(({ writes }, { writes: previousWrites }) => {
+    for (const { id, kind, targetId } of writes) {
+      if (kind === 'setAnswer' && !previousWrites.some(write => write.id === id)) {
+        applyQueuedAnswer(localNotifications, targetId).catch(crashReporter.reportError);
+      }
     }
   });
   await Promise.all([
