@@ -1,17 +1,31 @@
-import { advanceClock, createTeam, createUser, getSeededUser } from '../support/api';
+import type { Page } from '@playwright/test';
+import { advanceClock, createTeam, createUser, getData, getSeededUser } from '../support/api';
 import {
   createBookableVenue,
   createHold,
   createPaidBooking,
   payWithTestCard,
+  SALTO,
 } from '../support/bookings';
 import { HOUR_SECONDS } from '../support/events';
 import { captureSubmission } from '../support/forms';
-import { closeScreen, markQueriesStale, openPath } from '../support/routes';
+import { closeScreen, markQueriesStale, openPath, refetchQueries } from '../support/routes';
 import { captureScreen } from '../support/screenshots';
 import { getButton, getText, test } from '../support/test';
 
 const LONG_NAME = 'Complejo Deportivo Municipal Hermanos Wanderers 50';
+const PITCH_SVG = `<svg viewBox="0 0 160 90">
+  <path d="M0 0h160v30H0z" fill="skyblue"/>
+  <path d="M0 30h160v60H0z" fill="forestgreen"/>
+  <path d="M30 36h100l24 40H6zM80 36v40M62 54a18 7 0 1 0 0-.1" fill="none" stroke="white"/>
+</svg>`;
+
+async function overrideResponse(page: Page, url: string | RegExp, fields: object): Promise<void> {
+  await page.route(url, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
+}
 
 test('search and venue', async ({ openApp }) => {
   const page = await openApp(await getSeededUser('player'), 'fields');
@@ -27,9 +41,9 @@ test('search and venue', async ({ openApp }) => {
     .click();
   await getButton(page, /^Time of day/).click();
   await page.getByRole('radio', { name: 'Morning' }).click();
-  await getText(page, /^No free slots/)
+  await getText(page, /^No free morning slots/)
     .first()
-    .waitFor();
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'fields/search-filtered');
   await getButton(page, /^Day:/).click();
   await captureScreen(page, 'fields/day-sheet');
@@ -83,10 +97,7 @@ test('venues that cannot be booked', async ({ openApp }) => {
     'fields/venue-without-pitches': { pitches: [] },
   };
   for (const [name, overrides] of Object.entries(overridesByName)) {
-    await page.route(`**/v1/venues/${venue.venueId}`, async route => {
-      const response = await route.fetch();
-      await route.fulfill({ response, json: { ...(await response.json()), ...overrides } });
-    });
+    await overrideResponse(page, `**/v1/venues/${venue.venueId}`, overrides);
     await closeScreen(page);
     await markQueriesStale(page);
     await openPath(page, venue.path);
@@ -94,11 +105,45 @@ test('venues that cannot be booked', async ({ openApp }) => {
   }
 });
 
+test('a venue with a photo', async ({ openApp }) => {
+  const { operator, venueId } = await createBookableVenue('Parque Harriague');
+  const page = await openApp(operator, `venue-admin/${venueId}?tab=settings`);
+  const photoPage = await page.context().newPage();
+  await photoPage.setContent(PITCH_SVG);
+  const buffer = await photoPage.locator('svg').screenshot();
+  await photoPage.close();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Add a venue photo').click();
+  await (await fileChooser).setFiles({ name: 'pitch.png', mimeType: 'image/png', buffer });
+  await getButton(page, 'Change photo').waitFor();
+  await captureScreen(page, 'venueAdmin/settings-photo');
+  // Other tests add venues at the same position, so the list is narrowed to this one.
+  const query = { cityId: SALTO.cityId, limit: 100 };
+  const { items } = await getData(operator.api.GET('/v1/venues', { params: { query } }));
+  await overrideResponse(page, /\/v1\/venues\?/, {
+    items: items.filter(({ id }) => id === venueId),
+    nextCursor: null,
+  });
+  await openPath(page, 'fields');
+  await captureScreen(page, 'fields/search-photo');
+  await getButton(page, /^Parque Harriague/).click();
+  await captureScreen(page, 'fields/venue-photo');
+});
+
 test('a booking within 24 hours and after the game', { tag: '@clock' }, async ({ openApp }) => {
   const player = await createUser('Leah Novak');
-  const booking = await createPaidBooking(player, await createBookableVenue());
+  const venue = await createBookableVenue();
+  const booking = await createPaidBooking(player, venue);
   await advanceClock((Date.parse(booking.startsAt) - Date.now()) / 1000 - 3 * HOUR_SECONDS);
-  const page = await openApp(player, `bookings/${booking.id}`);
+  const hold = await createHold(player, venue, '21:00');
+  const page = await openApp(player, `checkout/${hold.id}`);
+  await getText(page, /^No refund$/).waitFor();
+  await captureScreen(page, 'fields/checkout-non-refundable');
+  const params = { path: { booking_id: hold.id } };
+  await getData(player.api.DELETE('/v1/bookings/{booking_id}/hold', { params }));
+  await getText(page, 'This slot is no longer held').waitFor();
+  await captureScreen(page, 'fields/checkout-released');
+  await openPath(page, `bookings/${booking.id}`);
   await captureScreen(page, 'fields/receipt-non-refundable');
   await advanceClock(5 * HOUR_SECONDS);
   await getButton(page, 'My bookings').click();
@@ -134,6 +179,10 @@ test('checkout and receipt', { tag: '@clock' }, async ({ openApp }) => {
   await getButton(page, 'Cancel and refund').click();
   await getText(page, 'Booking cancelled').waitFor();
   await captureScreen(page, 'fields/receipt-refunded');
+  await overrideResponse(page, `**/v1/bookings/${hold.id}`, { isRefundPending: true });
+  await refetchQueries(page);
+  await getText(page, /is on its way/).waitFor();
+  await captureScreen(page, 'fields/receipt-refund-pending');
 });
 
 test('expired, lost and offline holds', { tag: '@clock' }, async ({ openApp }) => {
@@ -145,6 +194,12 @@ test('expired, lost and offline holds', { tag: '@clock' }, async ({ openApp }) =
   await captureScreen(page, 'fields/checkout-expired');
   await getButton(page, 'Hold it again').click();
   await captureScreen(page, 'fields/conflict-sheet');
+  await overrideResponse(page, /alternative/, { items: [] });
+  await refetchQueries(page);
+  await getText(page, /^Nothing else is free/).waitFor();
+  await captureScreen(page, 'fields/conflict-sheet-empty');
+  await page.unroute(/alternative/);
+  await refetchQueries(page);
   await getButton(page, /^Book 20:00/).click();
   await page.getByRole('timer').waitFor();
   await page.context().setOffline(true);

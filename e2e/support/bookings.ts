@@ -5,7 +5,7 @@ import { createUser, getData, postDevCommand, type TestUser } from './api';
 import { getButton } from './test';
 
 // A city without seeded venues, so that these venues stay out of other tests' searches.
-const SALTO = { cityId: 3440714, lat: -31.38, lng: -57.96, timezone: 'America/Montevideo' };
+export const SALTO = { cityId: 3440714, lat: -31.38, lng: -57.96, timezone: 'America/Montevideo' };
 
 export type BookableVenue = {
   operator: TestUser;

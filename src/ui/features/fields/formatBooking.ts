@@ -38,11 +38,7 @@ export function listReceiptLines(booking: Booking): ReceiptLine[] {
 
 export function formatSharedReceipt(booking: Booking): string {
   return [
-    joinDetails(
-      t('common.appName'),
-      t('bookings.receipt.title'),
-      t(`bookings.statuses.${booking.status}`),
-    ),
+    joinDetails(t('common.appName'), t('bookings.receipt.title'), formatBookingStatus(booking)),
     joinDetails(booking.venue.name, booking.pitch.name),
     joinDetails(
       formatDate(booking.startsAt, booking.venue.timezone, 'longWithYear'),
@@ -58,4 +54,8 @@ export function formatAmountPerPlayer({ amountPerPlayer, currency, pitch }: Book
     amount: formatAmount(amountPerPlayer, currency),
     count: 2 * pitch.size,
   });
+}
+
+export function formatBookingStatus({ status, isRefundPending }: Booking): string {
+  return t(`bookings.statuses.${isRefundPending ? 'cancelled' : status}`);
 }

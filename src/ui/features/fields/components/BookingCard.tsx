@@ -6,7 +6,7 @@ import { Badge, Card, Column, Divider, Icon, Pressable, Row, Text } from '@ui/sh
 import { t } from '@ui/shared/i18n';
 import { formatZonedDateTime } from '@ui/shared/i18n/formatters';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { formatBookingDate, formatBookingTime } from '../formatBooking';
+import { formatBookingDate, formatBookingStatus, formatBookingTime } from '../formatBooking';
 import { CancelBookingButton } from './CancelBookingButton';
 import { VenueThumbnail } from './VenuePhoto';
 
@@ -15,7 +15,7 @@ function BookingCardView({ booking }: { booking: Booking }): ReactNode {
   const { venue } = booking;
   const date = formatBookingDate(booking);
   const time = formatBookingTime(booking);
-  const status = t(`bookings.statuses.${booking.status}`);
+  const status = formatBookingStatus(booking);
   return (
     <Card>
       <Pressable

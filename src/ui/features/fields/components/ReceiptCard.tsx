@@ -5,9 +5,8 @@ import { joinDetails } from '@domain/names';
 import { formatSlotRange } from '@domain/slotTimes';
 import { formatTimezoneLabel } from '@ui/features/events';
 import { Badge, Card, Column, HeroCard, Row, Text } from '@ui/shared/components';
-import { t } from '@ui/shared/i18n';
 import { spacing } from '@ui/shared/theme';
-import { formatBookingDate, listReceiptLines } from '../formatBooking';
+import { formatBookingDate, formatBookingStatus, listReceiptLines } from '../formatBooking';
 
 export function ReceiptCard({ booking }: { booking: Booking }): ReactNode {
   const { timezone } = booking.venue;
@@ -21,7 +20,7 @@ export function ReceiptCard({ booking }: { booking: Booking }): ReactNode {
           <Text variant="display" color="heroText" isCompact numberOfLines={2}>
             {formatSlotRange(booking, timezone)}
           </Text>
-          <Badge label={t(`bookings.statuses.${booking.status}`)} tone="hero" />
+          <Badge label={formatBookingStatus(booking)} tone="hero" />
         </Row>
         <Text variant="caption" color="heroSecondaryText">
           {joinDetails(formatBookingDate(booking), formatTimezoneLabel(booking.startsAt, timezone))}

@@ -5,6 +5,7 @@ import { formatShortAmount } from '@domain/money';
 import { joinDetails } from '@domain/names';
 import { formatSlotTime } from '@domain/slotTimes';
 import {
+  Banner,
   Button,
   ListGroup,
   ListRow,
@@ -32,7 +33,9 @@ function AlternativeSlots({
     return <SectionPlaceholder query={slotsQuery} />;
   }
   if (slots.length === 0) {
-    return <Text color="secondaryText">{t('fields.conflict.none')}</Text>;
+    return (
+      <Banner icon="calendar-remove-outline" tone="neutral" message={t('fields.conflict.none')} />
+    );
   }
   return (
     <Section title={t('fields.conflict.alternatives')} isMinor>

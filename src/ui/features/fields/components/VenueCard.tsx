@@ -5,16 +5,23 @@ import { addDays, formatCalendarDate, getCalendarDate } from '@domain/dates';
 import { formatShortAmount } from '@domain/money';
 import { formatSlotTime } from '@domain/slotTimes';
 import { formatTimezoneLabel } from '@ui/features/events';
-import { Card, ChipRow, Column, Pressable, Row, Text } from '@ui/shared/components';
+import { Banner, Card, ChipRow, Column, Pressable, Row, Text } from '@ui/shared/components';
 import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { t } from '@ui/shared/i18n';
 import { createThemedStyles, opacities, radius, sizes, spacing } from '@ui/shared/theme';
 import { formatVenueDetails } from '../formatVenue';
 import { useOpenCheckout } from '../hooks/useOpenCheckout';
 import type { SlotHold } from '../hooks/useSlotHold';
+import type { SlotFilter } from './SlotFilterChips';
 import { VenueThumbnail } from './VenuePhoto';
 
 type VenueProps = { venue: VenueSearchResult; slotHold: SlotHold };
+type VenueCardProps = VenueProps & {
+  filter: SlotFilter;
+  /** True while `venue` is a result of the previous filter. */
+  isOutdated: boolean;
+  onPress(): void;
+};
 
 function formatSlotDay(startsAt: string, timezone: string): string {
   const date = getCalendarDate(startsAt, timezone);
@@ -23,6 +30,13 @@ function formatSlotDay(startsAt: string, timezone: string): string {
     return t('fields.today');
   }
   return date === addDays(today, 1) ? t('fields.tomorrow') : formatCalendarDate(date);
+}
+
+function formatNoFreeSlots({ date, timeOfDay }: SlotFilter): string {
+  const period = date
+    ? t('fields.noFreeSlots.onDate', { date: formatCalendarDate(date).replaceAll(' ', '\u00A0') })
+    : t('fields.noFreeSlots.inNextWeek');
+  return t(`fields.noFreeSlots.${timeOfDay ?? 'anyTime'}`, { period });
 }
 
 function FreeSlotChip({ venue, slot, slotHold }: VenueProps & { slot: FreeSlot }): ReactNode {
@@ -52,8 +66,10 @@ function FreeSlotChip({ venue, slot, slotHold }: VenueProps & { slot: FreeSlot }
 export function VenueCard({
   venue,
   slotHold,
+  filter,
+  isOutdated,
   onPress,
-}: VenueProps & { onPress(): void }): ReactNode {
+}: VenueCardProps): ReactNode {
   const hasLargeText = useHasLargeText();
   const details = formatVenueDetails(venue);
   const price = formatShortAmount(venue.minPrice, venue.currency);
@@ -107,9 +123,11 @@ export function VenueCard({
           ))}
         </ChipRow>
       ) : (
-        <Text variant="caption" color="secondaryText">
-          {t('fields.noFreeSlots')}
-        </Text>
+        <Banner
+          icon={isOutdated ? 'clock-outline' : 'calendar-remove-outline'}
+          tone="neutral"
+          message={isOutdated ? t('fields.searchingSlots') : formatNoFreeSlots(filter)}
+        />
       )}
     </Card>
   );

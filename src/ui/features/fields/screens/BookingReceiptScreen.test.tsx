@@ -69,3 +69,10 @@ test('warns that reminders are off without notification permission', async () =>
 
   expect(await screen.findByText(/^Reminders are off/)).toBeOnTheScreen();
 });
+
+test('labels a booking as cancelled, not refunded, while its refund is pending', async () => {
+  await renderReceipt(buildBooking({ status: 'refunded', isRefundPending: true }));
+
+  await screen.findByText('Your refund of £54.00 is on its way.');
+  expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+});

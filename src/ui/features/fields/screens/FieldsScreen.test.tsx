@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createFakeApi } from '@test/api/createFakeApi';
 import { buildPage } from '@test/api/FakeRouter';
 import { buildVenue, buildVenueSearchResult } from '@test/factories/venues';
@@ -36,6 +36,41 @@ test("opens a venue on the date of its card's free slots", async () => {
   await pressButton(/^Canalside Arena/);
 
   expect(await screen.findByRole('radio', { name: 'Thursday 14 January' })).toBeChecked();
+});
+
+test('names the day and time for which a venue has no free slot', async () => {
+  const api = createFakeApi();
+  api.tables.venueSearchResults.push(buildVenueSearchResult({ freeSlots: [] }));
+  await renderScreen('fields', { api });
+
+  await pressButton(/^Day:/);
+  await userEvent.press(await screen.findByRole('radio', { name: /^Thursday 14 January/ }));
+  await pressButton(/^Time of day/);
+  await userEvent.press(await screen.findByRole('radio', { name: 'Morning' }));
+
+  expect(await screen.findByText('No free morning slots on Thu 14 Jan')).toBeOnTheScreen();
+});
+
+test('names the searched period for a full venue without a day filter', async () => {
+  const api = createFakeApi();
+  api.tables.venueSearchResults.push(buildVenueSearchResult({ freeSlots: [] }));
+
+  await renderScreen('fields', { api });
+
+  expect(await screen.findByText('No free slots in the next 7 days')).toBeOnTheScreen();
+});
+
+test("does not apply the previous search's lack of slots to a new filter", async () => {
+  const api = createFakeApi();
+  api.tables.venueSearchResults.push(buildVenueSearchResult({ freeSlots: [] }));
+  await renderScreen('fields', { api });
+  await screen.findByText(/^No free slots/);
+  api.setHandler('get', '/v1/venues', () => new Promise(() => {}));
+
+  await pressButton(/^Time of day/);
+  await userEvent.press(await screen.findByRole('radio', { name: 'Morning' }));
+
+  expect(await screen.findByText('Looking for free slots…')).toBeOnTheScreen();
 });
 
 test('searches around the rounded device position if location is permitted', async () => {

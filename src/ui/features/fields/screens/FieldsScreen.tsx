@@ -95,7 +95,13 @@ export function FieldsScreen(): ReactNode {
         }
         getKey={venue => venue.id}
         renderItem={venue => (
-          <VenueCard venue={venue} slotHold={slotHold} onPress={() => openVenue(venue)} />
+          <VenueCard
+            venue={venue}
+            slotHold={slotHold}
+            filter={filter}
+            isOutdated={searchQuery.isPlaceholderData}
+            onPress={() => openVenue(venue)}
+          />
         )}
         empty={
           filter.size ? (
