@@ -123,6 +123,16 @@ test('long names, a link and an unsent message', async ({ openApp }) => {
   ]);
   await sendMessage(page, 'Thanks!');
   await getText(page, /^Sent$/).waitFor();
+  await getButton(page, 'Chat options').click();
+  await getButton(page, /^Mute/).click();
+  await getText(page, /^Muted$/).waitFor();
+  await captureScreen(page, 'chat/muted');
+  await openPath(page, 'chats');
+  await createMessages(player, team.id, ['Bring both kits']);
+  await getButton(page, /Bring both kits/).waitFor();
+  await captureScreen(page, 'chat/list-muted');
+  await getButton(page, /Bring both kits/).click();
+  await getText(page, /^Bring both kits/).waitFor();
   await page.context().setOffline(true);
   await sendMessage(page, 'Ten minutes away');
   await getButton(page, 'Retry').waitFor();
@@ -130,4 +140,5 @@ test('long names, a link and an unsent message', async ({ openApp }) => {
     'Start the warm-up without me, and ask the referee to wait a little',
   );
   await captureScreen(page, 'chat/offline');
+  await captureSheet(page, 'chat/sign-out-unsent', 'settings', 'Sign out');
 });

@@ -1,5 +1,6 @@
-import { createTeam, createUser, getSeededUser } from '../support/api';
+import { createTeam, createUser, getData, getSeededUser } from '../support/api';
 import { createEvent, getInstantInHours } from '../support/events';
+import { createLeague, generateFixtures } from '../support/leagues';
 import { openPath } from '../support/routes';
 import { captureScreen } from '../support/screenshots';
 import { captureSheet } from '../support/sheets';
@@ -88,6 +89,24 @@ test('an availability request and a cancelled series', async ({ openApp }) => {
   await captureScreen(page, 'events/schedule-cancelled');
 });
 
+test('a postponed game', async ({ openApp }) => {
+  const manager = await createUser('Priya Shah');
+  const teamNames = ['Marsh Athletic', 'Bow United', 'Leyton Lions', 'Clapton Rovers'];
+  const league = await createLeague(manager, 'Canal League', teamNames);
+  const claimCode = league.entries[0]!.claimCode!;
+  const team = await getData(manager.api.POST('/v1/teams/claim', { body: { claimCode } }));
+  await generateFixtures(manager, league.id);
+  await getData(
+    manager.api.POST('/v1/leagues/{league_id}/rounds/{round_number}/postpone', {
+      params: { path: { league_id: league.id, round_number: 2 } },
+    }),
+  );
+  const page = await openApp(manager, `teams/${team.id}`);
+  await captureScreen(page, 'events/schedule-postponed');
+  await getButton(page, /Postponed$/).click();
+  await captureScreen(page, 'events/detail-postponed');
+});
+
 test('agenda of a player', async ({ openApp }) => {
   const page = await openApp(await getSeededUser('player'), 'agenda');
   await captureScreen(page, 'events/agenda');
@@ -108,4 +127,18 @@ test('agenda of a player', async ({ openApp }) => {
   await getButton(page, 'Reset link').click();
   await getButton(page, 'Copy link').waitFor();
   await captureScreen(page, 'events/calendar-reset-done');
+  await getButton(page, 'Close').click();
+  // Linking.openURL calls window.open, and rejects if that throws.
+  await page.evaluate(() => {
+    window.open = url => {
+      throw new Error(`no application handles ${url}`);
+    };
+  });
+  await captureSheet(
+    page,
+    'events/calendar-no-app',
+    'agenda',
+    'Add to your calendar',
+    'Open in calendar app',
+  );
 });
