@@ -20,6 +20,7 @@ export const MEMBERSHIP_RESOURCES: Resource[] = [
   'leagues',
   'conversations',
   'reminders',
+  'search',
 ];
 
 export function useMyTeams(): PagedQuery<Team> {
