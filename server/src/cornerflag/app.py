@@ -1,5 +1,6 @@
 """Assembles the ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -23,12 +24,18 @@ from cornerflag.scheduler import create_scheduler
 
 logger = structlog.get_logger()
 
+# More objects than a list response allocates, so that most are freed before a collection traverses them.
+GC_ALLOCATION_THRESHOLD = 10_000
+
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     scheduler = create_scheduler(runtime)
     scheduler.start()
+    # Without this, each full collection blocks the event loop while it traverses every module and route.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     logger.info("worker_started", version=app.version)
     yield
     scheduler.shutdown()

@@ -103,6 +103,15 @@ async def test_deduction_lowers_points_and_is_explained(admin, league):
     assert get_json(await admin.get(f"{league.path}/standings"))["adjustments"] == [adjustment]
 
 
+async def test_adjustments_that_sum_to_zero_are_listed(admin, league):
+    get_json(await adjust_points(league, "Bow", -4))
+    get_json(await adjust_points(league, "Bow", 4))
+
+    adjustments = get_json(await admin.get(f"{league.path}/standings"))["adjustments"]
+
+    assert sorted(adjustment["points"] for adjustment in adjustments) == [-4, 4]
+
+
 async def test_deleting_adjustment_restores_points(admin, league):
     adjustment = get_json(await adjust_points(league, "Bow", -4))
 

@@ -36,6 +36,7 @@ class Season:
     participants: list[Participant] = field(default_factory=list)
     # In kick-off order.
     results: list[Result] = field(default_factory=list)
+    has_adjustments: bool = False
 
 
 @dataclass

@@ -71,6 +71,7 @@ async def load_seasons(tx: Transaction, *, league_ids: Sequence[UUID]) -> dict[U
     seasons: dict[UUID, Season] = {}
     for row in await tx.session.execute(SELECT_PARTICIPANTS, {"league_ids": league_ids}):
         season = seasons.setdefault(row.league_id, Season(row.points_win, row.points_draw))
+        season.has_adjustments |= row.points_adjustment is not None
         season.participants.append(
             Participant(
                 team_id=row.team_id,
@@ -120,7 +121,9 @@ async def get_standings(tx: Transaction, *, league_id: UUID, scope: StandingsSco
     if season is None:
         await require_existing_league(tx, league_id=league_id)
         return StandingsResponse(items=[], adjustments=[])
-    adjustments = await tx.session.scalars(SELECT_ADJUSTMENTS, {"league_id": league_id})
+    adjustments: list[PointsAdjustment] = []
+    if season.has_adjustments:
+        adjustments += await tx.session.scalars(SELECT_ADJUSTMENTS, {"league_id": league_id})
     return StandingsResponse(
         items=build_standings(season, scope),
         adjustments=[PointsAdjustmentResponse.model_validate(adjustment) for adjustment in adjustments],
