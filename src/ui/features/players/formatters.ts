@@ -3,6 +3,9 @@ import { joinDetails } from '@domain/names';
 import { formatInteger } from '@domain/numbers';
 import { t } from '@ui/shared/i18n';
 
+// The only player on a board would otherwise be "Top 100%".
+const MAX_DISPLAYED_TOP_PERCENT = 50;
+
 export function formatMovement(movement: number | null): string {
   if (movement === null) {
     return t('rankings.movement.new');
@@ -34,6 +37,7 @@ export function formatRank(rank: number | null): string | undefined {
 
 /** Returns the user's standing on a board, or the reason why they have none. */
 export function formatOwnRanking({
+  ratingCount,
   missingRatingCount,
   score,
   topPercent,
@@ -48,5 +52,10 @@ export function formatOwnRanking({
   if (topPercent === null) {
     return t('rankings.notOnBoard');
   }
-  return joinDetails(t('rankings.topPercent', { percent: topPercent }), formatMovement(movement));
+  return joinDetails(
+    topPercent <= MAX_DISPLAYED_TOP_PERCENT
+      ? t('rankings.topPercent', { percent: topPercent })
+      : t('players.ratingCount', { count: ratingCount }),
+    formatMovement(movement),
+  );
 }

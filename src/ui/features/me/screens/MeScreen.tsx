@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
 import { useMe } from '@data/queries/me';
 import { usePlayerProfile } from '@data/queries/players';
 import { ConfirmEmailBanner } from '@ui/features/auth';
@@ -22,7 +23,15 @@ export function MeScreen(): ReactNode {
   const { navigate } = useAppNavigation();
   const meQuery = useMe();
   const profileQuery = usePlayerProfile(meQuery.data?.id);
-  const profile = profileQuery.data;
+  const { data: profile, isEnabled, refetch } = profileQuery;
+  // The tab stays mounted, and a new rating or rank sends no live event.
+  useFocusEffect(
+    useCallback(() => {
+      if (isEnabled) {
+        void refetch({ cancelRefetch: false });
+      }
+    }, [isEnabled, refetch]),
+  );
   return (
     <Screen
       header={

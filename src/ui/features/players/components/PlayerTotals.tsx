@@ -22,7 +22,7 @@ export function PlayerTotals({ profile }: { profile: PlayerProfile | undefined }
         <StatTile
           key={name}
           value={totals ? formatInteger(totals[name]) : '–'}
-          label={t(`players.totals.${name}`)}
+          label={t(`players.totals.${name}`, { count: totals?.[name] ?? 0 })}
         />
       ))}
     </Row>

@@ -89,3 +89,11 @@ test('requests the selected city, position and period', async () => {
 
   expect(await screen.findByText('Player 1')).toBeOnTheScreen();
 });
+
+test('the pinned row omits a percentile outside the top half', async () => {
+  await renderRankings({ me: { ...OWN_RANKING, rank: 1, topPercent: 100 } });
+
+  expect(
+    await screen.findByRole('button', { name: 'You · #1 · 20 ratings · up 14 this week' }),
+  ).toBeOnTheScreen();
+});
