@@ -15,6 +15,7 @@ import {
   Toolbar,
 } from '@ui/shared/components';
 import { t } from '@ui/shared/i18n';
+import { normalizeName } from '../normalizeName';
 import type { GoalScorer } from '../resultDraft';
 
 const MAX_NAME_LENGTH = 40;
@@ -26,14 +27,6 @@ type ScorerPickerProps = {
   scorers: GoalScorer[];
   onSelect(scorer: GoalScorer): void;
 };
-
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/\s+/g, ' ')
-    .toLowerCase();
-}
 
 function buildMemberScorer(player: PlayerSummary): GoalScorer {
   return { userId: player.id, name: player.displayName };

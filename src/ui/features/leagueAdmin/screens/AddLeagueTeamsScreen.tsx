@@ -25,6 +25,8 @@ import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useGoBack } from '@ui/shared/navigation/useAppNavigation';
 import { MAX_TEAM_NAME_LENGTH, teamNameSchema } from '@ui/shared/schemas/teamName';
 import { AdminLeagueLoader } from '../components/AdminLoaders';
+import { EnteredTeams } from '../components/EnteredTeams';
+import { normalizeName } from '../normalizeName';
 
 function TeamSearch({ league }: { league: League }): ReactNode {
   const goBack = useGoBack();
@@ -32,6 +34,11 @@ function TeamSearch({ league }: { league: League }): ReactNode {
   const candidatesQuery = useTeamCandidates(league.id, search.query);
   const addLeagueTeam = useAddLeagueTeam(league.id);
   const name = teamNameSchema.safeParse(search.text).data;
+  const searchKey = normalizeName(search.text);
+  const matchingEntries = league.entries.filter(
+    ({ team, status }) => status !== 'withdrawn' && normalizeName(team.name).includes(searchKey),
+  );
+  const isNameTaken = matchingEntries.some(({ team }) => normalizeName(team.name) === searchKey);
 
   const addTeam = (request: Schemas['AddLeagueTeamRequest']): void => {
     if (addLeagueTeam.isPending) {
@@ -71,7 +78,7 @@ function TeamSearch({ league }: { league: League }): ReactNode {
           autoCapitalize="words"
           autoCorrect={false}
         />
-        {name !== undefined && (
+        {name !== undefined && !isNameTaken && (
           <ListGroup>
             <ListRow
               icon="plus"
@@ -87,6 +94,7 @@ function TeamSearch({ league }: { league: League }): ReactNode {
         query={candidatesQuery}
         getKey={team => team.id}
         header={<Section title={t('leagueAdmin.addTeams.registered')} isMinor />}
+        footer={<EnteredTeams entries={matchingEntries} />}
         empty={
           <Text color="secondaryText">
             {t(search.query ? 'leagueAdmin.addTeams.noMatch' : 'leagueAdmin.addTeams.empty')}

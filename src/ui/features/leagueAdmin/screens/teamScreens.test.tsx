@@ -31,6 +31,26 @@ test('invites a registered team', async () => {
   );
 });
 
+test('lists an invited team on the screen that adds teams', async () => {
+  const entries = [buildLeagueEntry(BOW, { status: 'pending' })];
+
+  await renderScreen('leagues/league-1/add-teams', {
+    api: createLeagueApi({ isAdmin: true, entries }),
+  });
+
+  expect(await screen.findByText('Bow United')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting')).toBeOnTheScreen();
+});
+
+test('does not offer to add a name that the league already has', async () => {
+  await renderScreen('leagues/league-1/add-teams', { api: createLeagueApi({ isAdmin: true }) });
+
+  await fillField('Team name', ' BÓW  united');
+
+  expect(screen.queryByRole('button', { name: /^Add “/ })).not.toBeOnTheScreen();
+  expect(await screen.findByText('Bow United')).toBeOnTheScreen();
+});
+
 test('keeps the next name that is typed while a team is being added', async () => {
   const api = createLeagueApi({ isAdmin: true, entries: [] });
   const response = createDeferred<LeagueEntry>();

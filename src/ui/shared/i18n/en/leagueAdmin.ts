@@ -85,6 +85,7 @@ export const leagueAdmin = {
     addByName: 'Add “{{name}}”',
     addByNameHint: 'Not on Cornerflag? Its manager can claim it later.',
     registered: 'On Cornerflag',
+    entered: 'Already added',
     invite: 'Invite',
     inviteTeam: 'Invite {{team}}',
     added: '{{team}} added',
