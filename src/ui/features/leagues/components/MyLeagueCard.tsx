@@ -72,9 +72,9 @@ function NextFixtureRow({ fixture }: { fixture: Fixture }): ReactNode {
 export function MyLeagueCard({ league }: { league: MyLeague }): ReactNode {
   const navigation = useAppNavigation();
   const params = { leagueId: league.id };
-  const positions = league.standings.map(
-    standing => `${standing.teamName} ${formatPosition(standing.position)}`,
-  );
+  const positions = league.standings
+    .filter(standing => standing.played > 0)
+    .map(standing => `${standing.teamName} ${formatPosition(standing.position)}`);
   return (
     <ListGroup>
       <Pressable

@@ -56,3 +56,18 @@ test('explains a search without matches', async () => {
 
   expect(await screen.findByText('No league by that name')).toBeOnTheScreen();
 });
+
+test('announces no position before the team has played', async () => {
+  const api = createFakeApi();
+  api.tables.myLeagues.push(
+    buildMyLeague({
+      name: 'Sunday League',
+      season: '2027',
+      standings: [buildStanding({ played: 0 })],
+    }),
+  );
+
+  await renderScreen('leagues', { api });
+
+  expect(await screen.findByLabelText('Sunday League, 2027')).toBeOnTheScreen();
+});
