@@ -71,8 +71,9 @@ export function Board({
 
   const fillWithPlayers = (players: PlayerSearchResult[]): void => {
     onChange(draft => fillEmptySlots(draft.lineup, draft.formation, players));
-    if (fillEmptySlots(lineup, formation, players).includes(null)) {
-      showToast(t('scouting.board.noneToFill'), 'error');
+    const emptySlots = fillEmptySlots(lineup, formation, players).filter(player => !player);
+    if (emptySlots.length > 0) {
+      showToast(t('scouting.board.unfilledSlots', { count: emptySlots.length }), 'error');
     }
   };
 

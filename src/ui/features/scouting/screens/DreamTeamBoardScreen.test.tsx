@@ -39,6 +39,14 @@ test('shows the average rating after filling with the best players', async () =>
   expect(await screen.findByText('1 of 11 · average 8.4')).toBeOnTheScreen();
 });
 
+test('reports the empty slot count after a partial fill', async () => {
+  await renderEmptyBoard();
+
+  await pressButton('Fill with best');
+
+  expect(await screen.findByText('Nobody found for 10 slots')).toBeOnTheScreen();
+});
+
 test('keeps a change that is made while the best players load', async () => {
   const { api } = await renderEmptyBoard();
   await screen.findByRole('button', { name: 'Add Leah Novak' });

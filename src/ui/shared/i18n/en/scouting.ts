@@ -32,6 +32,8 @@ export const scouting = {
     full: 'The board is full. Tap a slot first to replace its player.',
     fillWithBest: 'Fill with best',
     noneToFill: 'No more players match these filters.',
+    unfilledSlots_one: 'Nobody found for {{count}} slot',
+    unfilledSlots_other: 'Nobody found for {{count}} slots',
     viewProfile: 'View profile',
     rename: 'Rename',
     share: 'Share line-up',
