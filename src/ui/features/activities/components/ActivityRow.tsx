@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { getServerTime } from '@data/api/serverTime';
-import { usePendingWrites } from '@data/offline/useWrites';
+import { useIsWriteRetrying, usePendingWrites } from '@data/offline/useWrites';
 import type { Activity } from '@data/queries/activities';
 import { formatCalendarDate, getDeviceCalendarDate } from '@domain/dates';
 import { joinDetails } from '@domain/names';
@@ -28,12 +28,15 @@ function ActivityRowView({ activity }: { activity: Activity }): ReactNode {
   const title = activity.fixture
     ? formatActivityFixture(activity.fixture)
     : t(`activities.types.${activity.type}`);
-  const details = formatDetails(activity);
+  const isRetrying = useIsWriteRetrying(activity.id);
+  const pendingLabel = t(isRetrying ? 'offline.retrying' : 'offline.waiting');
+  const retryNote = isRetrying ? `\n${t('offline.notSent')}` : '';
+  const details = formatDetails(activity) + retryNote;
   return (
     <ListRow
       title={title}
       subtitle={details}
-      accessibilityLabel={joinDetails(title, details, isPending && t('offline.waiting'))}
+      accessibilityLabel={joinDetails(title, details, isPending && pendingLabel)}
       leading={
         activity.type === 'match' ? (
           <IconTile name="soccer" />
@@ -43,7 +46,11 @@ function ActivityRowView({ activity }: { activity: Activity }): ReactNode {
       }
       trailing={
         isPending ? (
-          <Badge label={t('offline.waiting')} icon="clock-outline" tone="warning" />
+          <Badge
+            label={pendingLabel}
+            icon={isRetrying ? 'sync-alert' : 'clock-outline'}
+            tone="warning"
+          />
         ) : undefined
       }
       onPress={() => navigation.navigate('EditActivity', { activityId: activity.id })}

@@ -34,6 +34,16 @@ test('shows an offline edit at once, marked as waiting', async () => {
   expect(await screen.findByRole('button', { name: /1 goal · Waiting$/ })).toBeOnTheScreen();
 });
 
+test('marks an edit as being retried after a 5xx', async () => {
+  const api = await openActivity();
+  api.setError('put', '/v1/activities/{activity_id}', { status: 500, code: 'internal_error' });
+
+  await pressButton('Increase Goals');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /Not sent yet · Retrying$/ })).toBeOnTheScreen();
+});
+
 test('deletes an activity after a confirmation', async () => {
   const api = await openActivity();
 
