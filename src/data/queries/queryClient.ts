@@ -46,6 +46,10 @@ export async function refetchActiveQueries(): Promise<void> {
   await queryClient.refetchQueries({ type: 'active' });
 }
 
+export async function refetchStaleQueries(): Promise<void> {
+  await queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+}
+
 export async function refetchFailedQueries(): Promise<void> {
   await queryClient.refetchQueries({
     type: 'active',

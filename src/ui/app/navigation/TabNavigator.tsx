@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { refetchStaleQueries } from '@data/queries/queryClient';
 import { FieldsScreen } from '@ui/features/fields';
 import { HomeScreen } from '@ui/features/home';
 import { LeaguesScreen } from '@ui/features/leagues';
@@ -32,7 +33,12 @@ function LeaguesStack(): ReactNode {
 
 export function TabNavigator(): ReactNode {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      // A tab stays mounted, so its queries do not refetch by themselves when it reopens.
+      screenListeners={{ focus: refetchStaleQueries }}
+      tabBar={props => <TabBar {...props} />}
+    >
       <Tab.Screen name="HomeTab" component={HomeScreen} />
       <Tab.Screen name="TeamsTab" component={TeamsStack} />
       <Tab.Screen name="LeaguesTab" component={LeaguesStack} />
