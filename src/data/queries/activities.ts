@@ -56,7 +56,7 @@ export function useActivities(): PagedQuery<Activity> {
 }
 
 /** The recent fixtures that no activity other than activityId is linked to, queued changes included. */
-export function useLinkableFixtures(activityId: string): UseQueryResult<ActivityFixture[]> {
+export function useLinkableFixtures(activityId?: string): UseQueryResult<ActivityFixture[]> {
   const writes = usePendingActivityWrites();
   const changedActivityIds = [activityId, ...writes.map(write => write.targetId)];
   const queuedFixtureIds = applyWrites([], writes)

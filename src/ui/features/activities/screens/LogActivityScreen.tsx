@@ -1,8 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { v7 as generateTimeOrderedUuid } from 'uuid';
 import { getServerTime } from '@data/api/serverTime';
-import type { Activity } from '@data/queries/activities';
+import { type Activity, useLinkableFixtures } from '@data/queries/activities';
 import { getDeviceCalendarDate } from '@domain/dates';
+import { FormLoader } from '@ui/shared/components';
+import { t } from '@ui/shared/i18n';
+import type { ScreenProps } from '@ui/shared/navigation/types';
 import { ActivityForm } from '../components/ActivityForm';
 
 function buildNewActivity(): Activity {
@@ -20,7 +23,26 @@ function buildNewActivity(): Activity {
   };
 }
 
-export function LogActivityScreen(): ReactNode {
+type LinkedActivityFormProps = { activity: Activity; fixtureId: string };
+
+function LinkedActivityForm({ activity, fixtureId }: LinkedActivityFormProps): ReactNode {
+  return (
+    <FormLoader title={t('activities.log')} query={useLinkableFixtures(activity.id)}>
+      {fixtures => {
+        const fixture = fixtures.find(({ id }) => id === fixtureId);
+        const fixtureValues = fixture && { fixture, fixtureId, date: fixture.date };
+        return <ActivityForm activity={{ ...activity, ...fixtureValues }} isNew />;
+      }}
+    </FormLoader>
+  );
+}
+
+export function LogActivityScreen({ route }: ScreenProps<'LogActivity'>): ReactNode {
   const [activity] = useState(buildNewActivity);
-  return <ActivityForm activity={activity} isNew />;
+  const fixtureId = route.params?.fixtureId;
+  return fixtureId ? (
+    <LinkedActivityForm activity={activity} fixtureId={fixtureId} />
+  ) : (
+    <ActivityForm activity={activity} isNew />
+  );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type FixtureLineups, type Lineup, useFixtureLineups } from '@data/queries/lineups';
 import { joinDetails } from '@domain/names';
-import { formatCounts } from '@ui/features/activities';
+import { formatCounts, LogFixtureRow } from '@ui/features/activities';
 import {
   Button,
   Card,
@@ -115,17 +115,19 @@ function LineupTabs({
   );
 }
 
-/** The rating prompt, the player of the match and both lineups. */
+/** The prompts to rate and to log the game, the player of the match and both lineups. */
 export function FixtureLineupsSection({ fixtureId }: { fixtureId: string }): ReactNode {
   const lineupsQuery = useFixtureLineups(fixtureId);
   const { data } = lineupsQuery;
   if (!data) {
     return <SectionPlaceholder query={lineupsQuery} />;
   }
+  const isInLineup = data.lineups.some(({ entries }) => entries.some(entry => entry.isMe));
   return (
     <>
       <JoinLineupCard {...data} />
       <RatingPrompt {...data} />
+      {isInLineup && <LogFixtureRow fixtureId={fixtureId} />}
       {data.lineups.map(lineup => (
         <PlayerOfMatch key={lineup.team.id} {...lineup} />
       ))}

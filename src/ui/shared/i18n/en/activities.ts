@@ -1,6 +1,8 @@
 export const activities = {
   title: 'My activities',
   log: 'Log activity',
+  logFixture: 'Log this game',
+  logFixtureHint: 'Add your minutes, goals and saves to your stats.',
   edit: 'Edit activity',
   emptyTitle: 'Nothing logged yet',
   emptyMessage:

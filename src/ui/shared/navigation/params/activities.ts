@@ -1,5 +1,5 @@
 export type ActivitiesRouteParams = {
   Activities: undefined;
-  LogActivity: undefined;
+  LogActivity: { fixtureId?: string } | undefined;
   EditActivity: { activityId: string };
 };
