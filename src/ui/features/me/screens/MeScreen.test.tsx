@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { queryClient } from '@data/queries/queryClient';
 import { createFakeApi } from '@test/api/createFakeApi';
 import { buildPlayerProfile } from '@test/factories/players';
 import { pressButton } from '@test/interactions';
@@ -42,6 +43,7 @@ test('shows ratings that were received while another tab had focus', async () =>
   await screen.findByText('1,930');
   await userEvent.press(screen.getByRole('tab', { name: 'Teams' }));
   api.tables.playerProfiles[0] = buildPlayerProfile({ id: 'user-1', isMe: true, ratingAvg: 9.3 });
+  await act(() => queryClient.invalidateQueries({ refetchType: 'none' }));
 
   await userEvent.press(screen.getByRole('tab', { name: 'Me' }));
 

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { useMe } from '@data/queries/me';
 import { usePlayerProfile } from '@data/queries/players';
 import { ConfirmEmailBanner } from '@ui/features/auth';
@@ -23,15 +22,7 @@ export function MeScreen(): ReactNode {
   const { navigate } = useAppNavigation();
   const meQuery = useMe();
   const profileQuery = usePlayerProfile(meQuery.data?.id);
-  const { data: profile, isEnabled, refetch } = profileQuery;
-  // The tab stays mounted, and a new rating or rank sends no live event.
-  useFocusEffect(
-    useCallback(() => {
-      if (isEnabled) {
-        void refetch({ cancelRefetch: false });
-      }
-    }, [isEnabled, refetch]),
-  );
+  const profile = profileQuery.data;
   return (
     <Screen
       header={
