@@ -46,6 +46,18 @@ async def test_reading_allows_next_notification(manager, player, team, send_text
     assert await list_bodies(player) == ["Priya Shah: Second", "Priya Shah: First"]
 
 
+async def test_reading_marks_notification_read(
+    manager, player, team, send_text, deliver_notices, connect_socket
+):
+    await send_text(manager, team["id"])
+    await deliver_notices()
+
+    await (await connect_socket(player.token)).call("message:read", {"conversationId": team["id"], "sequence": 1})
+
+    [notification] = await list_notifications(player, "chat")
+    assert notification["readAt"] is not None
+
+
 async def test_read_message_does_not_notify(manager, player, team, send_text, deliver_notices, connect_socket):
     await send_text(manager, team["id"])
     await (await connect_socket(player.token)).call("message:read", {"conversationId": team["id"], "sequence": 1})

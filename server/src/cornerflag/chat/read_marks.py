@@ -5,11 +5,13 @@ from uuid import UUID
 from sqlalchemy import Integer, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
+from cornerflag.chat.notices import build_conversation_link
 from cornerflag.chat_rooms.participants import FORMER_PARTICIPANT_SOCKET_IDS, build_is_participant
 from cornerflag.core.database import Transaction
 from cornerflag.core.errors import NotFoundError
 from cornerflag.core.parameters import CONVERSATION_ID, USER_ID
 from cornerflag.models.conversation import Conversation, ParticipantState
+from cornerflag.notifications.inbox import mark_link_notifications_read
 
 READABLE_SEQUENCE_QUERY = select(
     Conversation.chat_channel_id,
@@ -39,3 +41,4 @@ async def mark_conversation_read(tx: Transaction, *, conversation_id: UUID, user
     if await tx.session.scalar(ADVANCE_READ_SEQUENCE, {**key, "read_sequence": read_sequence}):
         payload = {"conversationId": str(conversation_id), "userId": str(user_id), "sequence": read_sequence}
         tx.emit_after_commit("message:read", payload, rooms=[room], excluded_socket_ids=excluded_socket_ids)
+        await mark_link_notifications_read(tx, user_id=user_id, link=build_conversation_link(conversation_id))

@@ -3,15 +3,22 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, update
+from sqlalchemy import Select, bindparam, func, select, update
 
 from cornerflag.core.database import Transaction
 from cornerflag.core.pagination import Page, PageRequest, fetch_page
-from cornerflag.core.parameters import IdExpression
+from cornerflag.core.parameters import NOW, VIEWER_ID, IdExpression
 from cornerflag.models.notification import Notification
 from cornerflag.notifications.schemas import NotificationResponse
 
 IS_UNREAD = Notification.read_at.is_(None)
+MARK_LINK_READ = (
+    update(Notification)
+    .where(Notification.user_id == VIEWER_ID, IS_UNREAD, Notification.link == bindparam("opened_link"))
+    .values(read_at=NOW)
+    .returning(Notification.id)
+    .execution_options(synchronize_session=False)
+)
 
 
 def select_unread_count(user_id: IdExpression) -> Select[int]:
@@ -36,3 +43,9 @@ async def mark_notifications_read(tx: Transaction, *, user_id: UUID, created_unt
         .values(read_at=tx.now)
     )
     tx.publish_user_change([user_id], "notifications", "home")
+
+
+async def mark_link_notifications_read(tx: Transaction, *, user_id: UUID, link: str) -> None:
+    """Mark the notifications that lead to link as read, for a user who has opened it another way."""
+    if await tx.session.scalar(MARK_LINK_READ, {"viewer_id": user_id, "opened_link": link, "now": tx.now}):
+        tx.publish_user_change([user_id], "notifications", "home")
