@@ -46,9 +46,7 @@ async def test_reading_allows_next_notification(manager, player, team, send_text
     assert await list_bodies(player) == ["Priya Shah: Second", "Priya Shah: First"]
 
 
-async def test_reading_marks_notification_read(
-    manager, player, team, send_text, deliver_notices, connect_socket
-):
+async def test_reading_marks_notification_read(manager, player, team, send_text, deliver_notices, connect_socket):
     await send_text(manager, team["id"])
     await deliver_notices()
 

@@ -50,16 +50,17 @@ async def list_recent_games(tx: Transaction, *, player_id: UUID) -> list[PlayerG
         average = averages.get((fixture.id, player_id), FixtureAverage())
         is_home = row.team_id == fixture.home_team_id
         home_goals, away_goals = fixture.home_goals or 0, fixture.away_goals or 0
+        goals_for, goals_against = (home_goals, away_goals) if is_home else (away_goals, home_goals)
         games.append(
             PlayerGame(
                 fixture_id=fixture.id,
                 starts_at=fixture.starts_at,
                 timezone=fixture.timezone,
                 opponent=fixture.away_team if is_home else fixture.home_team,
-                goals_for=home_goals if is_home else away_goals,
-                goals_against=away_goals if is_home else home_goals,
-                goals=row.goals,
-                assists=row.assists,
+                goals_for=goals_for,
+                goals_against=goals_against,
+                goals=min(row.goals, goals_for),
+                assists=min(row.assists, goals_for),
                 saves=row.saves,
                 rating_avg=average.rating_avg,
                 is_player_of_match=average.is_player_of_match,

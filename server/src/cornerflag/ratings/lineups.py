@@ -51,19 +51,23 @@ def get_entry_sort_key(entry: LineupEntry) -> tuple[int, str]:
 
 
 async def list_lineup_entries(
-    tx: Transaction, *, fixture_id: UUID, viewer_id: UUID, roles: FixtureRoles, rating_status: RatingStatus
+    tx: Transaction, *, fixture: Fixture, viewer_id: UUID, roles: FixtureRoles, rating_status: RatingStatus
 ) -> list[tuple[UUID, LineupEntry]]:
     """Return (team_id, entry) for the players of both sides."""
-    rows = (await tx.session.execute(LINEUP_QUERY, {"fixture_id": fixture_id, "viewer_id": viewer_id})).all()
-    averages = await get_fixture_averages(tx, fixture_ids=[fixture_id], user_ids=[user.id for user, *_ in rows])
+    rows = (await tx.session.execute(LINEUP_QUERY, {"fixture_id": fixture.id, "viewer_id": viewer_id})).all()
+    averages = await get_fixture_averages(tx, fixture_ids=[fixture.id], user_ids=[user.id for user, *_ in rows])
     entries = []
     for user, team_id, activity, access, score, official_goals in rows:
-        average = averages.get((fixture_id, user.id), FixtureAverage())
+        average = averages.get((fixture.id, user.id), FixtureAverage())
         is_deleted = user.deleted_at is not None
         is_visible = access > PlayerAccess.NONE
         has_summary = is_visible or (roles.can_edit_lineup(team_id) and not is_deleted)
         has_activity = activity is not None and access == PlayerAccess.FULL
         goals, assists, saves = (activity.goals, activity.assists, activity.saves) if has_activity else (0, 0, 0)
+        team_goals = fixture.home_goals if team_id == fixture.home_team_id else fixture.away_goals
+        # An activity is the player's own claim, which the result can contradict.
+        if team_goals is not None:
+            goals, assists = min(goals, team_goals), min(assists, team_goals)
         entry = LineupEntry(
             player=build_player_summary(user, access) if has_summary else None,
             is_deleted=is_deleted,
@@ -99,7 +103,7 @@ async def get_fixture_lineups(tx: Transaction, *, fixture_id: UUID, viewer_id: U
 
     roles = await get_fixture_roles(tx, fixture=fixture, user_id=viewer_id)
     entries = await list_lineup_entries(
-        tx, fixture_id=fixture_id, viewer_id=viewer_id, roles=roles, rating_status=response.rating_status
+        tx, fixture=fixture, viewer_id=viewer_id, roles=roles, rating_status=response.rating_status
     )
     response.lineups = [
         Lineup(
