@@ -27,7 +27,9 @@ export function Pitch({ formation, renderSlot }: PitchProps): ReactNode {
           <Rect width={360} height={440} fill={pitchColors.grass} />
           <Path d={STRIPES_PATH} fill={pitchColors.stripe} />
           <Path d={MARKINGS_PATH} {...lineProps} />
-          <Circle cx={180} cy={220} r={44} {...lineProps} />
+        </Svg>
+        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+          <Circle cx="50%" cy="50%" r="11%" {...lineProps} />
         </Svg>
       </View>
       {getFormationSlots(formation).map((slot, index) => (
