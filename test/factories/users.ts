@@ -16,6 +16,7 @@ export function buildMe(overrides: Partial<Me> = {}): Me {
     id: 'user-1',
     email: 'sam@example.com',
     isEmailConfirmed: true,
+    signUpCodeExpiresAt: '2026-09-01T12:10:00Z',
     hasPassword: true,
     needsNewPassword: false,
     isProfileComplete: true,

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -21,6 +22,8 @@ class MeResponse(ResponseModel):
     id: UUID
     email: str
     is_email_confirmed: bool
+    # Until then, the code that sign-up sent can confirm the email.
+    sign_up_code_expires_at: datetime
     has_password: bool
     needs_new_password: bool
     is_profile_complete: bool

@@ -1,5 +1,6 @@
 """The caller's own profile."""
 
+from cornerflag.auth.email_codes import CODE_LIFETIME
 from cornerflag.cities.service import get_city
 from cornerflag.core.database import Transaction
 from cornerflag.models.user import User, Visibility
@@ -17,6 +18,7 @@ async def get_own_profile(tx: Transaction, *, user: User) -> MeResponse:
         id=user.id,
         email=user.email,
         is_email_confirmed=user.email_confirmed_at is not None,
+        sign_up_code_expires_at=user.created_at + CODE_LIFETIME,
         has_password=user.password_hash is not None,
         needs_new_password=user.needs_new_password,
         is_profile_complete=city is not None,

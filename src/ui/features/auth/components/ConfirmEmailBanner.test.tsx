@@ -3,8 +3,7 @@ import { createFakeApi, type FakeApi } from '@test/api/createFakeApi';
 import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
 
-async function renderBanner(): Promise<FakeApi> {
-  const api = createFakeApi();
+async function renderBanner(api = createFakeApi()): Promise<FakeApi> {
   api.tables.me.isEmailConfirmed = false;
   api.setHandler('post', '/v1/auth/code', () => undefined);
   await renderScreen('me', { api });
@@ -29,4 +28,15 @@ test('shows the error instead of the form when the code request fails', async ()
 
   expect(await screen.findByText(/^Too many/)).toBeOnTheScreen();
   expect(screen.queryByText(/^We sent a code/)).not.toBeOnTheScreen();
+});
+
+test('keeps the code from sign-up while it is valid', async () => {
+  const api = createFakeApi();
+  api.tables.me.signUpCodeExpiresAt = '2027-01-08T12:09:00Z';
+  await renderBanner(api);
+
+  await pressButton('Enter code');
+
+  await screen.findByText(/^We sent a code/);
+  expect(api.listRequestBodies('post', '/v1/auth/code')).toEqual([]);
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useRequestCode } from '@data/queries/auth';
 import { useMe } from '@data/queries/me';
 import { Banner, showErrorToast } from '@ui/shared/components';
+import { useServerTime } from '@ui/shared/hooks/useServerTime';
 import { t } from '@ui/shared/i18n';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 
@@ -9,29 +10,24 @@ export function ConfirmEmailBanner(): ReactNode {
   const navigation = useAppNavigation();
   const me = useMe().data;
   const requestCode = useRequestCode();
+  const serverTimeMs = useServerTime();
   if (!me || me.isEmailConfirmed) {
     return null;
   }
 
-  // The code from sign-up expires after 10 minutes, so the form needs a new one.
+  const openForm = (): void => navigation.navigate('ConfirmEmail', { email: me.email });
   const sendCode = (): void => {
-    if (requestCode.isPending) {
-      return;
+    if (!requestCode.isPending) {
+      requestCode.mutate(me.email, { onSuccess: openForm, onError: showErrorToast });
     }
-    requestCode.mutate(me.email, {
-      onSuccess: () => navigation.navigate('ConfirmEmail', { email: me.email }),
-      onError: error => showErrorToast(error),
-    });
   };
+  const action =
+    serverTimeMs < Date.parse(me.signUpCodeExpiresAt)
+      ? { label: t('auth.confirm.enterCode'), onPress: openForm }
+      : {
+          label: t(requestCode.isPending ? 'auth.confirm.sending' : 'auth.confirm.sendCode'),
+          onPress: sendCode,
+        };
 
-  return (
-    <Banner
-      icon="email-alert-outline"
-      message={t('auth.confirm.banner')}
-      action={{
-        label: t(requestCode.isPending ? 'auth.confirm.sending' : 'auth.confirm.action'),
-        onPress: sendCode,
-      }}
-    />
-  );
+  return <Banner icon="email-alert-outline" message={t('auth.confirm.banner')} action={action} />;
 }

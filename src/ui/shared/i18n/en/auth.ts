@@ -32,7 +32,8 @@ export const auth = {
   confirm: {
     title: 'Confirm your email',
     banner: 'Confirm your email to keep your account safe.',
-    action: 'Send code',
+    enterCode: 'Enter code',
+    sendCode: 'Send code',
     sending: 'Sending…',
     done: 'Email confirmed',
   },
