@@ -7,13 +7,13 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-type ToastMessage = { text: string; kind: 'success' | 'error' };
+type ToastMessage = { text: string; kind: 'success' | 'error'; expiresAtMs: number };
 
 export const useToastStore = create<{ toast: ToastMessage | null }>(() => ({ toast: null }));
 const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 
 export function showToast(text: string, kind: ToastMessage['kind'] = 'success'): void {
-  useToastStore.setState({ toast: { text, kind } });
+  useToastStore.setState({ toast: { text, kind, expiresAtMs: Date.now() + durationsMs.toast } });
   AccessibilityInfo.announceForAccessibility(text);
 }
 
@@ -39,7 +39,10 @@ export function Toast({ position }: { position: { top: number } | { bottom: numb
   const { toast } = useToastStore();
   useEffect(() => {
     if (toast) {
-      const timer = setTimeout(() => useToastStore.setState({ toast: null }), durationsMs.toast);
+      const timer = setTimeout(
+        () => useToastStore.setState({ toast: null }),
+        toast.expiresAtMs - Date.now(),
+      );
       return () => clearTimeout(timer);
     }
   }, [toast]);
