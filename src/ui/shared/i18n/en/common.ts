@@ -94,7 +94,7 @@ export const common = {
 
 export const commonErrors = {
   conflict: 'That has just changed. Have another look and try again.',
-  forbidden: "You don't have access to this.",
+  forbidden: "This needs a role that you don't have, such as manager or admin.",
   image_too_large: 'That picture is too big. Choose one under 15 MB and 13 megapixels.',
   internal_error: 'Something went wrong on our side. Please try again.',
   invalid_image: "That file isn't a picture we can use. Choose a JPEG or PNG.",
