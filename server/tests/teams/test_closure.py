@@ -1,8 +1,6 @@
 import asyncio
 from uuid import UUID
 
-import pytest
-
 from cornerflag.team_closure.service import close_team
 from tests.assertions import get_error, get_items, get_json
 from tests.factories.bookings import create_paid_booking
@@ -10,16 +8,6 @@ from tests.factories.events import create_event, list_notifications, list_remind
 from tests.factories.teams import create_team, join_team
 from tests.factories.venues import create_pitch, create_venue
 from tests.lock_waits import wait_until_blocked
-
-
-@pytest.fixture
-async def manager(create_user):
-    return await create_user("Priya Shah")
-
-
-@pytest.fixture
-async def player(create_user):
-    return await create_user("Leah Novak")
 
 
 async def test_closing_team_removes_members_reminders(manager, player):

@@ -6,16 +6,6 @@ from tests.assertions import get_error, get_items, get_json
 from tests.factories.teams import create_team, join_team
 
 
-@pytest.fixture
-async def manager(create_user):
-    return await create_user("Priya Shah")
-
-
-@pytest.fixture
-async def player(create_user):
-    return await create_user("Leah Novak")
-
-
 async def list_member_roles(user, team):
     members = get_items(await user.get(f"/teams/{team['id']}/members"))
     return [(member["displayName"], member["role"]) for member in members]
